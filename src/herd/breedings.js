@@ -1,0 +1,114 @@
+import { sortBy } from 'es-toolkit';
+import { listBorneCalves } from './calvings.js';
+import { addDays, countDaysBetween } from './dates.js';
+import { getSeason } from './seasons.js';
+
+export const EMBRYO_AGE_DAYS = 7;
+export const MATCHING_GESTATION_DAYS = { min: 150, max: 330 };
+// Most calves arrive within this many days of the projected date.
+const GESTATION_TOLERANCE_DAYS = 10;
+
+/** Oldest first. */
+export function listBreedings(herd, cowId) {
+  return sortBy(herd.listLinked('breedings', 'cowId', cowId), ['date', 'id']);
+}
+
+export function hasExposureWindow(breeding) {
+  return breeding.method === 'natural' && Boolean(breeding.exposureEnd);
+}
+
+export function getLastServiceDay(breeding) {
+  return hasExposureWindow(breeding) ? breeding.exposureEnd : breeding.date;
+}
+
+export function getProjectedCalving(breeding, { gestationDays }) {
+  return addDays(getLastServiceDay(breeding), gestationDays);
+}
+
+/** The first expected day. It equals the projected date for a single service. */
+export function getWatchFrom(breeding, { gestationDays }) {
+  const embryoAgeDays = breeding.method === 'embryo' ? EMBRYO_AGE_DAYS : 0;
+  return addDays(breeding.date, gestationDays - embryoAgeDays);
+}
+
+export function getVetEstimate(breeding, { gestationDays }) {
+  if (breeding.status !== 'confirmed' || !breeding.checkDate || !breeding.daysPregnant) return null;
+  return addDays(breeding.checkDate, gestationDays - breeding.daysPregnant);
+}
+
+/** The days on which the calf is expected. A vet's estimate replaces the computed span. */
+export function getDueSpan(breeding, settings) {
+  const vetEstimate = getVetEstimate(breeding, settings);
+  return {
+    firstDay: vetEstimate ?? getWatchFrom(breeding, settings),
+    lastDay: vetEstimate ?? getProjectedCalving(breeding, settings),
+    isVetEstimate: vetEstimate !== null,
+  };
+}
+
+export function getBreedingSeason(breeding, settings) {
+  return getSeason(getWatchFrom(breeding, settings), settings);
+}
+
+export function isCalved(herd, breeding) {
+  return herd.getLiveRecord(breeding.calfId) !== undefined;
+}
+
+/** The data model's status: pending, confirmed, open or calved. */
+export function getBreedingStatus(herd, breeding) {
+  return isCalved(herd, breeding) ? 'calved' : (breeding.status ?? 'pending');
+}
+
+/** True when some service day of `breeding` is 150–330 days before `birthDate`. */
+export function canExplainBirth(breeding, birthDate) {
+  return (
+    countDaysBetween(breeding.date, birthDate) >= MATCHING_GESTATION_DAYS.min &&
+    countDaysBetween(getLastServiceDay(breeding), birthDate) <= MATCHING_GESTATION_DAYS.max
+  );
+}
+
+/** True when the cow has since calved, whichever breeding the calf is linked to. */
+export function hasPregnancyEnded(herd, breeding) {
+  return listBorneCalves(herd, breeding.cowId).some(
+    ({ birthDate }) =>
+      birthDate > getLastServiceDay(breeding) || canExplainBirth(breeding, birthDate),
+  );
+}
+
+/** As `getBreedingStatus`, but `superseded` where the cow calved from another breeding. */
+export function getBreedingDisplayStatus(herd, breeding) {
+  const status = getBreedingStatus(herd, breeding);
+  const isAwaitingCalf = status === 'pending' || status === 'confirmed';
+  return isAwaitingCalf && hasPregnancyEnded(herd, breeding) ? 'superseded' : status;
+}
+
+/** Days by which `birthDate` misses the due span. A dated service has a tolerance; a window has none. */
+function getMatchDistance(breeding, birthDate, settings) {
+  const { firstDay, lastDay } = getDueSpan(breeding, settings);
+  const distance = Math.max(
+    countDaysBetween(birthDate, firstDay),
+    countDaysBetween(lastDay, birthDate),
+    0,
+  );
+  const tolerance = firstDay === lastDay ? GESTATION_TOLERANCE_DAYS : 0;
+  return { distance, excessDistance: Math.max(distance - tolerance, 0) };
+}
+
+/**
+ * Finds the cow's breeding that best explains a birth, among those not open and not closed by
+ * another calving. Where several fit, a confirmed breeding wins, then a dated service over a window.
+ * `calfIds` are the calves of this calving, whose existing links do not exclude a breeding.
+ */
+export function findMatchingBreeding(herd, cowId, birthDate, calfIds = []) {
+  const candidates = listBreedings(herd, cowId)
+    .filter((breeding) => breeding.status !== 'open' && canExplainBirth(breeding, birthDate))
+    .filter((breeding) => !isCalved(herd, breeding) || calfIds.includes(breeding.calfId))
+    .map((breeding) => ({ breeding, ...getMatchDistance(breeding, birthDate, herd.settings) }));
+  const rankedCandidates = sortBy(candidates, [
+    'excessDistance',
+    ({ breeding }) => (breeding.status === 'confirmed' ? 0 : 1),
+    ({ breeding }) => (hasExposureWindow(breeding) ? 1 : 0),
+    'distance',
+  ]);
+  return rankedCandidates[0]?.breeding;
+}

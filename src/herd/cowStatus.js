@@ -1,0 +1,77 @@
+import { sortBy } from 'es-toolkit';
+import { hasDeparted } from './animals.js';
+import { listBorneCalves } from './calvings.js';
+
+// Orders events that share a day: the highest precedence is the last to apply.
+const PRECEDENCE = { manual: 0, open: 1, pregnant: 2, calving: 3, manualOverride: 4 };
+
+function listCheckEvents(herd, cowId) {
+  return herd
+    .listLinked('breedings', 'cowId', cowId)
+    .filter((breeding) => breeding.status === 'confirmed' || breeding.status === 'open')
+    .map((breeding) => {
+      const status = breeding.status === 'open' ? 'open' : 'pregnant';
+      const date = breeding.checkDate ?? breeding.date;
+      return { id: breeding.id, date, status, precedence: PRECEDENCE[status] };
+    });
+}
+
+function listCalvingEvents(herd, cowId) {
+  return listBorneCalves(herd, cowId).map((calf) => ({
+    id: calf.id,
+    date: calf.birthDate,
+    status: 'active',
+    precedence: PRECEDENCE.calving,
+  }));
+}
+
+function sortEvents(events) {
+  return sortBy(events, ['date', 'precedence', 'id']);
+}
+
+/** A cow's pregnancy checks and calvings as `{ id, date, status }`, oldest first. */
+export function listRecordedEvents(herd, cowId) {
+  return sortEvents([...listCheckEvents(herd, cowId), ...listCalvingEvents(herd, cowId)]);
+}
+
+/** The recorded events together with the status set by hand, oldest first. */
+export function listStatusEvents(herd, cow) {
+  const events = listRecordedEvents(herd, cow.id);
+  if (!cow.pregnancyStatus) return events;
+  const isOverride = Boolean(cow.overriddenEventId) && cow.overriddenEventId === events.at(-1)?.id;
+  const manualEvent = {
+    id: cow.id,
+    date: cow.pregnancyStatusDate ?? '',
+    status: cow.pregnancyStatus,
+    precedence: isOverride ? PRECEDENCE.manualOverride : PRECEDENCE.manual,
+  };
+  return sortEvents([...events, manualEvent]);
+}
+
+function isBredSince(herd, cowId, day) {
+  return herd
+    .listLinked('breedings', 'cowId', cowId)
+    .some((breeding) => (breeding.status ?? 'pending') === 'pending' && breeding.date >= day);
+}
+
+/** The data model's status: active, open, pregnant, sold, dead or culled. */
+export function getCowStatus(herd, cow) {
+  if (hasDeparted(cow)) return cow.status;
+  const latestEvent = listStatusEvents(herd, cow).at(-1);
+  if (!latestEvent) return 'active';
+  const isRebred = latestEvent.status === 'open' && isBredSince(herd, cow.id, latestEvent.date);
+  return isRebred ? 'active' : latestEvent.status;
+}
+
+/** Converts one of the six statuses that users choose to the stored fields that yield it. */
+export function getCowStatusFields(herd, cow, status, day) {
+  if (hasDeparted({ status })) return { status, statusDate: cow.statusDate ?? day };
+  const presenceFields = { status: 'active', statusDate: null, statusReason: null };
+  if (getCowStatus(herd, { ...cow, ...presenceFields }) === status) return presenceFields;
+  return {
+    ...presenceFields,
+    pregnancyStatus: status,
+    pregnancyStatusDate: day,
+    overriddenEventId: listRecordedEvents(herd, cow.id).at(-1)?.id ?? null,
+  };
+}

@@ -1,0 +1,75 @@
+import { getBirthCowId, getDamTag, getPasture, hasDeparted } from './animals.js';
+import { computeCalvingInterval, listCalfMarks, listCalvings } from './calvings.js';
+import { getCowStatus } from './cowStatus.js';
+import { getPendingAiDay, listDueSpans } from './due.js';
+import { getLatestWithdrawalEnd } from './health.js';
+import { listCountedWeanings } from './productivity.js';
+import { getTraitWeights } from './ratios.js';
+import { ANIMAL_KINDS } from './records.js';
+import { getSeason } from './seasons.js';
+import { computeAdjustedWeights } from './weights.js';
+
+function summarizeCow(herd, cow) {
+  const calvings = listCalvings(herd, cow.id);
+  return {
+    status: getCowStatus(herd, cow),
+    damTag: cow.damTag,
+    calvingCount: calvings.length,
+    lastCalvingDate: calvings.at(-1)?.date,
+    calvingInterval: computeCalvingInterval(calvings),
+    countedWeanings: listCountedWeanings(herd, cow.id),
+    dueSpans: listDueSpans(herd, cow),
+    pendingAiDay: getPendingAiDay(herd, cow),
+  };
+}
+
+function summarizeBull(herd, bull) {
+  return { status: bull.status ?? 'active', regNumber: bull.regNumber };
+}
+
+function summarizeCalf(herd, calf) {
+  const adjustedWeights = computeAdjustedWeights(herd, calf);
+  const isPromoted = herd.getLiveRecord(calf.promotedCowId) !== undefined;
+  return {
+    status: calf.status ?? 'alive',
+    // A promoted heifer is present as a cow, and must not be counted twice.
+    isPresent: !hasDeparted(calf) && !isPromoted,
+    isPromoted,
+    season: getSeason(calf.birthDate, herd.settings),
+    sex: calf.sex,
+    damTag: getDamTag(herd, calf),
+    birthCowId: getBirthCowId(calf),
+    birthWeight: calf.birthWeight,
+    weanDate: calf.weanDate,
+    weanWeight: calf.weanWeight,
+    yearlingDate: calf.yearlingDate,
+    yearlingWeight: calf.yearlingWeight,
+    marks: listCalfMarks(herd, calf),
+    groupKey: adjustedWeights.groupKey,
+    traitWeights: getTraitWeights(adjustedWeights),
+  };
+}
+
+const SUMMARIZERS = { cows: summarizeCow, bulls: summarizeBull, calves: summarizeCalf };
+
+/**
+ * What lists show and filter on for one animal. A summary depends only on the animal's family and
+ * the herd's settings, never on the current day, so the store can cache it.
+ */
+export function summarizeAnimal(herd, animal) {
+  return {
+    id: animal.id,
+    kind: ANIMAL_KINDS[animal.table],
+    tag: animal.tag,
+    name: animal.name,
+    electronicId: animal.electronicId,
+    breed: animal.breed,
+    birthDate: animal.birthDate,
+    sireId: animal.sireId,
+    sireName: animal.sireName,
+    isPresent: !hasDeparted(animal),
+    pasture: getPasture(herd, animal),
+    withdrawalEnd: getLatestWithdrawalEnd(herd, animal),
+    ...SUMMARIZERS[animal.table](herd, animal),
+  };
+}
