@@ -1,0 +1,60 @@
+import { Mutex } from 'async-mutex';
+
+/**
+ * Serializes all access to an expo-sqlite connection. Its own `withTransactionAsync` would take in
+ * any unrelated query that runs during the transaction.
+ */
+export async function createDatabase(connection) {
+  // FULL makes a saved record survive a battery that dies right after the commit.
+  await connection.execAsync(`
+    PRAGMA journal_mode = WAL;
+    PRAGMA synchronous = FULL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA temp_store = MEMORY;
+    PRAGMA cache_size = -65536;
+  `);
+  const mutex = new Mutex();
+
+  function runExclusive(work) {
+    return mutex.runExclusive(() => work(connection));
+  }
+
+  function runTransaction(work) {
+    return runExclusive(async (sql) => {
+      let result;
+      await sql.withTransactionAsync(async () => {
+        result = await work(sql);
+      });
+      return result;
+    });
+  }
+
+  return { runExclusive, runTransaction, close: () => runExclusive((sql) => sql.closeAsync()) };
+}
+
+/**
+ * Runs a query that selects one column of JSON text named `json`, and returns the parsed values.
+ * One concatenated string crosses to the JavaScript thread much faster than a result set does.
+ */
+export async function selectJson(sql, query, parameters = []) {
+  const row = await sql.getFirstAsync(
+    `SELECT group_concat(json) AS items FROM (${query})`,
+    parameters,
+  );
+  return JSON.parse(`[${row.items ?? ''}]`);
+}
+
+/** Inserts `rows`, whose keys are column names, with one statement. */
+export async function insertRows(sql, tableName, rows, conflictClause = '') {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]);
+  await sql.runAsync(
+    `INSERT INTO ${tableName} (${columns})
+     SELECT ${columns.map((column, index) => `value ->> ${index}`)} FROM json_each(?)
+     WHERE true ${conflictClause}`,
+    [JSON.stringify(rows.map(Object.values))],
+  );
+}
+
+/** The right-hand side of `column IN …` for one parameter that holds a JSON array. */
+export const JSON_LIST = '(SELECT value FROM json_each(?))';

@@ -1,0 +1,118 @@
+import { getSireLabel } from '../../herd/animals.js';
+import { getTagSortKey, normalizeElectronicId, normalizeTag } from '../../herd/tags.js';
+import { JSON_LIST, selectJson } from '../database.js';
+
+// Fewer digits would match the tail of unrelated 15-digit ids.
+const MIN_ELECTRONIC_ID_SEARCH_LENGTH = 5;
+
+/**
+ * Returns cached summaries (see `summarizeAnimal`) with `sireLabel` added. `clauses` is the SQL
+ * that follows `WHERE herd_key = ? AND`, on the `animals` table.
+ */
+export async function selectAnimals(reader, clauses, parameters = []) {
+  const summaries = await selectJson(
+    reader.sql,
+    `SELECT summary AS json FROM animals WHERE herd_key = ? AND ${clauses}`,
+    [reader.herdKey, ...parameters],
+  );
+  await reader.loadRecords(summaries.map((summary) => summary.sireId));
+  for (const summary of summaries) summary.sireLabel = getSireLabel(reader.herd, summary);
+  return summaries;
+}
+
+function buildSearchCondition(search) {
+  const electronicId = normalizeElectronicId(search);
+  if (electronicId.length < MIN_ELECTRONIC_ID_SEARCH_LENGTH) {
+    return ['instr(search_text, ?)', normalizeTag(search)];
+  }
+  return ['(instr(search_text, ?) OR instr(electronic_id, ?))', normalizeTag(search), electronicId];
+}
+
+/** Every filter but `kind` is optional. Returns `{ where, parameters }` for the `animals` table. */
+export function buildAnimalFilter({
+  kind,
+  isPresent,
+  status,
+  season,
+  pasture,
+  breed,
+  sireKey,
+  search,
+}) {
+  const conditions = [
+    ['kind = ?', kind],
+    isPresent != null && ['is_present = ?', Number(isPresent)],
+    status && ['status = ?', status],
+    season && ['season = ?', season],
+    pasture && ['pasture = ?', pasture],
+    breed && ['breed = ? COLLATE NOCASE', breed],
+    sireKey && ['sire_key = ?', sireKey],
+    normalizeTag(search) && buildSearchCondition(search),
+  ].filter(Boolean);
+  return {
+    where: conditions.map(([condition]) => condition).join(' AND '),
+    parameters: conditions.flatMap(([, ...values]) => values),
+  };
+}
+
+/** Newest season first, then in tag order. A search puts exact tags first, then tag prefixes. */
+export function listAnimals(reader, { limit = -1, ...filters }) {
+  const { where, parameters } = buildAnimalFilter(filters);
+  const search = normalizeTag(filters.search);
+  // `search_text` is the tag, a line feed and the name.
+  const ranking = search ? 'instr(search_text, ?) = 1 DESC, instr(search_text, ?) = 1 DESC,' : '';
+  const rankingParameters = search ? [`${search}\n`, search] : [];
+  const order = `ORDER BY ${ranking} season DESC, sort_key, is_present DESC`;
+  // The inner query sorts on the covering index, so only the returned summaries are read.
+  return selectAnimals(
+    reader,
+    `rowid IN (SELECT rowid FROM animals WHERE herd_key = ? AND ${where} ${order} LIMIT ?) ${order}`,
+    [reader.herdKey, ...parameters, ...rankingParameters, limit, ...rankingParameters],
+  );
+}
+
+export async function countAnimals({ sql, herdKey }, filters) {
+  const { where, parameters } = buildAnimalFilter(filters);
+  const { animalCount } = await sql.getFirstAsync(
+    `SELECT count(*) AS animalCount FROM animals WHERE herd_key = ? AND ${where}`,
+    [herdKey, ...parameters],
+  );
+  return animalCount;
+}
+
+export function listAnimalsById(reader, { ids }) {
+  return selectAnimals(reader, `id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+}
+
+export async function getAnimal(reader, { id }) {
+  const [animal] = await listAnimalsById(reader, { ids: [id] });
+  return animal ?? null;
+}
+
+/** Cows and bulls that are still here and whose tag equals `tag`, ignoring leading zeros. */
+export function listAdultsWithSimilarTag(reader, tag) {
+  return selectAnimals(
+    reader,
+    "kind IN ('cow', 'bull') AND season IS NULL AND sort_key = ? AND is_present = 1",
+    [getTagSortKey(tag)],
+  );
+}
+
+export function listPastures({ sql, herdKey }) {
+  return selectJson(
+    sql,
+    `SELECT json_quote(pasture) AS json FROM animals
+     WHERE herd_key = ? AND pasture IS NOT NULL AND is_present = 1 GROUP BY pasture`,
+    [herdKey],
+  );
+}
+
+/** Seasons that have calves, newest first. */
+export function listCalfSeasons({ sql, herdKey }) {
+  return selectJson(
+    sql,
+    `SELECT DISTINCT season AS json FROM animals WHERE herd_key = ? AND kind = 'calf'
+     ORDER BY season DESC`,
+    [herdKey],
+  );
+}

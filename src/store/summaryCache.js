@@ -1,0 +1,101 @@
+import { uniq } from 'es-toolkit';
+import { getSireKey } from '../herd/animals.js';
+import { getBreedingDisplayStatus, getBreedingSeason } from '../herd/breedings.js';
+import { ANIMAL_KINDS } from '../herd/records.js';
+import { summarizeAnimal } from '../herd/summaries.js';
+import { getTagSortKey, normalizeElectronicId, normalizeTag } from '../herd/tags.js';
+import { insertRows, JSON_LIST, selectJson } from './database.js';
+import { listRelativeIds } from './reader.js';
+
+// Small enough that other queries and rendering interleave with a whole-herd refresh.
+const REFRESH_BATCH_SIZE = 250;
+
+function toAnimalRow(herdKey, summary) {
+  const electronicId = normalizeElectronicId(summary.electronicId);
+  const tagKey = normalizeTag(summary.tag);
+  return {
+    herd_key: herdKey,
+    id: summary.id,
+    kind: summary.kind,
+    tag_key: tagKey,
+    sort_key: getTagSortKey(summary.tag),
+    search_text: [tagKey, normalizeTag(summary.name)].join('\n'),
+    electronic_id: electronicId || null,
+    is_present: summary.isPresent,
+    status: summary.status,
+    pasture: summary.pasture,
+    breed: summary.breed,
+    sire_key: getSireKey(summary),
+    birth_date: summary.birthDate,
+    season: summary.season,
+    due_from: summary.dueSpans?.[0]?.firstDay,
+    pending_ai_day: summary.pendingAiDay,
+    group_key: summary.groupKey,
+    weaning_weight: summary.traitWeights?.weaning,
+    dam_adjusted_weight: summary.traitWeights?.damAdjusted,
+    yearling_weight: summary.traitWeights?.yearling,
+    summary: JSON.stringify(summary),
+  };
+}
+
+function listCalfIds(herd, cowIds) {
+  return ['damId', 'recipId', 'fosterId']
+    .flatMap((fieldName) => cowIds.flatMap((cowId) => herd.listLinked('calves', fieldName, cowId)))
+    .map((calf) => calf.id);
+}
+
+/** Loads every animal whose summary can depend on one of `staleIds`, and returns their ids. */
+async function loadAffectedAnimals({ herd, loadFamilies }, staleIds) {
+  const staleAnimals = await loadFamilies(staleIds);
+  // The triggers mark a calf through its dam, so its other relatives are found through her.
+  const staleCalves = listCalfIds(herd, staleIds).map(herd.getRecord);
+  const relativeIds = [...staleAnimals, ...staleCalves].flatMap(listRelativeIds);
+  await loadFamilies(relativeIds);
+  const birthCowIds = [...staleAnimals, ...staleCalves].map((calf) => calf.recipId ?? calf.damId);
+  const calfIds = listCalfIds(herd, uniq([...staleIds, ...birthCowIds]));
+  await loadFamilies(calfIds);
+  return uniq([...staleIds, ...relativeIds, ...calfIds]);
+}
+
+async function writeSummaries({ sql, herd, herdKey }, animalIds) {
+  const parameters = [herdKey, JSON.stringify(animalIds)];
+  await sql.runAsync(`DELETE FROM animals WHERE herd_key = ? AND id IN ${JSON_LIST}`, parameters);
+  await sql.runAsync(
+    `DELETE FROM breeding_summaries WHERE herd_key = ? AND cow_id IN ${JSON_LIST}`,
+    parameters,
+  );
+  const animals = animalIds.map(herd.getLiveRecord).filter((record) => ANIMAL_KINDS[record?.table]);
+  const animalRows = animals.map((animal) => toAnimalRow(herdKey, summarizeAnimal(herd, animal)));
+  const breedingRows = animals
+    .flatMap((animal) => herd.listLinked('breedings', 'cowId', animal.id))
+    .map((breeding) => ({
+      herd_key: herdKey,
+      cow_id: breeding.cowId,
+      id: breeding.id,
+      status: getBreedingDisplayStatus(herd, breeding),
+      date: breeding.date,
+      season: getBreedingSeason(breeding, herd.settings),
+    }));
+  await insertRows(sql, 'animals', animalRows);
+  await insertRows(sql, 'breeding_summaries', breedingRows);
+}
+
+/** The next batch of animals that the triggers on `records` have marked, most recent first. */
+export function listStaleIds(sql, herdKey) {
+  return selectJson(
+    sql,
+    'SELECT json_quote(id) AS json FROM stale_animals WHERE herd_key = ? ORDER BY rowid DESC LIMIT ?',
+    [herdKey, REFRESH_BATCH_SIZE],
+  );
+}
+
+export async function refreshSummaries(reader, staleIds) {
+  const affectedIds = await loadAffectedAnimals(reader, staleIds);
+  await writeSummaries(reader, affectedIds);
+  // A mark also stands for the animal's relatives, so it is cleared only where they were included.
+  const refreshedIds = [...staleIds, ...listCalfIds(reader.herd, staleIds)];
+  await reader.sql.runAsync(`DELETE FROM stale_animals WHERE herd_key = ? AND id IN ${JSON_LIST}`, [
+    reader.herdKey,
+    JSON.stringify(refreshedIds),
+  ]);
+}

@@ -1,0 +1,87 @@
+import { JSON_LIST, selectJson } from './database.js';
+import { replayOutbox } from './replay.js';
+
+// `herdState` is the state from which the request was built. Both functions run in a transaction,
+// and return false without writing when another reply has been applied since.
+
+async function claimReply(sql, herdState, { receipt, clockOffset }) {
+  const { changes } = await sql.runAsync(
+    `UPDATE herds
+     SET reply_count = reply_count + 1, highest_receipt = max(highest_receipt, ?), clock_offset = ?
+     WHERE key = ? AND reply_count = ?`,
+    [receipt, clockOffset, herdState.key, herdState.replyCount],
+  );
+  return changes === 1;
+}
+
+function listChangedRecordIds(sql, herdKey, condition, parameters) {
+  return selectJson(
+    sql,
+    `SELECT json_quote(record_id) AS json FROM outbox JOIN outbox_changes USING (sequence)
+     WHERE herd_key = ? AND ${condition}`,
+    [herdKey, ...parameters],
+  );
+}
+
+export async function applyPushReply(sql, herdState, { changes, reply, time }) {
+  const { verdicts, serverTime } = reply;
+  const receipt = verdicts.reduce((highest, verdict) => Math.max(highest, verdict.receipt ?? 0), 0);
+  if (!(await claimReply(sql, herdState, { receipt, clockOffset: serverTime - time })))
+    return false;
+  await sql.runAsync(
+    `UPDATE outbox SET
+       state = iif(value ->> 'status' = 'accepted', 'accepted', 'refused'),
+       stamp = coalesce(value ->> 'stamp', stamp),
+       receipt = value ->> 'receipt',
+       reason = nullif(value ->> 'status', 'accepted'),
+       message = value ->> 'message'
+     FROM json_each(?) WHERE action_id = value ->> 'actionId'`,
+    [JSON.stringify(verdicts)],
+  );
+  // The replay changes only for an action that was refused or given an earlier stamp.
+  const sentStamps = new Map(changes.map((change) => [change.actionId, change.updatedAt]));
+  const alteredActionIds = verdicts
+    .filter((verdict) => verdict.stamp !== sentStamps.get(verdict.actionId))
+    .map((verdict) => verdict.actionId);
+  const recordIds = await listChangedRecordIds(sql, herdState.key, `action_id IN ${JSON_LIST}`, [
+    JSON.stringify(alteredActionIds),
+  ]);
+  await replayOutbox(sql, herdState.key, recordIds);
+  return true;
+}
+
+/** Deletes the accepted actions that `cursor` covers, and returns the ids of their records. */
+async function retireAcceptedActions(sql, herdKey, cursor) {
+  const condition = "state = 'accepted' AND receipt <= ?";
+  const recordIds = await listChangedRecordIds(sql, herdKey, condition, [cursor]);
+  await sql.runAsync(`DELETE FROM outbox WHERE herd_key = ? AND ${condition}`, [herdKey, cursor]);
+  return recordIds;
+}
+
+export async function applyPullReply(sql, herdState, { reply, time }) {
+  const { records, since: cursor, hasMore, serverTime } = reply;
+  const herdKey = herdState.key;
+  const claim = { receipt: cursor, clockOffset: serverTime - time };
+  if (!(await claimReply(sql, herdState, claim))) return false;
+  await sql.runAsync(
+    `INSERT INTO records (herd_key, id, table_name, fields, stamps, updated_at, updated_by)
+     SELECT ?, value ->> 'id', value ->> 'table', value -> 'fields', value -> 'stamps',
+       value ->> 'updatedAt', value ->> 'updatedBy'
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET fields = excluded.fields, pulled_fields = NULL,
+       stamps = excluded.stamps, updated_at = excluded.updated_at, updated_by = excluded.updated_by`,
+    [herdKey, JSON.stringify(records)],
+  );
+  await sql.runAsync(
+    'UPDATE herds SET cursor = ?, synced_at = coalesce(?, synced_at) WHERE key = ?',
+    [cursor, hasMore ? null : serverTime, herdKey],
+  );
+  const pulledIds = new Set(records.map((record) => record.id));
+  const retiredIds = hasMore ? [] : await retireAcceptedActions(sql, herdKey, cursor);
+  const queuedIds = await listChangedRecordIds(sql, herdKey, "state <> 'refused'", []);
+  await replayOutbox(sql, herdKey, [
+    ...retiredIds.filter((id) => !pulledIds.has(id)),
+    ...queuedIds.filter((id) => pulledIds.has(id)),
+  ]);
+  return true;
+}
