@@ -1,0 +1,51 @@
+import { DEFAULT_HERD_SETTINGS } from '../../src/herd/records.js';
+import { runTransaction } from '../database.js';
+import { openHerdWriter } from '../sync/herdWriter.js';
+import { createNotMemberError } from './membership.js';
+
+/** Each herd is `{ id, ...fields of its herds row }`. */
+export async function listHerds(pool, userId) {
+  const { rows } = await pool.query(
+    `SELECT body FROM members JOIN records ON records.herd_id = members.herd_id AND id = members.herd_id
+     WHERE user_id = $1 ORDER BY id`,
+    [userId],
+  );
+  return rows.map((row) => JSON.parse(row.body)).map(({ id, fields }) => ({ ...fields, id }));
+}
+
+/** Adds a member, and the `members` row from which phones learn the name. */
+export async function addMember(writer, user, role) {
+  await writer.client.query('INSERT INTO members VALUES ($1, $2, $3) ON CONFLICT DO NOTHING', [
+    writer.herdId,
+    user.id,
+    role,
+  ]);
+  await writer.writeServerFields('members', user.id, { name: user.name, role, deleted: false });
+}
+
+/**
+ * Creates a herd with `records` (`[{ id, table, fields }]`) already in it. Repeating the call with
+ * the same `id` returns the same herd, so a retry after a lost reply makes no second one.
+ */
+export async function createHerd(pool, owner, { id, settings, plan = 'basic', records = [] }) {
+  await runTransaction(pool, async (client) => {
+    const { rowCount } = await client.query(
+      'INSERT INTO herds (id, plan) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+      [id, plan],
+    );
+    if (rowCount === 0) return;
+    const writer = await openHerdWriter(client, id, owner.id);
+    const serverFields = { plan, ownerId: owner.id, createdAt: new Date().toISOString() };
+    await writer.writeServerFields('herds', id, {
+      ...DEFAULT_HERD_SETTINGS,
+      ...settings,
+      ...serverFields,
+    });
+    await addMember(writer, owner, 'owner');
+    writer.applyAction(records.map((record) => ({ ...record, create: true })));
+    await writer.flush();
+  });
+  const herd = (await listHerds(pool, owner.id)).find((candidate) => candidate.id === id);
+  if (!herd) throw createNotMemberError();
+  return herd;
+}

@@ -1,0 +1,19 @@
+/**
+ * A failed API call. `message` can be shown to the user.
+ *
+ * `code` is the server's error code, or `unreachable` when no reply from the API arrived: a network
+ * error, a timeout, or a page from a captive portal or proxy. `status` is set only for real replies.
+ */
+export class ApiError extends Error {
+  name = 'ApiError';
+
+  constructor({ code, message, status, fieldErrors, retryAfterMs }) {
+    super(message);
+    Object.assign(this, { code, status, fieldErrors, retryAfterMs });
+  }
+}
+
+export function createUnreachableError(retryAfterMs) {
+  const message = 'Calfside could not be reached. Check your signal and try again.';
+  return new ApiError({ code: 'unreachable', message, retryAfterMs });
+}

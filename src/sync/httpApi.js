@@ -1,0 +1,95 @@
+import axios from 'axios';
+import { ApiError, createUnreachableError } from './apiError.js';
+
+const REQUEST_TIMEOUT_MS = 60_000;
+const UPLOAD_TIMEOUT_MS = 600_000;
+// The server sets this on every reply, which tells its replies from a captive portal's.
+const API_VERSION_HEADER = 'calfside-api';
+
+function getRetryAfterMs(response) {
+  const seconds = Number(response.headers['retry-after']);
+  return seconds > 0 ? seconds * 1000 : undefined;
+}
+
+/**
+ * The sync and login interface over HTTP. Every function takes `(parameters, options)`, where
+ * `options` is `{ accessToken, signal }`, and rejects with an `ApiError`.
+ */
+export function createHttpApi(baseUrl) {
+  const client = axios.create({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: null,
+  });
+
+  async function sendRequest(request, { accessToken, signal } = {}) {
+    const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+    const response = await client.request({ ...request, headers, signal }).catch(() => {
+      throw createUnreachableError();
+    });
+    const retryAfterMs = getRetryAfterMs(response);
+    if (!response.headers[API_VERSION_HEADER] || typeof response.data !== 'object') {
+      throw createUnreachableError(retryAfterMs);
+    }
+    if (response.status < 300) return response.data;
+    throw new ApiError({ ...response.data, status: response.status, retryAfterMs });
+  }
+
+  function defineCall(buildRequest) {
+    return (parameters, options) => sendRequest(buildRequest(parameters), options);
+  }
+
+  function definePost(url) {
+    return defineCall((data) => ({ method: 'POST', url, data }));
+  }
+
+  function defineHerdPost(path) {
+    return defineCall(({ herdId, ...data }) => ({
+      method: 'POST',
+      url: `/herds/${herdId}/${path}`,
+      data,
+    }));
+  }
+
+  return {
+    requestSignUpCode: definePost('/auth/signup/code'),
+    signUp: definePost('/auth/signup'),
+    logIn: definePost('/auth/login'),
+    logOut: definePost('/auth/logout'),
+    refreshTokens: definePost('/auth/refresh'),
+    requestPasswordResetCode: definePost('/auth/password-reset/code'),
+    resetPassword: definePost('/auth/password-reset'),
+    changePassword: definePost('/account/password'),
+    previewAccountDeletion: defineCall(() => ({ url: '/account/deletion' })),
+    deleteAccount: definePost('/account/deletion'),
+
+    listHerds: defineCall(() => ({ url: '/herds' })),
+    createHerd: definePost('/herds'),
+    openHerdCopy: defineCall((data) => ({
+      method: 'POST',
+      url: '/herds/copies',
+      data,
+      timeout: UPLOAD_TIMEOUT_MS,
+    })),
+    purchasePlan: defineHerdPost('purchases'),
+    getCrew: defineCall(({ herdId }) => ({ url: `/herds/${herdId}/crew` })),
+    inviteHelper: defineHerdPost('invitations'),
+    cancelInvitation: defineCall(({ herdId, invitationId }) => ({
+      method: 'DELETE',
+      url: `/herds/${herdId}/invitations/${invitationId}`,
+    })),
+    acceptInvitation: definePost('/invitations/accept'),
+    declineInvitation: definePost('/invitations/decline'),
+    removeMember: defineCall(({ herdId, userId }) => ({
+      method: 'DELETE',
+      url: `/herds/${herdId}/members/${userId}`,
+    })),
+    getRecordHistory: defineCall(({ herdId, recordId }) => ({
+      url: `/herds/${herdId}/history/${recordId}`,
+    })),
+
+    pushChanges: definePost('/sync/push'),
+    pullRecords: defineCall((params) => ({ url: '/sync/pull', params })),
+    waitForChanges: defineCall((params) => ({ url: '/sync/wait', params })),
+  };
+}
