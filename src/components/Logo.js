@@ -1,0 +1,6 @@
+import { Image } from 'react-native';
+import logoImage from '../assets/logo.png';
+
+export function Logo({ size = 40 }) {
+  return <Image aria-hidden source={logoImage} style={{ width: size, height: size }} />;
+}

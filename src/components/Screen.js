@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button.js';
+import { layoutStyles } from './Layout.js';
+import { Logo } from './Logo.js';
+import { SyncChip } from './SyncChip.js';
+import { SyncNotice } from './SyncNotice.js';
+import { Text } from './Text.js';
+import { CONTENT_COLUMN, createStylesHook, SHADOW, SIZES } from './theme.js';
+import { useBottomClearance } from './useBottomClearance.js';
+
+const useStyles = createStylesHook((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { flex: 1, ...CONTENT_COLUMN },
+  tabHeader: { paddingHorizontal: SIZES.gutter, paddingTop: 12, paddingBottom: 2, gap: 6 },
+  innerHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: 56,
+    paddingHorizontal: 4,
+    borderBottomWidth: 0.5,
+    borderColor: colors.primary,
+  },
+  firstScreenHeader: { paddingLeft: SIZES.gutter },
+  footer: { paddingHorizontal: SIZES.gutter, paddingTop: 8, gap: 8 },
+  floating: {
+    position: 'absolute',
+    right: SIZES.gutter,
+    borderRadius: SIZES.touchTarget,
+    ...SHADOW,
+  },
+}));
+
+/** The safe, keyboard-avoiding frame of every screen. `footer` stays above the keyboard. */
+export function Page({ footer, floatingAction, children }) {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  const bottomClearance = useBottomClearance();
+  return (
+    // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <View role="main" style={styles.column}>
+        {children}
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View>
+        ) : null}
+        {floatingAction ? (
+          <View style={[styles.floating, { bottom: bottomClearance + SIZES.gap }]}>
+            {floatingAction}
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function ScreenTitle({ variant, children }) {
+  return (
+    <Text
+      role="heading"
+      aria-level={1}
+      variant={variant}
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.4}
+      style={layoutStyles.fill}
+    >
+      {children}
+    </Text>
+  );
+}
+
+/** An inner screen: back arrow, title and an optional `action` at the end of the header. */
+export function Screen({ title, action, children, ...pageProps }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const canGoBack = navigation.canGoBack();
+  return (
+    <Page {...pageProps}>
+      <View style={[styles.innerHeader, !canGoBack && styles.firstScreenHeader]}>
+        {canGoBack ? (
+          <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />
+        ) : null}
+        <ScreenTitle variant="heading">{title}</ScreenTitle>
+        {action}
+      </View>
+      {children}
+    </Page>
+  );
+}
+
+/** The first screen of a tab: logo, title and the sync chip. */
+export function TabScreen({ title, action, children, ...pageProps }) {
+  return (
+    <Page {...pageProps}>
+      <View style={useStyles().tabHeader}>
+        <View style={layoutStyles.row}>
+          <Logo />
+          <ScreenTitle variant="title">{title}</ScreenTitle>
+          <SyncChip />
+          {action}
+        </View>
+        <SyncNotice />
+      </View>
+      {children}
+    </Page>
+  );
+}

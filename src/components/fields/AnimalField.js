@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { getTagLabel, STATUS_LABELS } from '../../herd/animals.js';
+import { getAgeInYears, getToday } from '../../herd/dates.js';
+import { formatCount } from '../../herd/numbers.js';
+import { useHerdQuery } from '../../state/useHerdQuery.js';
+import { getAnimal } from '../../store/queries/animals.js';
+import { WithdrawalWarning } from '../AnimalCard.js';
+import { AnimalPicker } from '../AnimalPicker.js';
+import { Field, useField } from './Field.js';
+import { PickerBox } from './PickerBox.js';
+
+function describeAnimal({ name, breed, birthDate, isPresent, status }) {
+  const ageInYears = birthDate && getAgeInYears(birthDate, getToday());
+  const age = ageInYears > 0 && formatCount(ageInYears, 'year');
+  return [name, breed, age, !isPresent && STATUS_LABELS[status]].filter(Boolean).join(', ');
+}
+
+/**
+ * The id of an animal of one `kind`. `opensWhenEmpty` saves a tap on a form's first field.
+ * `renderFooter(search, closePicker)` adds choices below the picker's list.
+ */
+export function AnimalField({
+  name,
+  label,
+  kind,
+  placeholder = `Choose a ${kind}`,
+  feature,
+  isOptional,
+  opensWhenEmpty,
+  hint,
+  renderFooter,
+}) {
+  const field = useField({ name, label });
+  const [isPicking, setIsPicking] = useState(Boolean(opensWhenEmpty) && !field.value);
+  const { data: animal } = useHerdQuery(getAnimal, { id: field.value });
+  const closePicker = () => setIsPicking(false);
+
+  function selectAnimal({ id }) {
+    closePicker();
+    field.setValue(id);
+  }
+
+  return (
+    <Field field={field} hint={hint}>
+      <PickerBox
+        field={field}
+        title={animal && getTagLabel(animal)}
+        detail={animal && describeAnimal(animal)}
+        placeholder={placeholder}
+        feature={feature}
+        onPress={() => setIsPicking(true)}
+        onClear={isOptional ? () => field.setValue(null) : undefined}
+      />
+      <WithdrawalWarning withdrawalEnd={animal?.withdrawalEnd} />
+      {isPicking ? (
+        <AnimalPicker
+          title={field.label}
+          kind={kind}
+          onSelect={selectAnimal}
+          onClose={closePicker}
+          renderFooter={(search) => renderFooter?.(search, closePicker)}
+        />
+      ) : null}
+    </Field>
+  );
+}

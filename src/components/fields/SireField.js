@@ -1,0 +1,108 @@
+import { useRef, useState } from 'react';
+import { getBullLabel, hasDeparted } from '../../herd/animals.js';
+import { getYear } from '../../herd/dates.js';
+import { normalizeTag } from '../../herd/tags.js';
+import { useHerdQuery } from '../../state/useHerdQuery.js';
+import { getAnimal } from '../../store/queries/animals.js';
+import { listSireChoices } from '../../store/queries/sires.js';
+import { StatusBadge } from '../Badge.js';
+import { Button } from '../Button.js';
+import { Card, CardTitle, Facts } from '../Card.js';
+import { FIELD_KEYBOARDS } from '../keyboards.js';
+import { List } from '../List.js';
+import { FilterBar, SearchInput } from '../SearchBar.js';
+import { Sheet } from '../Sheet.js';
+import { Text } from '../Text.js';
+import { Field, useField } from './Field.js';
+import { PickerBox } from './PickerBox.js';
+
+function SireChoice({ choice: { label, bull }, onPress }) {
+  return (
+    <Card onPress={onPress}>
+      <CardTitle title={label}>
+        {bull && hasDeparted(bull) ? <StatusBadge status={bull.status} /> : null}
+      </CardTitle>
+      <Facts
+        facts={{
+          Tag: bull?.tag,
+          Breed: bull?.breed,
+          Born: bull?.birthDate && getYear(bull.birthDate),
+        }}
+      />
+    </Card>
+  );
+}
+
+function SirePicker({ title, onSelect, onClose }) {
+  const searchRef = useRef(null);
+  const [search, setSearch] = useState('');
+  const query = useHerdQuery(listSireChoices);
+  const typedName = search.trim();
+  const searchKey = normalizeTag(search);
+  const isNewName =
+    searchKey !== '' && !query.data?.some(({ label }) => normalizeTag(label) === searchKey);
+  const matchesSearch = ({ label, bull }) =>
+    normalizeTag(`${label} ${bull?.tag ?? ''}`).includes(searchKey);
+  return (
+    <Sheet isTall title={title} onClose={onClose} onShow={() => searchRef.current?.focus()}>
+      <FilterBar>
+        <SearchInput
+          ref={searchRef}
+          label="Find or type a name"
+          value={search}
+          onChangeText={setSearch}
+          keyboardType="default"
+          {...FIELD_KEYBOARDS.text}
+        />
+      </FilterBar>
+      <List
+        query={query}
+        isRefreshable={false}
+        selectItems={(choices) => choices.filter(matchesSearch)}
+        keyExtractor={(choice) => choice.sireId ?? choice.sireName}
+        renderItem={(choice) => <SireChoice choice={choice} onPress={() => onSelect(choice)} />}
+        empty={isNewName ? null : <Text variant="muted">Type the sire’s name above.</Text>}
+        ListFooterComponent={
+          isNewName ? (
+            <Button
+              label={`Use “${typedName}”`}
+              variant="outline"
+              onPress={() => onSelect({ sireId: null, sireName: typedName })}
+            />
+          ) : null
+        }
+      />
+    </Sheet>
+  );
+}
+
+/** A bull from the herd's list, or a typed name. It sets two form values, one of them to null. */
+export function SireField({ idName = 'sireId', textName = 'sireName', label, detail }) {
+  const idField = useField({ name: idName, label });
+  const textField = useField({ name: textName, label });
+  const field = { ...textField, error: textField.error ?? idField.error };
+  const [isPicking, setIsPicking] = useState(false);
+  const { data: bull } = useHerdQuery(getAnimal, { id: idField.value });
+
+  function selectSire({ sireId, sireName }) {
+    setIsPicking(false);
+    idField.setValue(sireId);
+    textField.setValue(sireName);
+  }
+
+  return (
+    <Field field={field}>
+      <PickerBox
+        field={field}
+        title={bull ? getBullLabel(bull) : textField.value}
+        detail={detail}
+        placeholder="Choose or type a name"
+        onPress={() => setIsPicking(true)}
+        onClear={() => selectSire({ sireId: null, sireName: null })}
+      />
+      {isPicking ? (
+        <SirePicker title={field.label} onSelect={selectSire} onClose={() => setIsPicking(false)} />
+      ) : null}
+    </Field>
+  );
+}

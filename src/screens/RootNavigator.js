@@ -1,0 +1,53 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { Button } from '../components/Button.js';
+import { Page } from '../components/Screen.js';
+import { EmptyState } from '../components/States.js';
+import { AccountContext, HerdContext, useSession, useSessionActions } from '../state/useSession.js';
+import { useSyncTriggers } from '../state/useSyncTriggers.js';
+import { NO_HERD_SCREENS, SIGNED_OUT_SCREENS } from './account-sections/routes.js';
+import { HerdNavigator } from './HerdNavigator.js';
+import { STACK_OPTIONS } from './stackOptions.js';
+
+const Stack = createStackNavigator();
+
+function ScreenStack({ screens }) {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {Object.entries(screens).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+function StartupFailure() {
+  return (
+    <Page>
+      <EmptyState
+        icon="alert-circle"
+        title="Your records could not be opened"
+        message="Nothing was erased. Check that the phone has free space and that Calfside is up to date."
+      >
+        <Button label="Try again" onPress={useSessionActions().start} />
+      </EmptyState>
+    </Page>
+  );
+}
+
+export function RootNavigator() {
+  const status = useSession((session) => session.status);
+  const account = useSession((session) => session.account);
+  const herd = useSession(({ herds, herdId }) => herds.find(({ id }) => id === herdId));
+  useSyncTriggers(account?.scheduler);
+
+  if (status === 'starting') return <Page />;
+  if (status === 'failed') return <StartupFailure />;
+  if (status === 'signedOut') return <ScreenStack screens={SIGNED_OUT_SCREENS} />;
+  return (
+    <AccountContext value={account}>
+      <HerdContext value={herd}>
+        {herd ? <HerdNavigator key={herd.id} /> : <ScreenStack screens={NO_HERD_SCREENS} />}
+      </HerdContext>
+    </AccountContext>
+  );
+}

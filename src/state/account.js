@@ -1,0 +1,37 @@
+import { listHerdStates } from '../store/herds.js';
+import { countActions } from '../store/outbox.js';
+import { openStore } from '../store/store.js';
+import { createAuthorizedClient } from '../sync/credentials.js';
+import { createSyncEngine } from '../sync/syncEngine.js';
+import { createSyncScheduler } from '../sync/syncScheduler.js';
+
+/** Opens what belongs to one signed-in user: their own database, API client and sync. */
+export async function openAccount(services, credentials, { onSyncStatus, onSyncProgress }) {
+  const { api, secureStorage, crashReports } = services;
+  const userId = credentials.user.id;
+  const store = await openStore(await services.openDatabase(`calfside-${userId}.db`), { userId });
+  const client = createAuthorizedClient({ api, secureStorage, credentials });
+  const engine = createSyncEngine({ store, client, onProgress: onSyncProgress });
+  const scheduler = createSyncScheduler({
+    store,
+    client,
+    engine,
+    onStatus: onSyncStatus,
+    onError: crashReports.recordError,
+  });
+  store.subscribe((event) => event.hasNewActions && scheduler.requestSync());
+  return { store, client, engine, scheduler };
+}
+
+/** Returns each herd's settings, and its outbox counts by herd id. */
+export function loadHerdOverview(store) {
+  return store.database.runExclusive(async (sql) => {
+    const herds = [];
+    const outboxes = {};
+    for (const { id, key, settings, isRemoved, syncedAt } of await listHerdStates(sql)) {
+      herds.push({ ...settings, isRemoved, isOwner: settings.ownerId === store.userId });
+      outboxes[id] = { ...(await countActions(sql, key)), syncedAt };
+    }
+    return { herds, outboxes };
+  });
+}

@@ -1,0 +1,33 @@
+import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
+
+const TOAST_DURATION_MS = { success: 2500, warning: 6000, error: 6000 };
+const UNDO_DURATION_MS = 10_000;
+
+export const useDialogStore = create(() => ({ dialog: null }));
+
+/**
+ * Shows the confirmation sheet for `{ title, message, options: [{ value, label, isDestructive }],
+ * cancelLabel }`. Resolves to the chosen `value`, or to undefined on cancel.
+ */
+export function askUser(question) {
+  useDialogStore.getState().dialog?.resolve(undefined);
+  return new Promise((resolvePromise) => {
+    function resolve(value) {
+      useDialogStore.setState({ dialog: null });
+      resolvePromise(value);
+    }
+    useDialogStore.setState({ dialog: { ...question, resolve } });
+  });
+}
+
+export async function confirmWithUser({ confirmLabel, isDestructive, ...question }) {
+  const options = [{ value: true, label: confirmLabel, isDestructive }];
+  return (await askUser({ ...question, options })) === true;
+}
+
+/** `type` is `success`, `warning` or `error`. `onUndo` adds an Undo button. */
+export function showToast(message, { type = 'success', onUndo } = {}) {
+  const visibilityTime = onUndo ? UNDO_DURATION_MS : TOAST_DURATION_MS[type];
+  Toast.show({ type, text1: message, visibilityTime, props: { onUndo } });
+}

@@ -1,0 +1,89 @@
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { isEqual, omit, pickBy } from 'es-toolkit';
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { createId } from '../herd/ids.js';
+import { confirmWithUser } from './dialogs.js';
+import { discardDraft, saveDraft } from './drafts.js';
+import { useAccount, useHerd } from './useSession.js';
+import { useSubmit } from './useSubmit.js';
+
+function getChangedValues(values, initialValues) {
+  return pickBy(values, (value, name) => !isEqual(value ?? '', initialValues[name] ?? ''));
+}
+
+function confirmDiscard() {
+  return confirmWithUser({
+    title: 'Leave without saving?',
+    message: 'What you entered here will be discarded.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}
+
+/**
+ * State for a form that creates a record, or edits the one with `recordId`. It keeps a draft that
+ * reopens after the app is killed, and asks before unsaved entries are left behind.
+ *
+ * `onSave({ id, values })` runs the command and returns its outcome. For an edit, `values` holds
+ * only what the user changed, so that another phone's edits to other fields survive.
+ * `onSaved(outcome)` navigates away, by default back. Arguments of `submit` are passed on to both.
+ */
+export function useRecordForm({ table, recordId, initialValues: currentValues, onSave, onSaved }) {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const { store } = useAccount();
+  const herdId = useHerd().id;
+  const draft = route.params?.draft;
+  // A fixed id makes a repeated save an edit of the same record.
+  const [id] = useState(() => recordId ?? draft?.recordId ?? createId());
+  const [initialValues] = useState(currentValues);
+  const form = useForm({ defaultValues: { ...initialValues, ...draft?.values } });
+  const [hasEntries, setHasEntries] = useState(Boolean(draft));
+  const hasUserInput = useRef(Boolean(draft));
+  const isFinished = useRef(false);
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values, type }) => {
+          // Suggestions that the form fills in by itself are not the user's entries.
+          hasUserInput.current ||= type === 'change';
+          if (!hasUserInput.current || isFinished.current) return;
+          const changedValues = getChangedValues(values, initialValues);
+          const hasChanges = Object.keys(changedValues).length > 0;
+          const draftRoute = { name: route.name, params: omit(route.params ?? {}, ['draft']) };
+          setHasEntries(hasChanges);
+          if (!hasChanges) discardDraft(store, herdId);
+          else saveDraft(store, herdId, { route: draftRoute, recordId: id, values: changedValues });
+        },
+      }),
+    [form, store, herdId, route, id, initialValues],
+  );
+
+  /** Drops the draft and lets the screen close without a question. */
+  function finish() {
+    isFinished.current = true;
+    discardDraft(store, herdId);
+  }
+
+  usePreventRemove(hasEntries, async ({ data }) => {
+    if (!isFinished.current && !(await confirmDiscard())) return;
+    finish();
+    navigation.dispatch(data.action);
+  });
+
+  const submission = useSubmit(form, async (values, ...submitArguments) => {
+    if (isFinished.current) return;
+    const savedValues = recordId ? getChangedValues(values, initialValues) : values;
+    const outcome = await onSave({ id, values: savedValues }, ...submitArguments);
+    if (!outcome) return;
+    finish();
+    if (onSaved) onSaved(outcome, ...submitArguments);
+    else navigation.goBack();
+  });
+
+  return { ...submission, form, table, id, isNew: !recordId, finish };
+}

@@ -1,0 +1,36 @@
+import { useRef, useState } from 'react';
+import { useErrorDescriber } from './useCommand.js';
+
+/**
+ * Wraps `onSubmit(values)` for a react-hook-form `form`: a second tap during a submit is ignored,
+ * and a thrown error is shown under its fields, or above the button when it has none on screen.
+ */
+export function useSubmit(form, onSubmit) {
+  const describeError = useErrorDescriber();
+  const isSubmittingRef = useRef(false);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+
+  function showError(error) {
+    const fieldErrors = Object.entries(error.fieldErrors ?? { form: describeError(error) });
+    for (const [fieldName, message] of fieldErrors) {
+      form.setError(fieldName in form.getValues() ? fieldName : 'root', { message });
+    }
+  }
+
+  async function submit(...extraArguments) {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    setIsSubmitting(true);
+    form.clearErrors();
+    try {
+      await onSubmit(form.getValues(), ...extraArguments);
+    } catch (error) {
+      showError(error);
+    } finally {
+      isSubmittingRef.current = false;
+      setIsSubmitting(false);
+    }
+  }
+
+  return { submit, isSubmitting };
+}
