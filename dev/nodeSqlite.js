@@ -1,0 +1,28 @@
+import Database from 'better-sqlite3';
+import { memoize } from 'es-toolkit';
+
+/** The part of expo-sqlite's connection that the store uses, on better-sqlite3, for Node. */
+export function openNodeDatabase(path = ':memory:') {
+  const database = new Database(path);
+  const prepare = memoize((source) => database.prepare(source));
+
+  async function withTransactionAsync(task) {
+    database.exec('BEGIN');
+    try {
+      await task();
+      database.exec('COMMIT');
+    } catch (error) {
+      database.exec('ROLLBACK');
+      throw error;
+    }
+  }
+
+  return {
+    execAsync: async (source) => void database.exec(source),
+    runAsync: async (source, parameters = []) => prepare(source).run(parameters),
+    getAllAsync: async (source, parameters = []) => prepare(source).all(parameters),
+    getFirstAsync: async (source, parameters = []) => prepare(source).get(parameters) ?? null,
+    closeAsync: async () => void database.close(),
+    withTransactionAsync,
+  };
+}
