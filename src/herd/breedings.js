@@ -6,7 +6,7 @@ import { getSeason } from './seasons.js';
 export const EMBRYO_AGE_DAYS = 7;
 export const MATCHING_GESTATION_DAYS = { min: 150, max: 330 };
 // Most calves arrive within this many days of the projected date.
-const GESTATION_TOLERANCE_DAYS = 10;
+export const GESTATION_TOLERANCE_DAYS = 10;
 
 /** Oldest first. */
 export function listBreedings(herd, cowId) {
@@ -50,6 +50,21 @@ export function getBreedingSeason(breeding, settings) {
   return getSeason(getWatchFrom(breeding, settings), settings);
 }
 
+/** The dates to show for a breeding. `watchFrom` is null where it equals `projectedCalving`. */
+export function getProjection(breeding, settings) {
+  const projectedCalving = getProjectedCalving(breeding, settings);
+  const watchFrom = getWatchFrom(breeding, settings);
+  return {
+    projectedCalving,
+    watchFrom: watchFrom < projectedCalving ? watchFrom : null,
+    vetEstimate: getVetEstimate(breeding, settings),
+  };
+}
+
+export function isChecked(breeding) {
+  return breeding.status === 'confirmed' || breeding.status === 'open';
+}
+
 export function isCalved(herd, breeding) {
   return herd.getLiveRecord(breeding.calfId) !== undefined;
 }
@@ -82,15 +97,17 @@ export function getBreedingDisplayStatus(herd, breeding) {
   return isAwaitingCalf && hasPregnancyEnded(herd, breeding) ? 'superseded' : status;
 }
 
-/** Days by which `birthDate` misses the due span. A dated service has a tolerance; a window has none. */
+/**
+ * Days by which `birthDate` misses the span of the service days. A dated service has a tolerance; a
+ * window has none. The vet's estimate is ignored: it dates the pregnancy, and names no sire.
+ */
 function getMatchDistance(breeding, birthDate, settings) {
-  const { firstDay, lastDay } = getDueSpan(breeding, settings);
   const distance = Math.max(
-    countDaysBetween(birthDate, firstDay),
-    countDaysBetween(lastDay, birthDate),
+    countDaysBetween(birthDate, getWatchFrom(breeding, settings)),
+    countDaysBetween(getProjectedCalving(breeding, settings), birthDate),
     0,
   );
-  const tolerance = firstDay === lastDay ? GESTATION_TOLERANCE_DAYS : 0;
+  const tolerance = hasExposureWindow(breeding) ? 0 : GESTATION_TOLERANCE_DAYS;
   return { distance, excessDistance: Math.max(distance - tolerance, 0) };
 }
 

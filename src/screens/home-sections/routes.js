@@ -1,1 +1,6 @@
-export const HOME_ROUTES = {};
+import { Home } from '../Home.js';
+
+export const HOME_ROUTES = {
+  tab: { screenName: 'Home', label: 'Home', icon: 'home' },
+  screens: { Home },
+};

@@ -1,0 +1,58 @@
+import { Button, IconButton } from '../components/Button.js';
+import { layoutStyles, Row } from '../components/Layout.js';
+import { TabScreen } from '../components/Screen.js';
+import { ScrollBody } from '../components/ScrollBody.js';
+import { QueryContent } from '../components/States.js';
+import { useHerdQuery } from '../state/useHerdQuery.js';
+import { useHerd } from '../state/useSession.js';
+import { getHomeSummary } from '../store/queries/home.js';
+import { CountTiles } from './home-sections/CountTiles.js';
+import { GettingStarted } from './home-sections/GettingStarted.js';
+import { DueNext, WatchForHeat } from './home-sections/WatchLists.js';
+
+function MainActions({ navigation }) {
+  return (
+    <>
+      <Button label="Add calving" icon="plus" onPress={() => navigation.navigate('CalvingForm')} />
+      <Row wraps>
+        <Button
+          label="Work cattle"
+          icon="fence"
+          variant="outline"
+          onPress={() => navigation.navigate('WorkCattle')}
+          style={layoutStyles.grow}
+        />
+        <Button
+          label="Search"
+          icon="magnify"
+          variant="outline"
+          onPress={() => navigation.navigate('Search')}
+          style={layoutStyles.grow}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function Home({ navigation }) {
+  const query = useHerdQuery(getHomeSummary);
+  return (
+    <TabScreen
+      title={useHerd().name}
+      action={
+        <IconButton icon="cog" label="Settings" onPress={() => navigation.navigate('Settings')} />
+      }
+    >
+      <QueryContent query={query}>
+        {(summary) => (
+          <ScrollBody isRefreshable>
+            <CountTiles summary={summary} />
+            <MainActions navigation={navigation} />
+            {summary.cowCount === 0 ? <GettingStarted /> : <DueNext cows={summary.dueCows} />}
+            <WatchForHeat cows={summary.heatWatchCows} />
+          </ScrollBody>
+        )}
+      </QueryContent>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { Icon } from '../../components/Icon.js';
+import { layoutStyles, Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { SIZES } from '../../components/theme.js';
+import { DUE_SOON_DAYS } from '../../herd/due.js';
+import { formatNumber } from '../../herd/numbers.js';
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    alignItems: 'center',
+    gap: 0,
+    paddingHorizontal: 8,
+    borderRadius: SIZES.tileRadius,
+  },
+});
+
+function CountTile({ icon, label, count, onPress }) {
+  return (
+    <Card
+      testID={`count-${label}`}
+      aria-label={`${label}: ${formatNumber(count)}`}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <Icon name={icon} size={36} />
+      <Text variant="figure">{formatNumber(count)}</Text>
+      <Text style={layoutStyles.centeredText}>{label}</Text>
+    </Card>
+  );
+}
+
+export function CountTiles({ summary }) {
+  const navigation = useNavigation();
+  const openTab = (screen, params) => navigation.navigate(`${screen}Tab`, { screen, params });
+  return (
+    <Row wraps>
+      <CountTile icon="cow" label="Cows" count={summary.cowCount} onPress={() => openTab('Cows')} />
+      <CountTile
+        icon="cow-off"
+        label="Open cows"
+        count={summary.openCowCount}
+        onPress={() => openTab('Cows', { filter: 'open' })}
+      />
+      <CountTile
+        icon="tag-heart"
+        label="Calves this season"
+        count={summary.calfCount}
+        onPress={() => openTab('Calves')}
+      />
+      <CountTile
+        icon="calendar-clock"
+        label={`Due in ${DUE_SOON_DAYS} days`}
+        count={summary.dueSoonCount}
+        onPress={() => navigation.navigate('DueList')}
+      />
+    </Row>
+  );
+}

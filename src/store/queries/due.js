@@ -1,0 +1,70 @@
+import { keyBy } from 'es-toolkit';
+import { getSireLabel } from '../../herd/animals.js';
+import { addDays, countDaysBetween } from '../../herd/dates.js';
+import { DUE_SOON_DAYS, HEAT_WATCH_DAYS, MAX_OVERDUE_DAYS, selectDueSpan } from '../../herd/due.js';
+import { describeDueStatus, formatDueSpan } from '../../herd/dueLabels.js';
+import { selectJson } from '../database.js';
+import { buildAnimalFilter, listAnimalsById, selectAnimals } from './animals.js';
+
+// One row for each cow that is due. Its parameters are the herd's key and today.
+const CURRENT_SPANS = `(SELECT herd_key, animals.id AS cow_id, sort_key,
+    value ->> 'firstDay' AS first_day, value ->> 'lastDay' AS last_day,
+    value ->> 'currentFrom' AS current_from, value ->> 'currentUntil' AS current_until
+  FROM animals, json_each(summary, '$.dueSpans') WHERE due_from IS NOT NULL)
+  WHERE herd_key = ? AND ? BETWEEN current_from AND current_until`;
+
+/** Returns cow summaries with `due` added. `clauses` is the SQL that follows `CURRENT_SPANS`. */
+async function selectDueCows(reader, clauses, parameters) {
+  const { sql, herd, herdKey, today } = reader;
+  const ids = await selectJson(
+    sql,
+    `SELECT json_quote(cow_id) AS json FROM ${CURRENT_SPANS} ${clauses}`,
+    [herdKey, today, ...parameters],
+  );
+  const cowsById = keyBy(await listAnimalsById(reader, { ids }), (cow) => cow.id);
+  const spans = ids.map((id) => selectDueSpan(cowsById[id].dueSpans, today));
+  await reader.loadRecords(spans.map((span) => span.sireId));
+  return spans.map((span, index) => ({
+    ...cowsById[ids[index]],
+    due: {
+      ...span,
+      ...describeDueStatus(span, today),
+      daysLabel: formatDueSpan(span, today),
+      sireLabel: getSireLabel(herd, span),
+    },
+  }));
+}
+
+/** Overdue cows first, then by the next day on which each may calve. Long overdue cows come last. */
+export function listDueCows(reader, { search, limit = -1 } = {}) {
+  const { herdKey, today } = reader;
+  const order = `ORDER BY last_day < ?, min(last_day, max(first_day, ?)), last_day, sort_key LIMIT ?`;
+  const orderParameters = [addDays(today, -MAX_OVERDUE_DAYS), today, limit];
+  if (!search) return selectDueCows(reader, order, orderParameters);
+  const { where, parameters } = buildAnimalFilter({ kind: 'cow', search });
+  return selectDueCows(
+    reader,
+    `AND cow_id IN (SELECT id FROM animals WHERE herd_key = ? AND ${where}) ${order}`,
+    [herdKey, ...parameters, ...orderParameters],
+  );
+}
+
+/** Cows that may calve within the next 30 days, which includes those that are overdue. */
+export async function countCowsDueSoon({ sql, herdKey, today }) {
+  const { cowCount } = await sql.getFirstAsync(
+    `SELECT count(*) AS cowCount FROM ${CURRENT_SPANS} AND first_day <= ? AND last_day >= ?`,
+    [herdKey, today, addDays(today, DUE_SOON_DAYS), addDays(today, -MAX_OVERDUE_DAYS)],
+  );
+  return cowCount;
+}
+
+/** Cows bred by AI 18–24 days ago and not checked since, with `daysSinceAi` added. */
+export async function listHeatWatchCows(reader, { limit = -1 } = {}) {
+  const { today } = reader;
+  const cows = await selectAnimals(
+    reader,
+    'pending_ai_day BETWEEN ? AND ? ORDER BY pending_ai_day, sort_key LIMIT ?',
+    [addDays(today, -HEAT_WATCH_DAYS.max), addDays(today, -HEAT_WATCH_DAYS.min), limit],
+  );
+  return cows.map((cow) => ({ ...cow, daysSinceAi: countDaysBetween(cow.pendingAiDay, today) }));
+}

@@ -1,0 +1,17 @@
+import { getSeason } from '../../herd/seasons.js';
+import { countAnimals } from './animals.js';
+import { countCowsDueSoon, listDueCows, listHeatWatchCows } from './due.js';
+
+const PREVIEW_COW_COUNT = 5;
+
+export async function getHomeSummary(reader) {
+  const season = getSeason(reader.today, reader.settings);
+  return {
+    cowCount: await countAnimals(reader, { kind: 'cow', isPresent: true }),
+    openCowCount: await countAnimals(reader, { kind: 'cow', status: 'open' }),
+    calfCount: await countAnimals(reader, { kind: 'calf', season }),
+    dueSoonCount: await countCowsDueSoon(reader),
+    dueCows: await listDueCows(reader, { limit: PREVIEW_COW_COUNT }),
+    heatWatchCows: await listHeatWatchCows(reader, { limit: PREVIEW_COW_COUNT }),
+  };
+}
