@@ -1,0 +1,44 @@
+import { sum } from 'es-toolkit';
+import { formatCell } from '../../herd/reports/cells.js';
+
+// Widths are estimated from character counts, because a virtualized row cannot be measured.
+export const CELL_PADDING = 6;
+const CHARACTER_WIDTH = 10;
+const HEADER_CHARACTER_WIDTH = 9;
+const DAY_WIDTH = 108;
+const MIN_COLUMN_WIDTH = 48;
+const MAX_TEXT_WIDTH = 190;
+const MAX_FIRST_COLUMN_SHARE = 0.4;
+
+function estimateValueWidth(column, rows) {
+  if (column.type === 'day') return DAY_WIDTH;
+  let textLength = 0;
+  let largestNumber = 0;
+  for (const row of rows) {
+    const value = row[column.key];
+    if (typeof value === 'number') largestNumber = Math.max(largestNumber, Math.abs(value));
+    else if (value) textLength = Math.max(textLength, value.length);
+  }
+  const length = Math.max(textLength, formatCell(column, largestNumber).length);
+  return Math.min(length * CHARACTER_WIDTH, MAX_TEXT_WIDTH);
+}
+
+/** A header has two lines, so it needs the width of its best break between words. */
+function estimateHeaderWidth(column) {
+  const words = (column.shortLabel ?? column.label).split(' ');
+  const lineLengths = words.map((word, index) =>
+    Math.max(words.slice(0, index).join(' ').length, words.slice(index).join(' ').length),
+  );
+  return Math.min(...lineLengths) * HEADER_CHARACTER_WIDTH + CELL_PADDING;
+}
+
+/** Returns a width for each column. Columns stretch evenly to fill `viewportWidth`. */
+export function computeColumnWidths(columns, rows, { viewportWidth, fontScale }) {
+  const widths = columns.map((column) => {
+    const textWidth = Math.max(estimateValueWidth(column, rows), estimateHeaderWidth(column));
+    return Math.max((column.width ?? textWidth) * fontScale + 2 * CELL_PADDING, MIN_COLUMN_WIDTH);
+  });
+  widths[0] = Math.min(widths[0], viewportWidth * MAX_FIRST_COLUMN_SHARE);
+  const extraWidth = Math.max(viewportWidth - sum(widths), 0) / columns.length;
+  return widths.map((width) => width + extraWidth);
+}
