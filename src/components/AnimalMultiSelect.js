@@ -1,0 +1,88 @@
+import { difference, union, xor } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatNumber } from '../herd/numbers.js';
+import { useHerdQuery } from '../state/useHerdQuery.js';
+import { usePagedQuery } from '../state/usePagedQuery.js';
+import { listAnimals, listPastures } from '../store/queries/animals.js';
+import { listAnimalIds } from '../store/queries/selection.js';
+import { AnimalCard } from './AnimalCard.js';
+import { Button } from './Button.js';
+import { Dropdown } from './Dropdown.js';
+import { layoutStyles, Row } from './Layout.js';
+import { List } from './List.js';
+import { FilterBar, SearchInput } from './SearchBar.js';
+import { EmptyState } from './States.js';
+import { Text } from './Text.js';
+import { SIZES } from './theme.js';
+
+const ALL_PASTURES = { value: null, label: 'All pastures' };
+
+const styles = StyleSheet.create({ selectionBar: { paddingLeft: SIZES.gutter, paddingRight: 2 } });
+
+function SelectionBar({ filters, selectedIds, onChange }) {
+  const { data: shownIds = [], isCurrent } = useHerdQuery(listAnimalIds, filters);
+  const areAllSelected = difference(shownIds, selectedIds).length === 0;
+  const combineIds = areAllSelected ? difference : union;
+  return (
+    <Row style={styles.selectionBar}>
+      <Text variant="strong" aria-live="polite" style={layoutStyles.fill}>
+        {formatNumber(selectedIds.length)} selected
+      </Text>
+      {shownIds.length > 0 ? (
+        <Button
+          variant="plain"
+          label={`${areAllSelected ? 'Clear' : 'Select'} all ${formatNumber(shownIds.length)}`}
+          disabled={!isCurrent}
+          onPress={() => onChange(combineIds(selectedIds, shownIds))}
+        />
+      ) : null}
+    </Row>
+  );
+}
+
+/**
+ * A searchable checklist of the animals of one `kind` that are still here. It fills its parent and
+ * scrolls by itself, so put it in a `Screen` or a tall `Sheet`, not in a scroll view.
+ *
+ * `onChange` receives the new array of `selectedIds`. `filters` are those of `listAnimals`, whose
+ * `search` and `pasture` the user can then change. `children` are added to the filter bar.
+ */
+export function AnimalMultiSelect({ kind, filters, selectedIds, onChange, children }) {
+  const [search, setSearch] = useState(filters?.search ?? '');
+  const [pasture, setPasture] = useState(filters?.pasture ?? null);
+  const shownFilters = { isPresent: true, ...filters, kind, search, pasture };
+  const query = usePagedQuery(listAnimals, shownFilters);
+  const { data: pastures = [] } = useHerdQuery(listPastures);
+  const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
+  return (
+    <>
+      <FilterBar>
+        <SearchInput value={search} onChangeText={setSearch} />
+        {pastures.length > 0 ? (
+          <Dropdown
+            isFilter
+            label="Pasture"
+            options={[ALL_PASTURES, ...pastures.map((name) => ({ value: name, label: name }))]}
+            value={pasture}
+            onChange={setPasture}
+          />
+        ) : null}
+        {children}
+      </FilterBar>
+      <SelectionBar filters={shownFilters} selectedIds={selectedIds} onChange={onChange} />
+      <List
+        query={query}
+        isRefreshable={false}
+        renderItem={(animal) => (
+          <AnimalCard
+            animal={animal}
+            isSelected={selectedIdSet.has(animal.id)}
+            onPress={() => onChange(xor(selectedIds, [animal.id]))}
+          />
+        )}
+        empty={<EmptyState icon="magnify" title={`No ${kind} found`} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { selectJson } from '../database.js';
+import { buildAnimalFilter } from './animals.js';
+
+/** The ids of all animals that match `filters`, without reading their summaries. */
+export function listAnimalIds({ sql, herdKey }, filters) {
+  const { where, parameters } = buildAnimalFilter(filters);
+  return selectJson(
+    sql,
+    `SELECT json_quote(id) AS json FROM animals WHERE herd_key = ? AND ${where}`,
+    [herdKey, ...parameters],
+  );
+}
