@@ -1,3 +1,18 @@
+/** Trigger statements that mark the animals to which `row` (OLD or NEW) belongs. */
+function buildStaleMarkStatements(row) {
+  return `
+    INSERT INTO stale_animals
+    SELECT ${row}.herd_key,
+      ${row}.table_name <> 'healthEvents' OR ${row}.fields ->> '$.animalKind' IS NOT 'calf',
+      coalesce(${row}.parent_id, ${row}.id)
+    WHERE ${row}.table_name IN ('cows', 'bulls', 'calves', 'breedings', 'healthEvents')
+    ON CONFLICT DO NOTHING;
+    INSERT INTO stale_animals SELECT ${row}.herd_key, 1, ${row}.recipient_id
+    WHERE ${row}.recipient_id IS NOT NULL ON CONFLICT DO NOTHING;
+    INSERT INTO stale_animals SELECT ${row}.herd_key, 1, ${row}.foster_id
+    WHERE ${row}.foster_id IS NOT NULL ON CONFLICT DO NOTHING;`;
+}
+
 // Append only. `PRAGMA user_version` is the number of migrations applied.
 const MIGRATIONS = [
   `
@@ -88,7 +103,8 @@ const MIGRATIONS = [
     UNIQUE (herd_key, id)
   );
   CREATE INDEX animals_by_kind
-    ON animals (herd_key, kind, season DESC, sort_key, is_present, status, pasture, search_text);
+    ON animals (herd_key, kind, season DESC, sort_key, is_present, status, pasture, search_text,
+      electronic_id);
   CREATE INDEX animals_by_status ON animals (herd_key, kind, status, season);
   CREATE INDEX animals_by_tag ON animals (herd_key, tag_key, kind, is_present);
   CREATE INDEX animals_by_sire ON animals (herd_key, sire_key, kind, season) WHERE sire_key IS NOT NULL;
@@ -111,36 +127,36 @@ const MIGRATIONS = [
   ) WITHOUT ROWID;
   CREATE INDEX breeding_summaries_by_season ON breeding_summaries (herd_key, season, date, status);
 
-  CREATE TABLE stale_animals (herd_key INTEGER NOT NULL, id TEXT NOT NULL, UNIQUE (id, herd_key));
+  -- Animals whose cached rows are out of date. A cow's mark also covers her calves.
+  CREATE TABLE stale_animals (
+    herd_key INTEGER NOT NULL,
+    is_adult INTEGER NOT NULL,
+    id TEXT NOT NULL,
+    PRIMARY KEY (herd_key, is_adult, id)
+  ) WITHOUT ROWID;
 
-  CREATE TRIGGER records_inserted AFTER INSERT ON records
-  WHEN NEW.table_name IN ('cows', 'bulls', 'calves', 'breedings', 'healthEvents') BEGIN
-    INSERT INTO stale_animals VALUES (NEW.herd_key, coalesce(NEW.parent_id, NEW.id))
+  CREATE TRIGGER records_inserted AFTER INSERT ON records BEGIN
+    ${buildStaleMarkStatements('NEW')}
+  END;
+
+  CREATE TRIGGER records_updated AFTER UPDATE OF fields ON records WHEN NEW.fields <> OLD.fields BEGIN
+    ${buildStaleMarkStatements('OLD')}
+    ${buildStaleMarkStatements('NEW')}
+  END;
+
+  CREATE TRIGGER records_deleted AFTER DELETE ON records BEGIN
+    ${buildStaleMarkStatements('OLD')}
+    INSERT INTO stale_animals
+    VALUES (OLD.herd_key, 0, coalesce(OLD.fields ->> '$.sourceCalfId', OLD.id))
     ON CONFLICT DO NOTHING;
-  END;
-
-  CREATE TRIGGER records_updated AFTER UPDATE OF fields ON records
-  WHEN NEW.fields <> OLD.fields
-    AND NEW.table_name IN ('cows', 'bulls', 'calves', 'breedings', 'healthEvents') BEGIN
-    INSERT INTO stale_animals
-    SELECT NEW.herd_key, column1
-    FROM (VALUES (coalesce(NEW.parent_id, NEW.id)), (OLD.parent_id), (OLD.recipient_id))
-    WHERE column1 IS NOT NULL ON CONFLICT DO NOTHING;
-  END;
-
-  CREATE TRIGGER records_deleted AFTER DELETE ON records
-  WHEN OLD.table_name IN ('cows', 'bulls', 'calves', 'breedings', 'healthEvents') BEGIN
-    INSERT INTO stale_animals
-    SELECT OLD.herd_key, column1
-    FROM (VALUES (OLD.id), (OLD.parent_id), (OLD.recipient_id), (OLD.fields ->> '$.sourceCalfId'))
-    WHERE column1 IS NOT NULL ON CONFLICT DO NOTHING;
   END;
 
   CREATE TRIGGER herd_settings_updated AFTER UPDATE OF fields ON records
   WHEN NEW.table_name = 'herds'
     AND json_extract(NEW.fields, '$.gestationDays', '$.seasonStartMonth')
       <> json_extract(OLD.fields, '$.gestationDays', '$.seasonStartMonth') BEGIN
-    INSERT INTO stale_animals SELECT herd_key, id FROM animals WHERE herd_key = NEW.herd_key
+    INSERT INTO stale_animals
+    SELECT herd_key, kind <> 'calf', id FROM animals WHERE herd_key = NEW.herd_key
     ON CONFLICT DO NOTHING;
   END;
   `,

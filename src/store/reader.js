@@ -104,7 +104,7 @@ export function createReader(sql, herdState, today) {
 }
 
 /** A calf's cows, and the other record of a heifer that was added to the cows. */
-export function listRelativeIds(animal) {
+function listRelativeIds(animal) {
   const { damId, recipId, fosterId, promotedCowId, sourceCalfId } = animal;
   return [damId, recipId, fosterId, promotedCowId, sourceCalfId].filter(Boolean);
 }

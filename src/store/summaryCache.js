@@ -5,7 +5,6 @@ import { ANIMAL_KINDS } from '../herd/records.js';
 import { summarizeAnimal } from '../herd/summaries.js';
 import { getTagSortKey, normalizeElectronicId, normalizeTag } from '../herd/tags.js';
 import { insertRows, JSON_LIST, selectJson } from './database.js';
-import { listRelativeIds } from './reader.js';
 
 // Small enough that other queries and rendering interleave with a whole-herd refresh.
 const REFRESH_BATCH_SIZE = 250;
@@ -47,14 +46,10 @@ function listCalfIds(herd, cowIds) {
 /** Loads every animal whose summary can depend on one of `staleIds`, and returns their ids. */
 async function loadAffectedAnimals({ herd, loadFamilies }, staleIds) {
   const staleAnimals = await loadFamilies(staleIds);
-  // The triggers mark a calf through its dam, so its other relatives are found through her.
-  const staleCalves = listCalfIds(herd, staleIds).map(herd.getRecord);
-  const relativeIds = [...staleAnimals, ...staleCalves].flatMap(listRelativeIds);
-  await loadFamilies(relativeIds);
-  const birthCowIds = [...staleAnimals, ...staleCalves].map((calf) => calf.recipId ?? calf.damId);
-  const calfIds = listCalfIds(herd, uniq([...staleIds, ...birthCowIds]));
-  await loadFamilies(calfIds);
-  return uniq([...staleIds, ...relativeIds, ...calfIds]);
+  const heiferIds = staleAnimals.map((animal) => animal.promotedCowId ?? animal.sourceCalfId);
+  const dependentIds = [...heiferIds.filter(Boolean), ...listCalfIds(herd, staleIds)];
+  await loadFamilies(dependentIds);
+  return uniq([...staleIds, ...dependentIds]);
 }
 
 async function writeSummaries({ sql, herd, herdKey }, animalIds) {
@@ -80,11 +75,12 @@ async function writeSummaries({ sql, herd, herdKey }, animalIds) {
   await insertRows(sql, 'breeding_summaries', breedingRows);
 }
 
-/** The next batch of animals that the triggers on `records` have marked, most recent first. */
+/** The next batch of animals that the triggers on `records` have marked: adults, newest first. */
 export function listStaleIds(sql, herdKey) {
   return selectJson(
     sql,
-    'SELECT json_quote(id) AS json FROM stale_animals WHERE herd_key = ? ORDER BY rowid DESC LIMIT ?',
+    `SELECT json_quote(id) AS json FROM stale_animals WHERE herd_key = ?
+     ORDER BY is_adult DESC, id DESC LIMIT ?`,
     [herdKey, REFRESH_BATCH_SIZE],
   );
 }
@@ -92,10 +88,12 @@ export function listStaleIds(sql, herdKey) {
 export async function refreshSummaries(reader, staleIds) {
   const affectedIds = await loadAffectedAnimals(reader, staleIds);
   await writeSummaries(reader, affectedIds);
-  // A mark also stands for the animal's relatives, so it is cleared only where they were included.
-  const refreshedIds = [...staleIds, ...listCalfIds(reader.herd, staleIds)];
-  await reader.sql.runAsync(`DELETE FROM stale_animals WHERE herd_key = ? AND id IN ${JSON_LIST}`, [
-    reader.herdKey,
-    JSON.stringify(refreshedIds),
-  ]);
+  // A promoted heifer's own mark stays, because it also stands for her cow record.
+  const refreshedCalfIds = listCalfIds(reader.herd, staleIds).filter(
+    (id) => !reader.herd.getRecord(id).promotedCowId,
+  );
+  await reader.sql.runAsync(
+    `DELETE FROM stale_animals WHERE herd_key = ? AND is_adult IN (0, 1) AND id IN ${JSON_LIST}`,
+    [reader.herdKey, JSON.stringify([...staleIds, ...refreshedCalfIds])],
+  );
 }

@@ -5,19 +5,20 @@ import { JSON_LIST, selectJson } from '../database.js';
 // Fewer digits would match the tail of unrelated 15-digit ids.
 const MIN_ELECTRONIC_ID_SEARCH_LENGTH = 5;
 
+async function selectSummaries(reader, query, parameters) {
+  const summaries = await selectJson(reader.sql, query, parameters);
+  await reader.loadRecords(summaries.map((summary) => summary.sireId));
+  for (const summary of summaries) summary.sireLabel = getSireLabel(reader.herd, summary);
+  return summaries;
+}
+
 /**
  * Returns cached summaries (see `summarizeAnimal`) with `sireLabel` added. `clauses` is the SQL
  * that follows `WHERE herd_key = ? AND`, on the `animals` table.
  */
-export async function selectAnimals(reader, clauses, parameters = []) {
-  const summaries = await selectJson(
-    reader.sql,
-    `SELECT summary AS json FROM animals WHERE herd_key = ? AND ${clauses}`,
-    [reader.herdKey, ...parameters],
-  );
-  await reader.loadRecords(summaries.map((summary) => summary.sireId));
-  for (const summary of summaries) summary.sireLabel = getSireLabel(reader.herd, summary);
-  return summaries;
+export function selectAnimals(reader, clauses, parameters = []) {
+  const query = `SELECT summary AS json FROM animals WHERE herd_key = ? AND ${clauses}`;
+  return selectSummaries(reader, query, [reader.herdKey, ...parameters]);
 }
 
 function buildSearchCondition(search) {
@@ -64,9 +65,11 @@ export function listAnimals(reader, { limit = -1, ...filters }) {
   const rankingParameters = search ? [`${search}\n`, search] : [];
   const order = `ORDER BY ${ranking} season DESC, sort_key, is_present DESC`;
   // The inner query sorts on the covering index, so only the returned summaries are read.
-  return selectAnimals(
+  return selectSummaries(
     reader,
-    `rowid IN (SELECT rowid FROM animals WHERE herd_key = ? AND ${where} ${order} LIMIT ?) ${order}`,
+    `SELECT summary AS json FROM animals WHERE rowid IN (
+       SELECT rowid FROM animals WHERE herd_key = ? AND ${where} ${order} LIMIT ?
+     ) ${order}`,
     [reader.herdKey, ...parameters, ...rankingParameters, limit, ...rankingParameters],
   );
 }

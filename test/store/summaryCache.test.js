@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { range, sortBy } from 'es-toolkit';
+import fc from 'fast-check';
+import { createLocalHerd } from '../../dev/localHerd.js';
+import { addDays } from '../../src/herd/dates.js';
+import { createId } from '../../src/herd/ids.js';
+import { ANIMAL_KINDS } from '../../src/herd/records.js';
+import { summarizeAnimal } from '../../src/herd/summaries.js';
+import { selectJson } from '../../src/store/database.js';
+
+const [cowIds, calfIds, breedingIds, eventIds] = [4, 5, 3, 3].map((count) =>
+  range(count).map(() => createId()),
+);
+
+const pickFrom = (values) => fc.constantFrom(...values);
+const sometimes = (arbitrary) => fc.oneof(fc.constant(null), fc.constant(null), arbitrary);
+const dayFrom = (firstDay, dayCount) => fc.nat(dayCount).map((offset) => addDays(firstDay, offset));
+const deleted = pickFrom([false, false, false, true]);
+
+function buildWrite(table, ids, fields) {
+  return fc.record({ table: fc.constant(table), id: pickFrom(ids), fields });
+}
+
+const writeArbitrary = fc.oneof(
+  buildWrite(
+    'cows',
+    cowIds,
+    fc.record({
+      tag: pickFrom(['1', '2']),
+      birthDate: dayFrom('2019-01-01', 1500),
+      pasture: pickFrom(['North', 'South']),
+      deleted,
+    }),
+  ),
+  buildWrite(
+    'calves',
+    calfIds,
+    fc.record({
+      damId: fc.option(pickFrom(cowIds)),
+      recipId: sometimes(pickFrom(cowIds)),
+      fosterId: sometimes(pickFrom(cowIds)),
+      sex: fc.constant('heifer'),
+      birthDate: dayFrom('2025-03-01', 6),
+      weanDate: sometimes(dayFrom('2025-09-01', 30)),
+      weanWeight: fc.integer({ min: 400, max: 700 }),
+      deleted,
+    }),
+  ),
+  buildWrite(
+    'breedings',
+    breedingIds,
+    fc.record({
+      cowId: pickFrom(cowIds),
+      method: fc.constant('ai'),
+      date: dayFrom('2024-05-01', 500),
+      status: pickFrom(['pending', 'confirmed', 'open']),
+      deleted,
+    }),
+  ),
+  buildWrite(
+    'healthEvents',
+    eventIds,
+    fc
+      .record({
+        animalId: pickFrom([...cowIds, ...calfIds]),
+        date: dayFrom('2025-04-01', 99),
+        withdrawalDays: fc.nat(30),
+        deleted,
+      })
+      .map((event) => ({ ...event, animalKind: cowIds.includes(event.animalId) ? 'cow' : 'calf' })),
+  ),
+);
+
+// The first calf and the first cow are one promoted heifer.
+const FIXED_FIELDS = {
+  [calfIds[0]]: { promotedCowId: cowIds[0] },
+  [cowIds[0]]: { sourceCalfId: calfIds[0] },
+};
+
+async function writeUnvalidated(context, { table, id, fields }) {
+  await context.loadRecord(id);
+  context.startAction('Write');
+  context.writeFields(table, id, { ...fields, ...FIXED_FIELDS[id] });
+}
+
+async function computeAllSummaries(reader) {
+  await reader.loadWhere('true', []);
+  const animals = Object.keys(ANIMAL_KINDS).flatMap(reader.herd.listRecords);
+  const summaries = animals.map((animal) => summarizeAnimal(reader.herd, animal));
+  return JSON.parse(JSON.stringify(sortBy(summaries, ['id'])));
+}
+
+function listCachedSummaries({ sql }) {
+  return selectJson(sql, 'SELECT summary AS json FROM animals ORDER BY id');
+}
+
+test('after any sequence of writes, the cache equals summaries computed from every record', async () => {
+  const property = fc.asyncProperty(
+    fc.array(writeArbitrary, { minLength: 20, maxLength: 40 }),
+    async (writes) => {
+      const herd = await createLocalHerd();
+      for (const write of writes) {
+        await herd.runCommand(writeUnvalidated, write);
+        assert.deepEqual(
+          await herd.runQuery(listCachedSummaries),
+          await herd.runQuery(computeAllSummaries),
+        );
+      }
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 40 });
+});
