@@ -1,4 +1,5 @@
 import { HttpError } from '../errors.js';
+import { ID_PATTERN } from '../schemas.js';
 
 export function createNotMemberError() {
   return new HttpError(403, 'not_member', 'You are not a member of this herd.');
@@ -23,4 +24,20 @@ export async function resolveHerdId(pool, herdId, userId) {
     throw new HttpError(400, 'herd_required', 'herdId is required for a user with several herds');
   }
   return rows[0].herd_id;
+}
+
+/** An `onRequest` hook for a route under `/herds/:herdId`. Sets `request.user.role`. */
+export async function authorizeMember({ server, params, user }) {
+  if (!ID_PATTERN.test(params.herdId)) throw createNotMemberError();
+  user.role = await requireMember(server.services.pool, params.herdId, user.id);
+}
+
+export function createOwnerOnlyError() {
+  return new HttpError(403, 'owner_only', 'Only the herd’s owner can do this.');
+}
+
+/** As `authorizeMember`, for a route that helpers may not use. */
+export async function authorizeOwner(request) {
+  await authorizeMember(request);
+  if (request.user.role !== 'owner') throw createOwnerOnlyError();
 }

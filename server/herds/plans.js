@@ -1,4 +1,6 @@
+import { PLANS } from '../../src/herd/plans.js';
 import { runTransaction } from '../database.js';
+import { HttpError } from '../errors.js';
 import { openHerdWriter } from '../sync/herdWriter.js';
 
 /** Stores the plan, and writes it to the herd's synced row so that every phone pulls it. */
@@ -9,4 +11,19 @@ export function setHerdPlan(pool, { herdId, plan, userId = null }) {
     await writer.writeServerFields('herds', herdId, { plan });
     await writer.flush();
   });
+}
+
+/** Sets the plan that `receiptChecker` reports for the store's `receipt`, and returns it. */
+export async function applyPurchase({ pool, receiptChecker }, { herdId, userId, receipt }) {
+  if (!receiptChecker) {
+    const message = 'Purchases are unavailable. Your plan has not changed.';
+    throw new HttpError(403, 'purchases_unavailable', message);
+  }
+  const purchase = await receiptChecker.checkReceipt({ receipt, herdId });
+  if (!PLANS.includes(purchase?.plan)) {
+    const message = 'The purchase could not be confirmed. Your plan has not changed.';
+    throw new HttpError(403, 'purchase_refused', message);
+  }
+  await setHerdPlan(pool, { herdId, userId, plan: purchase.plan });
+  return purchase.plan;
 }
