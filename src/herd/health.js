@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { addDays, formatDay, getLatestDay } from './dates.js';
+import { formatCount } from './numbers.js';
 
 /** Returns null when the withdrawal days are unknown. */
 export function getWithdrawalEnd(event) {
@@ -27,4 +28,13 @@ export function isUnderWithdrawal(withdrawalEnd, day) {
 
 export function describeWithdrawal(withdrawalEnd) {
   return `Withdrawal until ${formatDay(withdrawalEnd)}`;
+}
+
+/** What one event's withdrawal means on `day`. Returns null for an event with no product. */
+export function describeEventWithdrawal(event, day) {
+  if (event.withdrawalDays == null) return event.product ? 'Not known' : null;
+  if (event.withdrawalDays === 0) return 'None';
+  const withdrawalEnd = getWithdrawalEnd(event);
+  const state = isUnderWithdrawal(withdrawalEnd, day) ? 'ends' : 'ended';
+  return `${formatCount(event.withdrawalDays, 'day')}, ${state} ${formatDay(withdrawalEnd)}`;
 }

@@ -1,1 +1,3 @@
-export const HEALTH_ROUTES = {};
+import { HealthEventForm } from './HealthEventForm.js';
+
+export const HEALTH_ROUTES = { fullScreens: { HealthEventForm } };

@@ -1,1 +1,4 @@
-export const SETTINGS_ROUTES = {};
+import { HerdSettingsForm } from './HerdSettingsForm.js';
+import { Settings } from './Settings.js';
+
+export const SETTINGS_ROUTES = { screens: { Settings }, fullScreens: { HerdSettingsForm } };

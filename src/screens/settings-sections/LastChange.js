@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { LinkRow } from '../../components/LinkRow.js';
+import { formatInstant } from '../../herd/instants.js';
+import { useHerdQuery } from '../../state/useHerdQuery.js';
+import { useAccount } from '../../state/useSession.js';
+import { getLastChange } from '../../store/queries/recordHistory.js';
+
+/**
+ * Who last changed a record and when; opens its history. An edit form passes `replacesScreen`,
+ * because its fields would not follow a value that is put back.
+ */
+export function LastChange({ recordId, replacesScreen }) {
+  const navigation = useNavigation();
+  const { userId } = useAccount().store;
+  const { data: change } = useHerdQuery(getLastChange, { recordId, userId });
+  if (!change) return null;
+
+  function openHistory() {
+    if (replacesScreen) navigation.replace('RecordHistory', { recordId });
+    else navigation.push('RecordHistory', { recordId });
+  }
+
+  const syncNote = change.isPending ? ' (not synced yet)' : '';
+  return (
+    <LinkRow
+      icon="history"
+      label="History"
+      detail={`Last changed by ${change.authorName}, ${formatInstant(change.time)}${syncNote}`}
+      onPress={openHistory}
+    />
+  );
+}
