@@ -1,1 +1,3 @@
-export const TRANSFER_ROUTES = {};
+import { HerdCopy } from './HerdCopy.js';
+
+export const TRANSFER_ROUTES = { screens: { HerdCopy } };
