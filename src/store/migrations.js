@@ -44,6 +44,8 @@ const MIGRATIONS = [
     recipient_id TEXT AS (CASE table_name WHEN 'calves' THEN fields ->> '$.recipId' END) STORED,
     foster_id TEXT AS (CASE table_name WHEN 'calves' THEN fields ->> '$.fosterId' END) STORED,
     group_id TEXT AS (CASE table_name WHEN 'breedings' THEN fields ->> '$.groupId' END) STORED,
+    straw_delta INTEGER AS (CASE WHEN table_name = 'tankMovements'
+      AND fields ->> '$.deleted' IS NOT TRUE THEN fields ->> '$.delta' END) STORED,
     UNIQUE (herd_key, id)
   );
   CREATE INDEX records_by_table ON records (herd_key, table_name);
@@ -51,6 +53,7 @@ const MIGRATIONS = [
   CREATE INDEX records_by_recipient ON records (herd_key, recipient_id) WHERE recipient_id IS NOT NULL;
   CREATE INDEX records_by_foster ON records (herd_key, foster_id) WHERE foster_id IS NOT NULL;
   CREATE INDEX records_by_group ON records (herd_key, group_id) WHERE group_id IS NOT NULL;
+  CREATE INDEX records_by_lot ON records (herd_key, parent_id, straw_delta) WHERE straw_delta IS NOT NULL;
 
   CREATE TABLE outbox (
     sequence INTEGER PRIMARY KEY,
@@ -126,6 +129,17 @@ const MIGRATIONS = [
     PRIMARY KEY (herd_key, cow_id, id)
   ) WITHOUT ROWID;
   CREATE INDEX breeding_summaries_by_season ON breeding_summaries (herd_key, season, date, status);
+
+  CREATE TABLE due_spans (
+    herd_key INTEGER NOT NULL,
+    cow_id TEXT NOT NULL,
+    current_from TEXT NOT NULL,
+    current_until TEXT NOT NULL,
+    first_day TEXT NOT NULL,
+    last_day TEXT NOT NULL,
+    sort_key TEXT NOT NULL,
+    PRIMARY KEY (herd_key, cow_id, current_from)
+  ) WITHOUT ROWID;
 
   -- Animals whose cached rows are out of date. A cow's mark also covers her calves.
   CREATE TABLE stale_animals (

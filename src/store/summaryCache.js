@@ -52,27 +52,47 @@ async function loadAffectedAnimals({ herd, loadFamilies }, staleIds) {
   return uniq([...staleIds, ...dependentIds]);
 }
 
-async function writeSummaries({ sql, herd, herdKey }, animalIds) {
-  const parameters = [herdKey, JSON.stringify(animalIds)];
-  await sql.runAsync(`DELETE FROM animals WHERE herd_key = ? AND id IN ${JSON_LIST}`, parameters);
-  await sql.runAsync(
-    `DELETE FROM breeding_summaries WHERE herd_key = ? AND cow_id IN ${JSON_LIST}`,
-    parameters,
-  );
-  const animals = animalIds.map(herd.getLiveRecord).filter((record) => ANIMAL_KINDS[record?.table]);
-  const animalRows = animals.map((animal) => toAnimalRow(herdKey, summarizeAnimal(herd, animal)));
-  const breedingRows = animals
-    .flatMap((animal) => herd.listLinked('breedings', 'cowId', animal.id))
-    .map((breeding) => ({
-      herd_key: herdKey,
-      cow_id: breeding.cowId,
-      id: breeding.id,
-      status: getBreedingDisplayStatus(herd, breeding),
-      date: breeding.date,
-      season: getBreedingSeason(breeding, herd.settings),
-    }));
-  await insertRows(sql, 'animals', animalRows);
-  await insertRows(sql, 'breeding_summaries', breedingRows);
+function listBreedingRows({ herd, herdKey }, cowId) {
+  return herd.listLinked('breedings', 'cowId', cowId).map((breeding) => ({
+    herd_key: herdKey,
+    cow_id: cowId,
+    id: breeding.id,
+    status: getBreedingDisplayStatus(herd, breeding),
+    date: breeding.date,
+    season: getBreedingSeason(breeding, herd.settings),
+  }));
+}
+
+function listDueSpanRows(herdKey, summary) {
+  return (summary.dueSpans ?? []).map((span) => ({
+    herd_key: herdKey,
+    cow_id: summary.id,
+    current_from: span.currentFrom,
+    current_until: span.currentUntil,
+    first_day: span.firstDay,
+    last_day: span.lastDay,
+    sort_key: getTagSortKey(summary.tag),
+  }));
+}
+
+async function writeSummaries(reader, animalIds) {
+  const { sql, herd, herdKey } = reader;
+  const summaries = animalIds
+    .map(herd.getLiveRecord)
+    .filter((record) => ANIMAL_KINDS[record?.table])
+    .map((animal) => summarizeAnimal(herd, animal));
+
+  async function replaceRows(tableName, idColumn, listRows) {
+    await sql.runAsync(
+      `DELETE FROM ${tableName} WHERE herd_key = ? AND ${idColumn} IN ${JSON_LIST}`,
+      [herdKey, JSON.stringify(animalIds)],
+    );
+    await insertRows(sql, tableName, summaries.flatMap(listRows));
+  }
+
+  await replaceRows('animals', 'id', (summary) => [toAnimalRow(herdKey, summary)]);
+  await replaceRows('breeding_summaries', 'cow_id', ({ id }) => listBreedingRows(reader, id));
+  await replaceRows('due_spans', 'cow_id', (summary) => listDueSpanRows(herdKey, summary));
 }
 
 /** The next batch of animals that the triggers on `records` have marked: adults, newest first. */
