@@ -6,6 +6,8 @@ import { getLatestWithdrawalEnd } from './health.js';
 import { listCountedWeanings } from './productivity.js';
 import { getTraitWeights } from './ratios.js';
 import { ANIMAL_KINDS } from './records.js';
+import { isDamMature } from './reports/calvingPeriods.js';
+import { isLostBeforeWeaning } from './reports/calfOutcomes.js';
 import { getSeason } from './seasons.js';
 import { computeAdjustedWeights } from './weights.js';
 
@@ -16,6 +18,7 @@ function summarizeCow(herd, cow) {
     damTag: cow.damTag,
     calvingCount: calvings.length,
     lastCalvingDate: calvings.at(-1)?.date,
+    hasLostLastCalf: calvings.at(-1)?.calves.every(isLostBeforeWeaning),
     calvingInterval: computeCalvingInterval(calvings),
     countedWeanings: listCountedWeanings(herd, cow.id),
     dueSpans: listDueSpans(herd, cow),
@@ -39,6 +42,7 @@ function summarizeCalf(herd, calf) {
     sex: calf.sex,
     damTag: getDamTag(herd, calf),
     birthCowId: getBirthCowId(calf),
+    isDamMature: isDamMature(herd, calf),
     birthWeight: calf.birthWeight,
     weanDate: calf.weanDate,
     weanWeight: calf.weanWeight,

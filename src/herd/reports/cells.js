@@ -1,17 +1,34 @@
 import { memoize } from 'es-toolkit';
 import { formatDay } from '../dates.js';
-import { formatNumber, NOT_RECORDED } from '../numbers.js';
-import { getTagSortKey } from '../tags.js';
+import { formatNumber, NOT_RECORDED, roundNumber } from '../numbers.js';
+import { compareText, getTagSortKey } from '../tags.js';
 
 // A column is `{ key, label, shortLabel?, type?, decimalCount? }`, where `type` is `text` (the
 // default), `number` or `day`. A row holds each column's unrounded value under the column's `key`.
+// A number column with `isExact` holds values that users entered, which are never rounded.
+
+// Values that differ only by floating-point error must tie, in any order of summation.
+const SORT_DECIMAL_COUNT = 6;
 
 // A table repeats few days many times, and formatting a day is slow.
 const formatRepeatedDay = memoize(formatDay);
 
+/** The value as files and the API carry it: a number is rounded as it is on screen. */
+export function roundCell(column, value) {
+  if (typeof value !== 'number' || column.isExact) return value ?? null;
+  return roundNumber(value, column.decimalCount);
+}
+
+function formatExactNumber(value) {
+  const [integerDigits, ...decimalDigits] = String(value).split('.');
+  return [formatNumber(Number(integerDigits)), ...decimalDigits].join('.');
+}
+
 export function formatCell(column, value) {
   if (value == null) return NOT_RECORDED;
-  if (typeof value === 'number') return formatNumber(value, column.decimalCount);
+  if (typeof value === 'number') {
+    return column.isExact ? formatExactNumber(value) : formatNumber(value, column.decimalCount);
+  }
   return column.type === 'day' ? formatRepeatedDay(value) : value;
 }
 
@@ -21,15 +38,17 @@ export function formatTotal(column, totals) {
 }
 
 function getSortKey(value) {
-  return typeof value === 'string' ? getTagSortKey(value) || null : (value ?? null);
+  if (typeof value === 'number') return roundNumber(value, SORT_DECIMAL_COUNT);
+  return getTagSortKey(value) || null;
 }
 
 /** Sorts stably by `sort` (`{ key, isDescending }`), with blank values last in both directions. */
 export function sortRows(rows, sort) {
   if (!sort) return rows;
   const direction = sort.isDescending ? -1 : 1;
+  const getCachedSortKey = memoize(getSortKey);
   return rows
-    .map((row) => ({ row, sortKey: getSortKey(row[sort.key]) }))
+    .map((row) => ({ row, sortKey: getCachedSortKey(row[sort.key]) }))
     .sort(({ sortKey: first }, { sortKey: second }) => {
       if (first === second) return 0;
       if (first === null || second === null) return first === null ? 1 : -1;
@@ -38,8 +57,19 @@ export function sortRows(rows, sort) {
     .map(({ row }) => row);
 }
 
+/** Sorts ascending by each of `keys` in turn, then by id, so that entry order has no effect. */
+export function orderRows(rows, keys) {
+  const rowsById = [...rows].sort((first, second) => compareText(first.id, second.id));
+  return keys.reduceRight((sortedRows, key) => sortRows(sortedRows, { key }), rowsById);
+}
+
 /** The sort after a tap on `column`: numbers start from the highest, and a second tap reverses. */
 export function getNextSort(sort, column) {
   const isDescending = sort?.key === column.key ? !sort.isDescending : column.type === 'number';
   return { key: column.key, isDescending };
+}
+
+/** Drops each column marked `isOptional` that is blank in every row. */
+export function omitBlankColumns(columns, rows) {
+  return columns.filter((column) => !column.isOptional || rows.some((row) => row[column.key]));
 }

@@ -1,0 +1,119 @@
+import { sum } from 'es-toolkit';
+import { formatDay } from '../dates.js';
+import { formatCount, formatNumber } from '../numbers.js';
+import { listCalfColumns, listCalfRows } from './calfRows.js';
+import { buildCalfTable } from './calfTables.js';
+import {
+  findDayOne,
+  getPeriodIndex,
+  groupBirths,
+  PERIOD_DAYS,
+  PERIOD_LABELS,
+} from './calvingPeriods.js';
+import { sortRows } from './cells.js';
+import { defineNumberColumn, defineTextColumn } from './columns.js';
+import { listExposures } from './exposures.js';
+import {
+  BENCHMARK_SOURCE,
+  BENCHMARKS,
+  buildRateFigure,
+  computePercent,
+  countWhere,
+  formatPercent,
+  markPartial,
+} from './figures.js';
+import { buildLossFigure } from './herdRates.js';
+
+const UNASSISTED_SCORE = 1;
+
+const BIRTH_COLUMNS = listCalfColumns([
+  ...['tag', 'dam', 'birthDate', 'sex', 'birthWeight', 'easeScore', 'sire', 'status'],
+  ...['donorTag', 'recipient', 'remarks', 'notes'],
+]);
+
+const PERIOD_COLUMNS = [
+  defineTextColumn('period', 'Days'),
+  defineNumberColumn('calvingCount', 'Calvings'),
+  defineNumberColumn('percent', 'Share (%)', { decimalCount: 1 }),
+  defineNumberColumn('cumulativePercent', 'By then (%)', { decimalCount: 1 }),
+  defineNumberColumn('benchmarkPercent', 'Benchmark (%)', { decimalCount: 1 }),
+];
+
+function listPeriodRows(calvings, dayOne) {
+  const counts = PERIOD_LABELS.map(() => 0);
+  for (const { date } of calvings) counts[getPeriodIndex(dayOne, date)] += 1;
+  return PERIOD_LABELS.map((period, index) => ({
+    id: period,
+    period,
+    calvingCount: counts[index],
+    percent: computePercent(counts[index], calvings.length),
+    cumulativePercent: computePercent(sum(counts.slice(0, index + 1)), calvings.length),
+    benchmarkPercent: BENCHMARKS.calvedByPeriodPercents[index],
+  }));
+}
+
+function listFigures(rows, calvings, isPartial) {
+  const countCalvings = (predicate) => countWhere(calvings, ({ births }) => births.some(predicate));
+  return [
+    {
+      label: 'Calvings',
+      value: formatNumber(calvings.length),
+      note: markPartial(formatCount(rows.length, 'calf', 'calves'), isPartial),
+      explanation: 'Calves that one cow bore within two days are one calving. A stillbirth counts.',
+    },
+    buildRateFigure({
+      label: 'Assisted',
+      definition: 'Calvings with an ease score of 2 or more, out of the calvings that were scored.',
+      count: countCalvings((row) => row.easeScore > UNASSISTED_SCORE),
+      total: countCalvings((row) => row.easeScore),
+      isPartial,
+      emptyNote: 'None scored',
+    }),
+    buildRateFigure({
+      label: 'Twins',
+      definition: 'Calvings with more than one calf, out of all calvings.',
+      count: countWhere(calvings, ({ births }) => births.length > 1),
+      total: calvings.length,
+      isPartial,
+    }),
+    buildLossFigure(rows.map((row) => row.calf)),
+  ];
+}
+
+function buildSections({ source, allRows, rows }) {
+  const dayOne = findDayOne(groupBirths(allRows));
+  const calvings = groupBirths(rows);
+  const periodRows = listPeriodRows(calvings, dayOne);
+  const isPartial = listExposures(source).some((exposure) => exposure.isAwaitingCalf);
+  return {
+    figures: listFigures(rows, calvings, isPartial),
+    chart: {
+      title: markPartial(`Calvings by ${PERIOD_DAYS}-day period`, isPartial),
+      bars: periodRows.map((row) => ({
+        label: row.period,
+        value: row.calvingCount,
+        text: formatNumber(row.calvingCount),
+        note: formatPercent(row.percent, 0),
+      })),
+      caption: dayOne && `Day 1 is ${formatDay(dayOne)}. Earlier calves count in the first period.`,
+    },
+    tables: [
+      buildCalfTable(rows, BIRTH_COLUMNS),
+      {
+        title: 'By period',
+        columns: PERIOD_COLUMNS,
+        rows: periodRows,
+        totals: { period: 'All', calvingCount: calvings.length },
+        caption: `Benchmarks: ${BENCHMARK_SOURCE}.`,
+      },
+    ],
+    notes: [],
+  };
+}
+
+export const CALVING_REPORT = {
+  title: 'Calving',
+  usesBreedings: true,
+  listRows: (source) => sortRows(listCalfRows(source), { key: 'birthDate' }),
+  buildSections,
+};

@@ -1,0 +1,103 @@
+import { range } from 'es-toolkit';
+import {
+  canExplainBirth,
+  getLastServiceDay,
+  MATCHING_GESTATION_DAYS,
+} from '../../herd/breedings.js';
+import { listBorneCalves, TWIN_WINDOW_DAYS } from '../../herd/calvings.js';
+import { getBirthCowId } from '../../herd/animals.js';
+import { addDays } from '../../herd/dates.js';
+import { listChartSeasons, listSeasonGroupKeys } from '../../herd/reports/calfCrop.js';
+import { RECENT_SEASON_COUNT } from '../../herd/reports/cowRanking.js';
+import { getSeason, getSeasonRange } from '../../herd/seasons.js';
+import { JSON_LIST, selectJson } from '../database.js';
+import { listCalfSeasons, selectAnimals } from './animals.js';
+import { loadGroupTotals } from './groupTotals.js';
+
+// Each loader returns the `source` of `buildReport`, equal to what `buildWholeHerdReport` selects.
+
+/** The cows and bulls that `records` (calves and breedings) name. */
+export function loadParents(reader, records) {
+  const linkNames = ['damId', 'recipId', 'fosterId', 'cowId', 'sireId'];
+  return reader.loadRecords(linkNames.flatMap((name) => records.map((record) => record[name])));
+}
+
+/** The birth dates of the season, widened to every calf that `breedings` can explain, and twins. */
+function getBirthRange(settings, season, breedings) {
+  const { firstDay, lastDay } = getSeasonRange(season, settings);
+  const listUniqueDays = (getDay) => [...new Set(breedings.map(getDay))].filter(Boolean);
+  const days = [
+    firstDay,
+    lastDay,
+    ...listUniqueDays(({ date }) => date).map((day) => addDays(day, MATCHING_GESTATION_DAYS.min)),
+    ...listUniqueDays(getLastServiceDay).map((day) => addDays(day, MATCHING_GESTATION_DAYS.max)),
+  ].sort();
+  return [addDays(days[0], -TWIN_WINDOW_DAYS), addDays(days.at(-1), TWIN_WINDOW_DAYS)];
+}
+
+function loadCalvesBornIn(reader, [firstDay, lastDay]) {
+  const { herdKey, settings } = reader;
+  const seasons = range(getSeason(firstDay, settings), getSeason(lastDay, settings) + 1);
+  return reader.loadWhere(
+    `id IN (SELECT id FROM animals WHERE herd_key = ? AND kind = 'calf'
+       AND season IN ${JSON_LIST} AND birth_date BETWEEN ? AND ?)`,
+    [herdKey, JSON.stringify(seasons), firstDay, lastDay],
+  );
+}
+
+/** A calf that closed none of the season's breedings is matched against its dam's whole history. */
+function loadUnlinkedFamilies({ herd, loadFamilies }, breedings) {
+  const isLinked = ({ cowId, calfId }) => getBirthCowId(herd.getLiveRecord(calfId) ?? {}) === cowId;
+  const linkedCowIds = new Set(breedings.filter(isLinked).map((breeding) => breeding.cowId));
+  const unlinkedBreedings = breedings.filter(
+    (breeding) =>
+      !linkedCowIds.has(breeding.cowId) &&
+      listBorneCalves(herd, breeding.cowId).some((calf) =>
+        canExplainBirth(breeding, calf.birthDate),
+      ),
+  );
+  return loadFamilies(unlinkedBreedings.map((breeding) => breeding.cowId));
+}
+
+/** "Create calving" can link a breeding to a calf that was born on any day. */
+function loadDistantlyLinkedFamilies({ herd, loadFamilies }, breedings) {
+  const distantBreedings = breedings.filter(({ calfId }) => calfId && !herd.getRecord(calfId));
+  return loadFamilies(distantBreedings.map((breeding) => breeding.cowId));
+}
+
+export async function loadSeasonSource(reader, { season, usesBreedings }) {
+  const { herd, herdKey, settings, today } = reader;
+  const breedings = usesBreedings
+    ? await reader.loadWhere(
+        'id IN (SELECT id FROM breeding_summaries WHERE herd_key = ? AND season = ?)',
+        [herdKey, season],
+      )
+    : [];
+  const nearbyCalves = await loadCalvesBornIn(reader, getBirthRange(settings, season, breedings));
+  const calves = nearbyCalves.filter((calf) => getSeason(calf.birthDate, settings) === season);
+  await loadParents(reader, [...calves, ...breedings]);
+  await loadDistantlyLinkedFamilies(reader, breedings);
+  await loadUnlinkedFamilies(reader, breedings);
+  const groupKeys = listChartSeasons(season).flatMap(listSeasonGroupKeys);
+  const groupTotals = await loadGroupTotals(reader, groupKeys);
+  return { herd, today, season, calves, breedings, groupTotals };
+}
+
+export function listPresentCows(reader) {
+  return selectAnimals(reader, "kind = 'cow' AND is_present = 1");
+}
+
+export async function loadRankingSource(reader) {
+  const { sql, herd, herdKey, today } = reader;
+  const seasons = await listCalfSeasons(reader);
+  const births = await selectJson(
+    sql,
+    `SELECT json_object('season', season, 'birthDate', birth_date,
+       'birthCowId', summary -> 'birthCowId', 'isDamMature', summary -> 'isDamMature') AS json
+     FROM animals WHERE herd_key = ? AND kind = 'calf' AND season IN ${JSON_LIST}`,
+    [herdKey, JSON.stringify(seasons.slice(0, RECENT_SEASON_COUNT))],
+  );
+  const cows = await listPresentCows(reader);
+  const groupTotals = await loadGroupTotals(reader, seasons.flatMap(listSeasonGroupKeys));
+  return { herd, today, cows, births, groupTotals };
+}

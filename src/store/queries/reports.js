@@ -1,0 +1,96 @@
+import { uniq } from 'es-toolkit';
+import { listSeasonGroupKeys } from '../../herd/reports/calfCrop.js';
+import { listCalfColumns, listCalfRows } from '../../herd/reports/calfRows.js';
+import { sortRows } from '../../herd/reports/cells.js';
+import { buildPocketList } from '../../herd/reports/pocketList.js';
+import { buildReport, REPORT_TYPES } from '../../herd/reports/reportTypes.js';
+import { formatSeason, getSeason } from '../../herd/seasons.js';
+import { selectJson } from '../database.js';
+import { listCalfSeasons } from './animals.js';
+import { loadGroupTotals } from './groupTotals.js';
+import {
+  listPresentCows,
+  loadParents,
+  loadRankingSource,
+  loadSeasonSource,
+} from './reportSources.js';
+
+/** See `buildReport`. `season` defaults to the current one; the cow ranking ignores it. */
+export async function getReport(reader, { type, season, sireKey }) {
+  const { spansAllSeasons, usesBreedings } = REPORT_TYPES[type];
+  const source = spansAllSeasons
+    ? await loadRankingSource(reader)
+    : await loadSeasonSource(reader, {
+        season: season ?? getSeason(reader.today, reader.settings),
+        usesBreedings,
+      });
+  return buildReport(type, source, sireKey);
+}
+
+function listBreedingSeasons({ sql, herdKey }) {
+  return selectJson(
+    sql,
+    'SELECT DISTINCT season AS json FROM breeding_summaries WHERE herd_key = ? ORDER BY season DESC',
+    [herdKey],
+  );
+}
+
+/** The newer of the two latest calf crops that has weaning weights, if either has. */
+async function findWeighedSeason(reader, calfSeasons) {
+  const seasons = calfSeasons.slice(0, 2);
+  const groupTotals = await loadGroupTotals(reader, seasons.flatMap(listSeasonGroupKeys));
+  return seasons.find((season) =>
+    listSeasonGroupKeys(season).some((groupKey) => groupTotals.get(groupKey)?.weaning.count > 0),
+  );
+}
+
+/** The latest season about which the report has something to say. */
+async function findDefaultSeason(reader, type, { calfSeasons, breedingSeasons }) {
+  if (type === 'breeding') return breedingSeasons[0];
+  if (type === 'calving') return calfSeasons[0];
+  return (await findWeighedSeason(reader, calfSeasons)) ?? calfSeasons[0];
+}
+
+/** Returns `{ report, seasonOptions }` for the Reports screen. `season` is optional. */
+export async function getReportWithSeasons(reader, { type, season, sireKey }) {
+  const { today, settings } = reader;
+  const calfSeasons = await listCalfSeasons(reader);
+  const breedingSeasons = await listBreedingSeasons(reader);
+  const report = await getReport(reader, {
+    type,
+    sireKey,
+    season: season ?? (await findDefaultSeason(reader, type, { calfSeasons, breedingSeasons })),
+  });
+  const seasonOptions = uniq([
+    getSeason(today, settings),
+    season,
+    ...calfSeasons,
+    ...breedingSeasons,
+  ])
+    .filter(Boolean)
+    .sort((first, second) => second - first)
+    .map((value) => ({ value, label: formatSeason(value, settings) }));
+  return { report, seasonOptions };
+}
+
+/** Every calf of every season as one table, oldest first, with all of its fields and figures. */
+export async function getCalvingData(reader) {
+  const calves = await reader.loadTable('calves');
+  await loadParents(reader, calves);
+  const seasons = await listCalfSeasons(reader);
+  const groupTotals = await loadGroupTotals(reader, seasons.flatMap(listSeasonGroupKeys));
+  const rows = listCalfRows({ herd: reader.herd, calves, groupTotals });
+  return {
+    title: 'All calving data',
+    herdName: reader.settings.name,
+    today: reader.today,
+    columns: listCalfColumns(),
+    rows: sortRows(rows, { key: 'birthDate' }),
+  };
+}
+
+export async function getPocketList(reader) {
+  const cows = await listPresentCows(reader);
+  await reader.loadRecords(cows.flatMap((cow) => cow.dueSpans).map((span) => span.sireId));
+  return buildPocketList({ herd: reader.herd, cows, today: reader.today });
+}
