@@ -82,12 +82,16 @@ export function canExplainBirth(breeding, birthDate) {
   );
 }
 
-/** True when the cow has since calved, whichever breeding the calf is linked to. */
-export function hasPregnancyEnded(herd, breeding) {
-  return listBorneCalves(herd, breeding.cowId).some(
+/** The first calf that the cow has borne since `breeding`, whichever breeding it is linked to. */
+export function findNextCalf(herd, breeding) {
+  return listBorneCalves(herd, breeding.cowId).find(
     ({ birthDate }) =>
       birthDate > getLastServiceDay(breeding) || canExplainBirth(breeding, birthDate),
   );
+}
+
+export function hasPregnancyEnded(herd, breeding) {
+  return findNextCalf(herd, breeding) !== undefined;
 }
 
 /** As `getBreedingStatus`, but `superseded` where the cow calved from another breeding. */

@@ -18,3 +18,9 @@ export function formatDueSpan({ firstDay, lastDay }, today) {
   const end = getYear(lastDay) === getYear(today) ? formatMonthAndDay(lastDay) : formatDay(lastDay);
   return firstDay === lastDay ? end : `${formatMonthAndDay(firstDay)} – ${end}`;
 }
+
+export function formatDayRange(firstDay, lastDay) {
+  if (firstDay === lastDay) return formatDay(lastDay);
+  const isOneYear = getYear(firstDay) === getYear(lastDay);
+  return `${isOneYear ? formatMonthAndDay(firstDay) : formatDay(firstDay)} – ${formatDay(lastDay)}`;
+}

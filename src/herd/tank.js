@@ -1,6 +1,12 @@
 import { sumBy } from 'es-toolkit';
 import { getSireLabel } from './animals.js';
-import { formatCount } from './numbers.js';
+import { defineInteger } from './fields.js';
+import { formatCount, formatNumber, NOT_RECORDED } from './numbers.js';
+
+export const LOT_KINDS_BY_METHOD = { ai: 'semen', embryo: 'embryo' };
+
+/** The count that a user enters. It is stored as the `delta` of a movement. */
+export const COUNT_FIELD = defineInteger('Count', { min: 0, max: 10_000, isRequired: true });
 
 /** Negative when two offline phones used the same last straw. */
 export function getLotBalance(herd, lotId) {
@@ -35,4 +41,30 @@ export function summarizeLot(herd, lot, balance) {
 
 export function formatLotCount({ kind }, count) {
   return formatCount(count, kind === 'embryo' ? 'embryo' : 'straw');
+}
+
+/** A correction's `count` is what the lot now holds. For other reasons it is what went in or out. */
+export function getMovementDelta({ reason, count }, balance) {
+  if (reason === 'correction') return count - balance;
+  return reason === 'received' ? count : -count;
+}
+
+/** Totals of lot summaries. `unpricedLotCount` is the stocked lots that `value` leaves out. */
+export function summarizeTank(lots) {
+  const countKind = (kind) => sumBy(lots, (lot) => (lot.kind === kind ? lot.onHand : 0));
+  return {
+    strawCount: countKind('semen'),
+    embryoCount: countKind('embryo'),
+    value: sumBy(lots, (lot) => lot.value ?? 0),
+    unpricedLotCount: lots.filter((lot) => lot.onHand > 0 && lot.value === null).length,
+  };
+}
+
+export function formatDollars(amount) {
+  return amount == null ? NOT_RECORDED : `$${formatNumber(amount, 2).replace(/\.00$/, '')}`;
+}
+
+export function formatDelta(delta) {
+  if (delta === 0) return '0';
+  return `${delta > 0 ? '+' : '−'}${formatNumber(Math.abs(delta))}`;
 }

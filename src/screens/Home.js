@@ -9,6 +9,7 @@ import { getHomeSummary } from '../store/queries/home.js';
 import { CountTiles } from './home-sections/CountTiles.js';
 import { GettingStarted } from './home-sections/GettingStarted.js';
 import { DueNext, WatchForHeat } from './home-sections/WatchLists.js';
+import { AttentionNotice } from './settings-sections/AttentionNotice.js';
 
 function MainActions({ navigation }) {
   return (
@@ -46,6 +47,7 @@ export function Home({ navigation }) {
       <QueryContent query={query}>
         {(summary) => (
           <ScrollBody isRefreshable>
+            <AttentionNotice />
             <CountTiles summary={summary} />
             <MainActions navigation={navigation} />
             {summary.cowCount === 0 ? <GettingStarted /> : <DueNext cows={summary.dueCows} />}

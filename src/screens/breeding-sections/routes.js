@@ -1,1 +1,21 @@
-export const BREEDING_ROUTES = {};
+import { Breeding } from '../Breeding.js';
+import { BreedingForm } from './BreedingForm.js';
+import { BreedingGroupDetail } from './BreedingGroupDetail.js';
+import { BreedingGroupForm } from './BreedingGroupForm.js';
+import { BreedingGroups } from './BreedingGroups.js';
+import { CalvingCalendar } from './CalvingCalendar.js';
+import { DueList } from './DueList.js';
+import { HeatWatchList } from './HeatWatchList.js';
+
+export const BREEDING_ROUTES = {
+  tab: { screenName: 'Breeding', label: 'Breeding', icon: 'calendar-heart' },
+  screens: {
+    Breeding,
+    BreedingGroups,
+    BreedingGroupDetail,
+    CalvingCalendar,
+    DueList,
+    HeatWatchList,
+  },
+  fullScreens: { BreedingForm, BreedingGroupForm },
+};

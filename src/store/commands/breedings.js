@@ -1,12 +1,14 @@
-import { toLocalDate } from '../../herd/dates.js';
+import { findNextCalf, isChecked } from '../../herd/breedings.js';
+import { formatDay, toLocalDate } from '../../herd/dates.js';
 import { getStrawMovementId } from '../../herd/ids.js';
-import { getLotBalance, getLotSire } from '../../herd/tank.js';
+import { getLotBalance, getLotSire, LOT_KINDS_BY_METHOD } from '../../herd/tank.js';
 import { parseRecordInput } from '../../herd/validation.js';
 import { ValidationError } from '../errors.js';
 import { closeMatchingBreedings, unlinkMismatchedBreeding } from './calvingLinks.js';
 
 export const NO_STRAWS_MESSAGE = 'No straws left in this lot';
-const SERVICE_FIELD_NAMES = ['cowId', 'date', 'exposureEnd'];
+const SERVICE_FIELD_NAMES = ['cowId', 'method', 'date', 'exposureEnd'];
+const GROUP_FIELD_NAMES = [...SERVICE_FIELD_NAMES, 'sireId', 'sireName'];
 
 /** Local noon keeps the instant on the same calendar day for a crew in nearby time zones. */
 function toMiddayInstant(day) {
@@ -41,9 +43,9 @@ export async function updateStrawMovement(context, breeding) {
 
 /** Clears what the method or the check result does not use, and fills what follows from the lot. */
 async function getDependentFields(context, breeding, enteredFields) {
-  const fields = breeding.method === 'natural' ? { lotId: null } : { exposureEnd: null };
-  const isChecked = breeding.status === 'confirmed' || breeding.status === 'open';
-  fields.checkDate = isChecked ? (breeding.checkDate ?? context.today) : null;
+  const fields =
+    breeding.method === 'natural' ? { lotId: null, technician: null } : { exposureEnd: null };
+  fields.checkDate = isChecked(breeding) ? (breeding.checkDate ?? context.today) : null;
   if (breeding.status !== 'confirmed') fields.daysPregnant = null;
   const lot = breeding.method !== 'natural' && (await context.loadRecord(enteredFields.lotId));
   if (lot && !enteredFields.sireId && !enteredFields.sireName)
@@ -51,6 +53,29 @@ async function getDependentFields(context, breeding, enteredFields) {
   if (lot && !enteredFields.donorTag) fields.donorTag = lot.donorTag;
   if (breeding.method !== 'embryo') fields.donorTag = null;
   return fields;
+}
+
+async function validateLotKind(context, breeding) {
+  const lot = await context.loadRecord(breeding.lotId);
+  const expectedKind = LOT_KINDS_BY_METHOD[breeding.method];
+  if (lot && lot.kind !== expectedKind) {
+    throw new ValidationError({ lotId: `Choose one of the ${expectedKind} lots for this method` });
+  }
+}
+
+/** A check dated after the calving would make the cow pregnant or open again. */
+function validateCheckDate({ herd }, breeding) {
+  const calf = findNextCalf(herd, breeding);
+  if (calf && breeding.checkDate > calf.birthDate) {
+    throw new ValidationError({
+      checkDate: `The check cannot come after her calving on ${formatDay(calf.birthDate)}`,
+    });
+  }
+}
+
+async function isInGroup(context, breeding) {
+  const group = await context.loadRecord(breeding.groupId);
+  return Boolean(group) && !group.deleted;
 }
 
 /** Creates or edits a breeding. A pregnancy check is an edit of `status` and `checkDate`. */
@@ -67,12 +92,20 @@ export async function saveBreeding(context, { id, values }) {
     status: enteredBreeding.status ?? 'pending',
     ...(await getDependentFields(context, enteredBreeding, fields)),
   });
-  if (['lotId', 'date', 'deleted'].some((fieldName) => fieldName in changedFields)) {
-    await updateStrawMovement(context, breeding);
+  const hasChanged = (fieldNames) => fieldNames.some((fieldName) => fieldName in changedFields);
+  // After a downgrade, a group's breedings can still be checked and calved.
+  if (hasChanged(GROUP_FIELD_NAMES) && (await isInGroup(context, breeding))) {
+    context.requireFeature('breedingGroups');
   }
-  if (SERVICE_FIELD_NAMES.some((fieldName) => fieldName in changedFields)) {
-    unlinkMismatchedBreeding(context, breeding);
+  if (hasChanged(['lotId', 'method'])) await validateLotKind(context, breeding);
+  if (changedFields.checkDate) validateCheckDate(context, breeding);
+  if (hasChanged(['lotId', 'date', 'deleted'])) await updateStrawMovement(context, breeding);
+  if (hasChanged(SERVICE_FIELD_NAMES)) unlinkMismatchedBreeding(context, breeding);
+  if (hasChanged([...SERVICE_FIELD_NAMES, 'status'])) {
     await closeMatchingBreedings(context, breeding.cowId);
+  }
+  if (previousBreeding && changedFields.cowId) {
+    await closeMatchingBreedings(context, previousBreeding.cowId);
   }
   return context.herd.getRecord(id);
 }
@@ -81,6 +114,10 @@ export async function deleteBreeding(context, { id }) {
   const breeding = await context.loadRecord(id);
   const cow = await context.loadFamily(breeding.cowId);
   context.startAction(`Delete breeding of cow ${cow?.tag}`);
+  if (await isInGroup(context, breeding)) {
+    context.requireFeature('breedingGroups');
+    context.writeFields('breedings', id, { groupId: null });
+  }
   context.deleteRecord(breeding);
   await updateStrawMovement(context, context.herd.getRecord(id));
   await closeMatchingBreedings(context, breeding.cowId);

@@ -1,5 +1,6 @@
 import { keyBy } from 'es-toolkit';
 import { getSireLabel } from '../../herd/animals.js';
+import { countCowsByDay, listMonthDays } from '../../herd/calvingCalendar.js';
 import { addDays, countDaysBetween } from '../../herd/dates.js';
 import { DUE_SOON_DAYS, HEAT_WATCH_DAYS, MAX_OVERDUE_DAYS, selectDueSpan } from '../../herd/due.js';
 import { describeDueStatus, formatDueSpan } from '../../herd/dueLabels.js';
@@ -56,6 +57,26 @@ export async function countCowsDueSoon({ sql, herdKey, today }) {
     [herdKey, today, addDays(today, DUE_SOON_DAYS), addDays(today, -MAX_OVERDUE_DAYS)],
   );
   return cowCount;
+}
+
+/** Cows whose span includes `day`. Those projected for that day come first. */
+export function listCowsDueOn(reader, { day, limit = -1 }) {
+  return selectDueCows(
+    reader,
+    'AND ? BETWEEN first_day AND last_day ORDER BY last_day, sort_key LIMIT ?',
+    [day, limit],
+  );
+}
+
+/** The result of `countCowsByDay` for `month` (`YYYY-MM`). */
+export async function getCalendarMonth({ sql, herdKey, today }, { month }) {
+  const days = listMonthDays(month);
+  const spans = await sql.getAllAsync(
+    `SELECT first_day AS firstDay, last_day AS lastDay, count(*) AS cowCount FROM ${CURRENT_SPANS}
+     AND first_day <= ? AND last_day >= ? GROUP BY first_day, last_day`,
+    [herdKey, today, days.at(-1), days[0]],
+  );
+  return countCowsByDay(spans, days);
 }
 
 /** Cows bred by AI 18–24 days ago and not checked since, with `daysSinceAi` added. */

@@ -1,0 +1,105 @@
+import { keyBy } from 'es-toolkit';
+import { getSireLabel } from '../../herd/animals.js';
+import { getProjection } from '../../herd/breedings.js';
+import { normalizeTag } from '../../herd/tags.js';
+import { JSON_LIST, selectJson } from '../database.js';
+import { buildAnimalFilter, listAnimalsById } from './animals.js';
+
+// Takes one parameter: a status, or null for any.
+const STATUS_CONDITION = 'summary.status = coalesce(?, summary.status)';
+
+async function loadDisplayStatuses({ sql, herdKey }, cowIds) {
+  const entries = await selectJson(
+    sql,
+    `SELECT json_array(id, status) AS json FROM breeding_summaries
+     WHERE herd_key = ? AND cow_id IN ${JSON_LIST}`,
+    [herdKey, JSON.stringify(cowIds)],
+  );
+  return new Map(entries);
+}
+
+/** What lists show for each breeding, in the order of `ids`, which come from `breeding_summaries`. */
+export async function listBreedingsById(reader, ids) {
+  const { herd, settings } = reader;
+  const breedings = await reader.loadRecords(ids);
+  const cowIds = breedings.map((breeding) => breeding.cowId);
+  const cowsById = keyBy(await listAnimalsById(reader, { ids: cowIds }), (cow) => cow.id);
+  const statuses = await loadDisplayStatuses(reader, cowIds);
+  await reader.loadRecords(breedings.flatMap(({ sireId, calfId }) => [sireId, calfId]));
+  return breedings.map((breeding) => ({
+    ...breeding,
+    ...getProjection(breeding, settings),
+    status: statuses.get(breeding.id),
+    sireLabel: getSireLabel(herd, breeding),
+    cow: cowsById[breeding.cowId],
+    calf: herd.getLiveRecord(breeding.calfId),
+  }));
+}
+
+function listLatestIds({ sql, herdKey }, { status, limit }) {
+  return selectJson(
+    sql,
+    `SELECT json_quote(summary.id) AS json FROM breeding_summaries AS summary
+     CROSS JOIN animals AS cow ON (cow.herd_key, cow.id) = (summary.herd_key, cow_id)
+     WHERE summary.herd_key = ? AND ${STATUS_CONDITION}
+     ORDER BY summary.season DESC, date DESC, sort_key LIMIT ?`,
+    [herdKey, status, limit],
+  );
+}
+
+/** Exact tags first, then tag prefixes. The cows are limited first, so that few rows are sorted. */
+function listMatchingIds({ sql, herdKey }, { search, status, limit }) {
+  const { where, parameters } = buildAnimalFilter({ kind: 'cow', search });
+  const tagKey = normalizeTag(search);
+  return selectJson(
+    sql,
+    `SELECT json_quote(summary.id) AS json FROM (
+       SELECT herd_key, id, sort_key, (tag_key = ?) + (instr(tag_key, ?) = 1) AS relevance
+       FROM animals WHERE herd_key = ? AND ${where} AND EXISTS (
+         SELECT 1 FROM breeding_summaries AS summary
+         WHERE (summary.herd_key, cow_id) = (animals.herd_key, animals.id) AND ${STATUS_CONDITION}
+       ) ORDER BY relevance DESC, sort_key LIMIT ?
+     ) AS cow
+     CROSS JOIN breeding_summaries AS summary ON (summary.herd_key, cow_id) = (cow.herd_key, cow.id)
+     WHERE ${STATUS_CONDITION} ORDER BY relevance DESC, sort_key, date DESC LIMIT ?`,
+    [tagKey, tagKey, herdKey, ...parameters, status, limit, status, limit],
+  );
+}
+
+/** Newest first, or by cow for a `search`. */
+export async function listHerdBreedings(reader, { search, status = null, limit = -1 } = {}) {
+  const listIds = normalizeTag(search) ? listMatchingIds : listLatestIds;
+  return listBreedingsById(reader, await listIds(reader, { search, status, limit }));
+}
+
+/** Newest first. */
+export async function listCowBreedings(reader, { cowId }) {
+  const ids = await selectJson(
+    reader.sql,
+    `SELECT json_quote(id) AS json FROM breeding_summaries
+     WHERE herd_key = ? AND cow_id = ? ORDER BY date DESC, id DESC`,
+    [reader.herdKey, cowId],
+  );
+  return listBreedingsById(reader, ids);
+}
+
+async function getLastUsedMethod({ sql, herdKey }) {
+  const row = await sql.getFirstAsync(
+    `SELECT fields ->> 'method' AS method FROM records
+     WHERE herd_key = ? AND table_name = 'breedings' ORDER BY rowid DESC LIMIT 1`,
+    [herdKey],
+  );
+  return row?.method ?? 'ai';
+}
+
+/** Returns `{ values, group }`: the form's initial values, and the breeding's group if it has one. */
+export async function getBreedingForm(reader, { id, cowId }) {
+  const { herd, today } = reader;
+  const breeding = await reader.loadRecord(id);
+  await reader.loadRecord(breeding?.groupId);
+  const values = breeding ?? { cowId, method: await getLastUsedMethod(reader), date: today };
+  return {
+    values: { ...values, status: values.status ?? 'pending', checkDate: values.checkDate ?? today },
+    group: herd.getLiveRecord(breeding?.groupId),
+  };
+}

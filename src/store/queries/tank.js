@@ -1,0 +1,55 @@
+import { orderBy } from 'es-toolkit';
+import { toLocalDay } from '../../herd/dates.js';
+import { normalizeTag } from '../../herd/tags.js';
+import { summarizeTank } from '../../herd/tank.js';
+import { getLot, listLots } from './lots.js';
+
+/** The tank's totals, and the `lots` that match. The first lot of a canister has `startsCanister`. */
+export async function getTank(reader, { search, isInStock } = {}) {
+  const allLots = await listLots(reader);
+  const lots = allLots
+    .filter((lot) => !isInStock || lot.balance !== 0)
+    .filter((lot) =>
+      [lot.label, lot.donorTag].some((text) => normalizeTag(text).includes(normalizeTag(search))),
+    );
+  return {
+    ...summarizeTank(allLots),
+    lotCount: allLots.length,
+    lots: lots.map((lot, index) => ({
+      ...lot,
+      startsCanister: lot.canister !== lots[index - 1]?.canister,
+    })),
+  };
+}
+
+/** The lot with its `movements`, newest first, or null when it is deleted. */
+export async function getLotDetail(reader, { id }) {
+  const { herd } = reader;
+  const lot = await getLot(reader, { id });
+  if (!lot || lot.deleted) return null;
+  const records = await reader.loadChildren([id]);
+  const breedings = await reader.loadRecords(records.map((movement) => movement.breedingId));
+  await reader.loadRecords(breedings.map((breeding) => breeding.cowId));
+  const movements = records.map((movement) => ({
+    ...movement,
+    day: toLocalDay(new Date(movement.date)),
+    cowTag: herd.getRecord(herd.getRecord(movement.breedingId)?.cowId)?.tag,
+  }));
+  // A breeding has no time of day, so the time-ordered ids give the order within a day.
+  const getEntryId = (movement) => movement.breedingId ?? movement.id;
+  return { ...lot, movements: orderBy(movements, ['day', getEntryId], ['desc', 'desc']) };
+}
+
+export async function getLotFormValues(reader, { id }) {
+  return (await reader.loadRecord(id)) ?? { kind: 'semen' };
+}
+
+/** Returns `{ lot, values }` for a new movement of lot `lotId`, or for an edit of the movement `id`. */
+export async function getLotAdjustForm(reader, { lotId, id }) {
+  const lot = await getLot(reader, { id: lotId });
+  if (!lot) return null;
+  const movement = await reader.loadRecord(id);
+  if (!movement) return { lot, values: { reason: 'correction' } };
+  const count = movement.reason === 'correction' ? lot.onHand : Math.abs(movement.delta);
+  return { lot, values: { reason: movement.reason, count } };
+}
