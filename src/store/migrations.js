@@ -151,6 +151,10 @@ const MIGRATIONS = [
 
   CREATE TRIGGER records_inserted AFTER INSERT ON records BEGIN
     ${buildStaleMarkStatements('NEW')}
+    -- A heifer's health events can arrive before the calf record that links them to her cow.
+    INSERT INTO stale_animals SELECT NEW.herd_key, 0, NEW.id
+    WHERE NEW.table_name = 'calves' AND NEW.fields ->> '$.promotedCowId' IS NOT NULL
+    ON CONFLICT DO NOTHING;
   END;
 
   CREATE TRIGGER records_updated AFTER UPDATE OF fields ON records WHEN NEW.fields <> OLD.fields BEGIN
