@@ -1,7 +1,7 @@
 // Hermes has no crypto.getRandomValues, which record ids need.
 import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { App } from './src/App.js';
 import { registerBackgroundSync } from './src/device/backgroundSync.js';
 import { createCrashReports } from './src/device/crashReports.js';
@@ -20,6 +20,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const services = {
   api: createHttpApi(apiUrl),
   openDatabase: openDatabaseAsync,
+  deleteDatabase: deleteDatabaseAsync,
   network: createNetwork(apiUrl),
   crashReports: createCrashReports(),
   secureStorage,

@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 import { App } from '../src/App.js';
 import { createSession } from '../src/state/session.js';
 import { createHttpApi } from '../src/sync/httpApi.js';
@@ -12,6 +13,7 @@ const services = {
   // The test harness serves the app and the API from one origin.
   api: createHttpApi(process.env.EXPO_PUBLIC_DEV_API_URL ?? window.location.origin),
   openDatabase: openBrowserDatabase,
+  deleteDatabase: deleteDatabaseAsync,
   secureStorage: browserSecureStorage,
   network: browserNetwork,
   crashReports: consoleCrashReports,

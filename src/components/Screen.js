@@ -79,6 +79,7 @@ export function Screen({ title, action, children, ...pageProps }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const canGoBack = navigation.canGoBack();
+  if (!title) return <Page {...pageProps}>{children}</Page>;
   return (
     <Page {...pageProps}>
       <View style={[styles.innerHeader, !canGoBack && styles.firstScreenHeader]}>

@@ -92,6 +92,7 @@ export function createCommandContext({ reader, changeSet, answers, userId, time 
     warnings,
     startAction: changeSet.startAction,
     splitAction: changeSet.splitAction,
+    listUndoChanges: changeSet.listUndoChanges,
     requireFeature,
     askQuestion,
     askConfirmation,

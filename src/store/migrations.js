@@ -54,6 +54,11 @@ const MIGRATIONS = [
   CREATE INDEX records_by_foster ON records (herd_key, foster_id) WHERE foster_id IS NOT NULL;
   CREATE INDEX records_by_group ON records (herd_key, group_id) WHERE group_id IS NOT NULL;
   CREATE INDEX records_by_lot ON records (herd_key, parent_id, straw_delta) WHERE straw_delta IS NOT NULL;
+  CREATE INDEX records_by_deletion
+    ON records (herd_key, table_name, updated_at) WHERE fields ->> '$.deleted';
+  CREATE INDEX records_by_sire_name ON records (herd_key, fields ->> '$.sireName')
+    WHERE fields ->> '$.sireName' IS NOT NULL AND fields ->> '$.deleted' IS NOT TRUE
+      AND fields ->> '$.sireId' IS NULL;
 
   CREATE TABLE outbox (
     sequence INTEGER PRIMARY KEY,
@@ -102,6 +107,7 @@ const MIGRATIONS = [
     weaning_weight REAL,
     dam_adjusted_weight REAL,
     yearling_weight REAL,
+    is_possible_duplicate INTEGER,
     summary TEXT NOT NULL,
     UNIQUE (herd_key, id)
   );
@@ -115,6 +121,10 @@ const MIGRATIONS = [
   CREATE INDEX animals_by_electronic_id ON animals (herd_key, electronic_id) WHERE electronic_id IS NOT NULL;
   CREATE INDEX animals_by_due_day ON animals (herd_key, due_from, sort_key) WHERE due_from IS NOT NULL;
   CREATE INDEX animals_by_ai_day ON animals (herd_key, pending_ai_day) WHERE pending_ai_day IS NOT NULL;
+  CREATE INDEX animals_by_possible_duplicate
+    ON animals (herd_key, is_possible_duplicate) WHERE is_possible_duplicate = 1;
+  CREATE INDEX animals_by_adult_tag
+    ON animals (herd_key, is_present, tag_key, kind) WHERE kind <> 'calf' AND is_present = 1;
   CREATE INDEX animals_by_group
     ON animals (herd_key, group_key, weaning_weight, dam_adjusted_weight, yearling_weight)
     WHERE group_key IS NOT NULL;

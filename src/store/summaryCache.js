@@ -33,6 +33,7 @@ function toAnimalRow(herdKey, summary) {
     weaning_weight: summary.traitWeights?.weaning,
     dam_adjusted_weight: summary.traitWeights?.damAdjusted,
     yearling_weight: summary.traitWeights?.yearling,
+    is_possible_duplicate: summary.isPossibleDuplicate,
     summary: JSON.stringify(summary),
   };
 }

@@ -3,7 +3,7 @@ import { getBullLabel, hasDeparted } from '../../herd/animals.js';
 import { getYear } from '../../herd/dates.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
-import { getAnimal } from '../../store/queries/animals.js';
+import { getRecord } from '../../store/queries/records.js';
 import { listSireChoices } from '../../store/queries/sires.js';
 import { StatusBadge } from '../Badge.js';
 import { Button } from '../Button.js';
@@ -82,7 +82,7 @@ export function SireField({ idName = 'sireId', textName = 'sireName', label, det
   const textField = useField({ name: textName, label });
   const field = { ...textField, error: textField.error ?? idField.error };
   const [isPicking, setIsPicking] = useState(false);
-  const { data: bull } = useHerdQuery(getAnimal, { id: idField.value });
+  const { data: bull } = useHerdQuery(getRecord, { id: idField.value });
 
   function selectSire({ sireId, sireName }) {
     setIsPicking(false);
