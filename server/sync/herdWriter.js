@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { mergeChange } from '../../src/herd/merge.js';
 import { createNotMemberError } from '../herds/membership.js';
 
@@ -11,24 +12,32 @@ const FLUSH_STATEMENT = `
     INSERT INTO record_edits SELECT $1, * FROM unnest($6::uuid[], $7::bigint[], string_to_array($8, E'\\n'))
   ), written_range AS (
     INSERT INTO receipt_ranges VALUES ($1, $9, $10)
+  ), written_herd AS (
+    UPDATE herds SET last_receipt = $10 WHERE id = $1
   )
-  UPDATE herds SET last_receipt = $10 WHERE id = $1 RETURNING pg_notify('${CHANGE_CHANNEL}', id::text)`;
+  SELECT pg_notify('${CHANGE_CHANNEL}', id) FROM unnest($11::text[]) AS id`;
 
 /** JSON text holds no raw line feed, and one long string binds faster than an escaped array. */
 export function toJsonLines(values) {
   return values.map((value) => JSON.stringify(value)).join('\n');
 }
 
+/** A restored row names who last changed it, who need not be the user that pushes it. */
+function getAuthorId(change, userId) {
+  return change.stamps ? (change.updatedBy ?? null) : userId;
+}
+
 function describeEdit(previousRow, row, change, stamp, userId) {
   const fieldNames = Object.keys(change.fields);
   return {
-    userId,
+    userId: getAuthorId(change, userId),
+    ...(change.stamps && { restoredBy: userId }),
     editedAt: stamp,
     fields: change.fields,
     previousFields: Object.fromEntries(
       fieldNames.map((name) => [name, previousRow.fields[name] ?? null]),
     ),
-    lostFieldNames: fieldNames.filter((name) => row.fields[name] !== change.fields[name]),
+    lostFieldNames: fieldNames.filter((name) => !isEqual(row.fields[name], change.fields[name])),
   };
 }
 
@@ -39,7 +48,8 @@ function describeEdit(previousRow, row, change, stamp, userId) {
 export async function openHerdWriter(client, herdId, userId) {
   const { rows: lockedHerds } = await client.query({
     name: 'lock-herd',
-    text: `SELECT plan, greatest(last_receipt + 1, floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint) AS receipt
+    text: `SELECT plan, last_receipt,
+             greatest(last_receipt + 1, floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint) AS receipt
            FROM (SELECT * FROM herds WHERE id = $1 FOR NO KEY UPDATE) AS herd`,
     values: [herdId],
   });
@@ -48,6 +58,7 @@ export async function openHerdWriter(client, herdId, userId) {
   const rowsById = new Map();
   const writtenIds = new Set();
   const edits = [];
+  let lastReceipt = lockedHerds[0].last_receipt;
   let nextReceipt = firstReceipt;
 
   async function loadRows(ids) {
@@ -64,15 +75,17 @@ export async function openHerdWriter(client, herdId, userId) {
     const { id, table } = change;
     const previousRow = rowsById.get(id);
     const { fields, stamps } = mergeChange(previousRow, change, stamp);
-    const isNewest = !previousRow || (!change.create && stamp > previousRow.updatedAt);
+    const isEdit = Boolean(previousRow && (change.stamps || !change.create));
+    const isNewest = !previousRow || (isEdit && stamp > previousRow.updatedAt);
     const { updatedAt, updatedBy } = isNewest
-      ? { updatedAt: stamp, updatedBy: userId }
+      ? { updatedAt: stamp, updatedBy: getAuthorId(change, userId) }
       : previousRow;
     const row = { id, table, fields, stamps, updatedAt, updatedBy, receipt: nextReceipt };
+    lastReceipt = nextReceipt;
     nextReceipt += 1;
     rowsById.set(id, row);
     writtenIds.add(id);
-    if (!change.create) {
+    if (isEdit) {
       edits.push({
         id,
         receipt: row.receipt,
@@ -81,11 +94,16 @@ export async function openHerdWriter(client, herdId, userId) {
     }
   }
 
-  /** Applies changes that have been checked. Returns the action's `stamp` and last `receipt`. */
+  /** The next action's receipt caps its stamp, so that a fast clock cannot win future conflicts. */
+  function getStamp(updatedAt) {
+    return Math.min(updatedAt, nextReceipt);
+  }
+
+  /** Applies checked changes. Returns the action's `stamp`, and the herd's latest `receipt`. */
   function applyAction(changes, updatedAt = Infinity) {
-    const stamp = Math.min(updatedAt, nextReceipt);
+    const stamp = getStamp(updatedAt);
     for (const change of changes) applyChange(change, stamp);
-    return { stamp, receipt: nextReceipt - 1 };
+    return { stamp, receipt: lastReceipt };
   }
 
   /** Creates or edits a row on the server's own authority. */
@@ -97,6 +115,7 @@ export async function openHerdWriter(client, herdId, userId) {
   async function flush() {
     if (writtenIds.size === 0) return;
     const rows = [...writtenIds].map((id) => rowsById.get(id));
+    const memberIds = rows.filter((row) => row.table === 'members').map((row) => row.id);
     await client.query({
       name: 'flush-herd',
       text: FLUSH_STATEMENT,
@@ -110,7 +129,8 @@ export async function openHerdWriter(client, herdId, userId) {
         edits.map((edit) => edit.receipt),
         toJsonLines(edits.map((edit) => edit.body)),
         firstReceipt,
-        nextReceipt - 1,
+        lastReceipt,
+        [herdId, ...memberIds],
       ],
     });
   }
@@ -121,6 +141,7 @@ export async function openHerdWriter(client, herdId, userId) {
     plan,
     loadRows,
     getRow: (id) => rowsById.get(id),
+    getStamp,
     applyAction,
     writeServerFields,
     flush,

@@ -1,9 +1,11 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, isEqual, pick } from 'es-toolkit';
+import { listNewerFieldNames } from '../../src/herd/merge.js';
 import { runTransaction } from '../database.js';
 import { requireMember } from '../herds/membership.js';
-import { ID_PATTERN } from '../schemas.js';
+import { idSchema } from '../schemas.js';
 import { openHerdWriter, toJsonLines } from './herdWriter.js';
-import { findRefusal } from './refusals.js';
+import { requireIssuedReceipt } from './receipts.js';
+import { findRefusal, findShapeRefusal } from './refusals.js';
 
 async function loadVerdicts(client, herdId, actionIds) {
   const { rows } = await client.query(
@@ -20,22 +22,46 @@ async function storeVerdicts(client, herdId, verdicts) {
   );
 }
 
-function decideAction(writer, role, changes) {
-  const [{ actionId, updatedAt }] = changes;
+/** Reduces a restored row to what the server lacks, so that only that is checked and written. */
+function listEffectiveChanges(writer, changes) {
+  return changes.flatMap((change) => {
+    if (!change.stamps) return [change];
+    const row = writer.getRow(change.id);
+    const fieldNames = listNewerFieldNames(row, change);
+    if (row && fieldNames.length === 0) return [];
+    return [{ ...change, fields: pick(change.fields, fieldNames) }];
+  });
+}
+
+function isUnchangedRestoredRow(writer, { id, fields, stamps }) {
+  const row = writer.getRow(id);
+  return Boolean(stamps && row) && isEqual(fields, pick(row.fields, Object.keys(fields)));
+}
+
+function decideAction(writer, role, pushedChanges) {
+  const [{ actionId, updatedAt }] = pushedChanges;
+  const shapeRefusal = findShapeRefusal(pushedChanges);
+  if (shapeRefusal) return { actionId, ...shapeRefusal };
+  const changes = listEffectiveChanges(writer, pushedChanges);
   const refusal = findRefusal(changes, writer, role);
-  if (refusal) return { actionId, ...refusal };
-  return { actionId, status: 'accepted', ...writer.applyAction(changes, updatedAt) };
+  // Where only stamps differ, a refusal would leave the user nothing to retry.
+  if (refusal && !changes.every((change) => isUnchangedRestoredRow(writer, change))) {
+    return { actionId, ...refusal };
+  }
+  return { actionId, status: 'accepted', ...writer.applyAction(refusal ? [] : changes, updatedAt) };
 }
 
 /** Applies each action whole or not at all, and returns one verdict for each, in order. */
-export function pushChanges(pool, { herdId, userId, changes }) {
+export function pushChanges(pool, { herdId, userId, lastReceipt = 0, changes }) {
   const changesByActionId = groupBy(changes, (change) => change.actionId);
   const actionIds = Object.keys(changesByActionId);
+  const recordIds = changes.map(({ id }) => id).filter((id) => idSchema.safeParse(id).success);
   return runTransaction(pool, async (client) => {
     const writer = await openHerdWriter(client, herdId, userId);
     const role = await requireMember(client, herdId, userId);
+    await requireIssuedReceipt(client, herdId, lastReceipt);
     const storedVerdicts = await loadVerdicts(client, herdId, actionIds);
-    await writer.loadRows(changes.map((change) => change.id).filter((id) => ID_PATTERN.test(id)));
+    await writer.loadRows(recordIds);
     const verdicts = actionIds.map(
       (actionId) =>
         storedVerdicts.get(actionId) ?? decideAction(writer, role, changesByActionId[actionId]),

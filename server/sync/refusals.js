@@ -1,56 +1,78 @@
+import { MAX_RECORD_CHARACTERS, MAX_VALUE_DEPTH } from '../../src/herd/limits.js';
+import { mergeChange, SERVER_HERD_FIELDS } from '../../src/herd/merge.js';
 import { describeLockedFeature } from '../../src/herd/plans.js';
 import { findFieldErrors, findLockedFeature } from '../../src/herd/validation.js';
-import { ID_PATTERN } from '../schemas.js';
+import { changeSchema } from './syncSchemas.js';
 
-const NAME_PATTERN = /^[a-zA-Z][a-zA-Z0-9_]{0,62}$/;
-const SERVER_HERD_FIELDS = ['plan', 'ownerId', 'createdAt', 'deleted'];
-
-function refuse(status, message) {
+function createRefusal(status, message) {
   return { status, message };
 }
 
-function findShapeRefusal({ id, table, fields }) {
-  if (!ID_PATTERN.test(id)) return refuse('invalid', 'id must be a lower-case UUID');
-  if (![table, ...Object.keys(fields)].every((name) => NAME_PATTERN.test(name))) {
-    return refuse('invalid', 'table and field names must be identifiers');
+function isDeeperThan(value, maxDepth) {
+  if (typeof value !== 'object' || value === null) return false;
+  return maxDepth === 0 || Object.values(value).some((item) => isDeeperThan(item, maxDepth - 1));
+}
+
+/** Returns `{ status, message }` if one of an action's `changes` is malformed, or undefined. */
+export function findShapeRefusal(changes) {
+  for (const change of changes) {
+    const issue = changeSchema.safeParse(change).error?.issues[0];
+    if (issue) return createRefusal('invalid', `${issue.path[0]}: ${issue.message}`);
+    // SQLite rejects deeply nested JSON, so such a row would fail every phone's pull.
+    if (isDeeperThan(change.fields, MAX_VALUE_DEPTH + 1)) {
+      return createRefusal('invalid', `fields: values can nest at most ${MAX_VALUE_DEPTH} levels`);
+    }
   }
   return undefined;
 }
 
 function findPermissionRefusal({ id, table, fields }, { herdId, plan, role }) {
-  if (table === 'members') return refuse('forbidden', 'The crew cannot be changed by syncing');
+  if (table === 'members') {
+    return createRefusal('forbidden', 'The crew cannot be changed by syncing');
+  }
   if (table === 'herds') {
     if (id !== herdId || SERVER_HERD_FIELDS.some((fieldName) => fieldName in fields)) {
-      return refuse('forbidden', 'The plan and the owner cannot be changed by syncing');
+      return createRefusal('forbidden', 'The plan and the owner cannot be changed by syncing');
     }
-    if (role !== 'owner')
-      return refuse('forbidden', 'Only the owner can change the herd’s settings');
+    if (role !== 'owner') {
+      return createRefusal('forbidden', 'Only the owner can change the herd’s settings');
+    }
   }
   const lockedFeature = findLockedFeature(plan, table, fields);
-  return lockedFeature && refuse('forbidden', describeLockedFeature(lockedFeature));
+  return lockedFeature && createRefusal('forbidden', describeLockedFeature(lockedFeature));
 }
 
-function findContentRefusal({ table, fields, create }, existingTable) {
-  if (!create && !existingTable)
-    return refuse('missing', 'The record that this changes was never saved');
-  if (existingTable && existingTable !== table) {
-    return refuse('invalid', `id belongs to table ${existingTable}, not ${table}`);
+function findContentRefusal({ table, fields, create }, row) {
+  if (!create && !row) {
+    return createRefusal('missing', 'The record that this changes was never saved');
   }
-  const [message] = Object.values(findFieldErrors(table, fields, { isCreate: create }));
-  return message && refuse('invalid', message);
+  if (row && row.table !== table) {
+    return createRefusal('invalid', `id belongs to table ${row.table}, not ${table}`);
+  }
+  const [message] = Object.values(findFieldErrors(table, fields, { isCreate: !row }));
+  return message && createRefusal('invalid', message);
 }
 
-/** Returns `{ status, message }` for the first change of an action that is refused, or undefined. */
+/**
+ * Returns `{ status, message }` for the first of an action's well-formed `changes` that is refused,
+ * or undefined.
+ */
 export function findRefusal(changes, writer, role) {
-  const createdTables = new Map();
+  const stagedRows = new Map();
   for (const change of changes) {
-    const existingTable = writer.getRow(change.id)?.table ?? createdTables.get(change.id);
+    const row = stagedRows.get(change.id) ?? writer.getRow(change.id);
     const refusal =
-      findShapeRefusal(change) ??
       findPermissionRefusal(change, { herdId: writer.herdId, plan: writer.plan, role }) ??
-      findContentRefusal(change, existingTable);
+      findContentRefusal(change, row);
     if (refusal) return refusal;
-    createdTables.set(change.id, change.table);
+    const mergedRow = mergeChange(row, change, writer.getStamp(changes[0].updatedAt));
+    if (JSON.stringify(mergedRow.fields).length > MAX_RECORD_CHARACTERS) {
+      return createRefusal(
+        'invalid',
+        `A record can hold at most ${MAX_RECORD_CHARACTERS} characters`,
+      );
+    }
+    stagedRows.set(change.id, { ...mergedRow, table: change.table });
   }
   return undefined;
 }

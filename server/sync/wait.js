@@ -1,31 +1,33 @@
-import { createNotMemberError } from '../herds/membership.js';
+import { union } from 'es-toolkit';
 
 // Shorter than the idle timeout of common proxies and carrier gateways.
 const LONG_POLL_TIMEOUT_MS = 25_000;
 
-async function hasChangesSince(pool, { herdId, userId, since }) {
+/** Includes a herd that was restored to a lower receipt, and one that the user joined or left. */
+async function listChangedHerdIds(pool, { userId, cursors }) {
   const { rows } = await pool.query(
-    'SELECT last_receipt FROM herds JOIN members ON herd_id = id WHERE id = $1 AND user_id = $2',
-    [herdId, userId],
+    'SELECT id, last_receipt FROM herds JOIN members ON herd_id = id WHERE user_id = $1',
+    [userId],
   );
-  if (rows.length === 0) throw createNotMemberError();
-  // A lower receipt means a restored server, which the next pull deals with.
-  return rows[0].last_receipt !== since;
+  const lastReceipts = Object.fromEntries(rows.map((row) => [row.id, row.last_receipt]));
+  return union(Object.keys(lastReceipts), Object.keys(cursors)).filter(
+    (herdId) => lastReceipts[herdId] !== cursors[herdId],
+  );
 }
 
-/** Resolves to true once the herd has changed since `query.since`, or to false on timeout. */
+/** Resolves to the ids of the herds that differ from `query.cursors`, or to none on timeout. */
 export async function waitForChanges(pool, changeFeed, query) {
   await changeFeed.ensureListening();
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), LONG_POLL_TIMEOUT_MS);
+  // Subscribed before the check, so that a write between the two is not missed.
+  const subscription = changeFeed.subscribe([query.userId, ...Object.keys(query.cursors)]);
+  const timer = setTimeout(subscription.cancel, LONG_POLL_TIMEOUT_MS);
   try {
-    // Subscribed before the check, so that a write between the two is not missed.
-    const nextWrite = changeFeed.waitForWrite(query.herdId, controller.signal);
-    if (await hasChangesSince(pool, query)) return true;
-    await nextWrite;
-    return await hasChangesSince(pool, query);
+    const changedHerdIds = await listChangedHerdIds(pool, query);
+    if (changedHerdIds.length > 0) return changedHerdIds;
+    const isNotified = await subscription.notification;
+    return isNotified ? await listChangedHerdIds(pool, query) : [];
   } finally {
     clearTimeout(timer);
-    controller.abort();
+    subscription.cancel();
   }
 }

@@ -1,32 +1,29 @@
+import { clamp } from 'es-toolkit';
 import { createId } from '../herd/ids.js';
-import { MAX_PUSH_CHANGES } from '../herd/limits.js';
+import { MAX_ACTION_CHANGES, MAX_PUSH_CHANGES } from '../herd/limits.js';
 import { insertRows, selectJson } from './database.js';
 import { replayOutbox } from './replay.js';
 
-// Keeps a request short enough to finish on a weak signal.
-const PUSH_BATCH_CHARACTERS = 500_000;
+// No change is shorter, so this bounds how many are read for one batch.
+const MIN_CHANGE_CHARACTERS = 64;
 
 /** The lowest stamp that is later than everything this phone has seen or written. */
 export async function getNextStamp(sql, herdState, time) {
   const { stamp } = await sql.getFirstAsync(
-    "SELECT max(stamp) AS stamp FROM outbox WHERE herd_key = ? AND state <> 'refused'",
+    'SELECT max(stamp) AS stamp FROM outbox WHERE herd_key = ?',
     [herdState.key],
   );
   return Math.max(time + herdState.clockOffset, herdState.highestReceipt + 1, (stamp ?? 0) + 1);
 }
 
-/** Queues `[{ label, changes }]` and applies the changes to the records that screens read. */
-export async function enqueueActions(sql, herdState, actions, time) {
-  const firstStamp = await getNextStamp(sql, herdState, time);
-  const { firstSequence } = await sql.getFirstAsync(
-    'SELECT coalesce(max(sequence), 0) + 1 AS firstSequence FROM outbox',
-  );
-  const actionRows = actions.map(({ label }, index) => ({
+/** Inserts `[{ label, stamp, changes }]` at consecutive positions from `firstSequence`. */
+export async function insertActions(sql, herdKey, actions, firstSequence) {
+  const actionRows = actions.map(({ label, stamp }, index) => ({
     sequence: firstSequence + index,
-    herd_key: herdState.key,
+    herd_key: herdKey,
     action_id: createId(),
     label,
-    stamp: firstStamp + index,
+    stamp,
   }));
   const changeRows = actions.flatMap(({ changes }, index) =>
     changes.map((change, position) => ({
@@ -38,27 +35,39 @@ export async function enqueueActions(sql, herdState, actions, time) {
   );
   await insertRows(sql, 'outbox', actionRows);
   await insertRows(sql, 'outbox_changes', changeRows);
-  await replayOutbox(
-    sql,
-    herdState.key,
-    changeRows.map((row) => row.record_id),
+}
+
+/** Queues `[{ label, changes }]` and applies the changes to the records that screens read. */
+export async function enqueueActions(sql, herdState, actions, time) {
+  const firstStamp = await getNextStamp(sql, herdState, time);
+  const { firstSequence } = await sql.getFirstAsync(
+    'SELECT coalesce(max(sequence), 0) + 1 AS firstSequence FROM outbox',
   );
+  const stampedActions = actions.map((action, index) => ({ ...action, stamp: firstStamp + index }));
+  await insertActions(sql, herdState.key, stampedActions, firstSequence);
+  const recordIds = actions.flatMap(({ changes }) => changes.map((change) => change.id));
+  await replayOutbox(sql, herdState.key, recordIds);
 }
 
 /** The changes of the next push, in wire format: whole actions, oldest first, at least one. */
-export async function listPendingChanges(sql, herdKey) {
+export async function listPendingChanges(sql, herdKey, maxCharacters = Infinity) {
+  const maxChangeCount = clamp(
+    Math.ceil(maxCharacters / MIN_CHANGE_CHARACTERS),
+    MAX_ACTION_CHANGES,
+    MAX_PUSH_CHANGES,
+  );
   const rows = await selectJson(
     sql,
     `SELECT '[' || json_quote(action_id) || ',' || stamp || ',' || length(change) || ',' || change || ']' AS json
      FROM outbox JOIN outbox_changes USING (sequence)
      WHERE herd_key = ? AND state = 'pending' ORDER BY sequence, position LIMIT ?`,
-    [herdKey, MAX_PUSH_CHANGES + 1],
+    [herdKey, maxChangeCount + 1],
   );
   const changes = [];
   let characterCount = 0;
   for (const [actionId, updatedAt, length, change] of rows) {
     characterCount += length;
-    const isFull = changes.length === MAX_PUSH_CHANGES || characterCount > PUSH_BATCH_CHARACTERS;
+    const isFull = changes.length === maxChangeCount || characterCount > maxCharacters;
     if (isFull && actionId !== rows[0][0]) {
       return changes.filter((included) => included.actionId !== actionId);
     }

@@ -1,10 +1,20 @@
+import { clamp } from 'es-toolkit';
 import { JSON_LIST, selectJson } from './database.js';
 import { replayOutbox } from './replay.js';
 
 // `herdState` is the state from which the request was built. Both functions run in a transaction,
-// and return false without writing when another reply has been applied since.
+// and return false without writing when another reply has been applied since. `requestTime` and
+// `time` are the phone's clock when the request was sent and when its reply arrived.
 
-async function claimReply(sql, herdState, { receipt, clockOffset }) {
+/**
+ * The server read its clock between `requestTime` and `time`. An offset that fits this interval is
+ * kept, so that a reply which waited while the app was suspended does not distort it.
+ */
+function getClockOffset(herdState, { reply, time, requestTime = time }) {
+  return clamp(herdState.clockOffset, reply.serverTime - time, reply.serverTime - requestTime);
+}
+
+export async function claimReply(sql, herdState, { receipt, clockOffset }) {
   const { changes } = await sql.runAsync(
     `UPDATE herds
      SET reply_count = reply_count + 1, highest_receipt = max(highest_receipt, ?), clock_offset = ?
@@ -23,11 +33,12 @@ function listChangedRecordIds(sql, herdKey, condition, parameters) {
   );
 }
 
-export async function applyPushReply(sql, herdState, { changes, reply, time }) {
-  const { verdicts, serverTime } = reply;
+export async function applyPushReply(sql, herdState, exchange) {
+  const { changes } = exchange;
+  const { verdicts } = exchange.reply;
   const receipt = verdicts.reduce((highest, verdict) => Math.max(highest, verdict.receipt ?? 0), 0);
-  if (!(await claimReply(sql, herdState, { receipt, clockOffset: serverTime - time })))
-    return false;
+  const clockOffset = getClockOffset(herdState, exchange);
+  if (!(await claimReply(sql, herdState, { receipt, clockOffset }))) return false;
   await sql.runAsync(
     `UPDATE outbox SET
        state = iif(value ->> 'status' = 'accepted', 'accepted', 'refused'),
@@ -58,18 +69,19 @@ async function retireAcceptedActions(sql, herdKey, cursor) {
   return recordIds;
 }
 
-export async function applyPullReply(sql, herdState, { reply, time }) {
-  const { records, since: cursor, hasMore, serverTime } = reply;
+export async function applyPullReply(sql, herdState, exchange) {
+  const { records, since: cursor, hasMore, serverTime } = exchange.reply;
   const herdKey = herdState.key;
-  const claim = { receipt: cursor, clockOffset: serverTime - time };
+  const claim = { receipt: cursor, clockOffset: getClockOffset(herdState, exchange) };
   if (!(await claimReply(sql, herdState, claim))) return false;
   await sql.runAsync(
     `INSERT INTO records (herd_key, id, table_name, fields, stamps, updated_at, updated_by)
      SELECT ?, value ->> 'id', value ->> 'table', value -> 'fields', value -> 'stamps',
        value ->> 'updatedAt', value ->> 'updatedBy'
      FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET fields = excluded.fields, pulled_fields = NULL,
-       stamps = excluded.stamps, updated_at = excluded.updated_at, updated_by = excluded.updated_by`,
+     ON CONFLICT DO UPDATE SET table_name = excluded.table_name, fields = excluded.fields,
+       pulled_fields = NULL, stamps = excluded.stamps,
+       updated_at = excluded.updated_at, updated_by = excluded.updated_by`,
     [herdKey, JSON.stringify(records)],
   );
   await sql.runAsync(

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { jwtDecode } from 'jwt-decode';
 import { ApiError } from './apiError.js';
 
@@ -27,53 +28,76 @@ function createSignInRequiredError() {
  * reject with the code `sign_in_required` until `replaceCredentials` is called.
  */
 export function createAuthorizedClient({ api, secureStorage, credentials: initialCredentials }) {
+  // Orders the writes, so that a refresh in flight cannot undo a sign-out or a newer sign-in.
+  const storageMutex = new Mutex();
   let credentials = initialCredentials;
+  let refusedCredentials = null;
   let pendingRefresh = null;
 
-  async function replaceCredentials(signInReply) {
-    credentials = await saveCredentials(secureStorage, signInReply);
+  function requireCredentials() {
+    if (!credentials || credentials === refusedCredentials) throw createSignInRequiredError();
+    return credentials;
   }
 
-  async function requestNewTokens() {
+  function replaceCredentials(signInReply) {
+    return storageMutex.runExclusive(async () => {
+      credentials = await saveCredentials(secureStorage, signInReply);
+    });
+  }
+
+  async function requestNewTokens(expiredCredentials) {
     try {
-      const reply = await api.refreshTokens({ refreshToken: credentials.refreshToken });
-      // The user may have signed out while the request was in flight.
-      if (credentials) await replaceCredentials(reply);
+      const reply = await api.refreshTokens({ refreshToken: expiredCredentials.refreshToken });
+      await storageMutex.runExclusive(async () => {
+        if (credentials !== expiredCredentials) return;
+        credentials = await saveCredentials(secureStorage, reply);
+      });
     } catch (error) {
-      throw error.status === 401 ? createSignInRequiredError() : error;
+      if (error.status !== 401) throw error;
+      refusedCredentials = expiredCredentials;
     }
   }
 
-  function refreshTokens() {
-    pendingRefresh ??= requestNewTokens().finally(() => {
+  /** Concurrent calls share one refresh. Credentials that were replaced meanwhile need none. */
+  async function refreshTokens(expiredCredentials) {
+    if (requireCredentials() !== expiredCredentials) return;
+    pendingRefresh ??= requestNewTokens(expiredCredentials).finally(() => {
       pendingRefresh = null;
     });
-    return pendingRefresh;
+    await pendingRefresh;
   }
 
   async function callOnce(name, parameters, signal) {
+    const { accessToken } = requireCredentials();
+    const reply = await api[name](parameters, { accessToken, signal });
+    // After a sign-out the database is closed, so the reply cannot be stored.
     if (!credentials) throw createSignInRequiredError();
-    return api[name](parameters, { accessToken: credentials.accessToken, signal });
+    return reply;
   }
 
   /** `name` is a function of the API interface. */
   async function callApi(name, parameters, signal) {
-    if (credentials && Date.now() > credentials.expiresAt - EXPIRY_MARGIN_MS) await refreshTokens();
-    try {
-      return await callOnce(name, parameters, signal);
-    } catch (error) {
-      if (error.status !== 401 || !credentials) throw error;
-      await refreshTokens();
-      return callOnce(name, parameters, signal);
+    const usedCredentials = requireCredentials();
+    if (Date.now() < usedCredentials.expiresAt - EXPIRY_MARGIN_MS) {
+      try {
+        return await callOnce(name, parameters, signal);
+      } catch (error) {
+        if (error.status !== 401) throw error;
+      }
     }
+    await refreshTokens(usedCredentials);
+    return callOnce(name, parameters, signal);
   }
 
-  async function signOut() {
-    const { refreshToken } = credentials;
-    credentials = null;
-    await secureStorage.removeItem(STORAGE_KEY);
-    // Signing out must work offline. An unrevoked token is no longer stored anywhere.
-    api.logOut({ refreshToken }).catch(() => {});
+  function signOut() {
+    return storageMutex.runExclusive(async () => {
+      if (!credentials) return;
+      const { refreshToken } = credentials;
+      await secureStorage.removeItem(STORAGE_KEY);
+      credentials = null;
+      // Signing out must work offline. An unrevoked token is no longer stored anywhere.
+      api.logOut({ refreshToken }).catch(() => {});
+    });
   }
 
   return { callApi, replaceCredentials, signOut };

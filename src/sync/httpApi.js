@@ -3,12 +3,20 @@ import { ApiError, createUnreachableError } from './apiError.js';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 const UPLOAD_TIMEOUT_MS = 600_000;
+const SLOW_LINK_BYTES_PER_MS = 2;
 // The server sets this on every reply, which tells its replies from a captive portal's.
 const API_VERSION_HEADER = 'calfside-api';
 
-function getRetryAfterMs(response) {
-  const seconds = Number(response.headers['retry-after']);
-  return seconds > 0 ? seconds * 1000 : undefined;
+/** The header is in seconds or a date, which is compared with the reply's own, not the phone's. */
+function getRetryAfterMs({ headers }) {
+  const value = headers['retry-after'];
+  const delayMs = /^\d+$/.test(value) ? value * 1000 : Date.parse(value) - Date.parse(headers.date);
+  return delayMs > 0 ? delayMs : undefined;
+}
+
+/** One action cannot be split, so a large one needs the time that a slow link takes to send it. */
+function getPushTimeoutMs(data) {
+  return REQUEST_TIMEOUT_MS + Math.ceil(JSON.stringify(data).length / SLOW_LINK_BYTES_PER_MS);
 }
 
 /**
@@ -29,7 +37,7 @@ export function createHttpApi(baseUrl) {
     });
     const retryAfterMs = getRetryAfterMs(response);
     if (!response.headers[API_VERSION_HEADER] || typeof response.data !== 'object') {
-      throw createUnreachableError(retryAfterMs);
+      throw createUnreachableError({ retryAfterMs, proxyStatus: response.status });
     }
     if (response.status < 300) return response.data;
     throw new ApiError({ ...response.data, status: response.status, retryAfterMs });
@@ -88,8 +96,13 @@ export function createHttpApi(baseUrl) {
       url: `/herds/${herdId}/history/${recordId}`,
     })),
 
-    pushChanges: definePost('/sync/push'),
+    pushChanges: defineCall((data) => ({
+      method: 'POST',
+      url: '/sync/push',
+      data,
+      timeout: getPushTimeoutMs(data),
+    })),
     pullRecords: defineCall((params) => ({ url: '/sync/pull', params })),
-    waitForChanges: defineCall((params) => ({ url: '/sync/wait', params })),
+    waitForChanges: definePost('/sync/wait'),
   };
 }

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
-import { applyHerdList, getHerdState, listHerdStates, markHerdRemoved } from '../store/herds.js';
-import { listPendingChanges } from '../store/outbox.js';
-import { applyPullReply, applyPushReply } from '../store/syncReplies.js';
+import { applyHerdList, listHerdStates, markHerdRemoved } from '../store/herds.js';
+import { applyReset } from '../store/reset.js';
+import { createPuller } from './puller.js';
+import { createPusher } from './pusher.js';
 
 /**
  * The push and pull loop. It has no timers: `syncScheduler.js` decides when it runs.
@@ -10,75 +11,77 @@ import { applyPullReply, applyPushReply } from '../store/syncReplies.js';
 export function createSyncEngine({ store, client, onProgress = () => {} }) {
   const { database } = store;
   const mutex = new Mutex();
+  const pushOutbox = createPusher({ store, sendRequest });
+  const puller = createPuller({ store, sendRequest, onProgress });
 
-  async function pushOutbox(herdId) {
-    for (;;) {
-      const { herdState, changes } = await database.runExclusive(async (sql) => {
-        const state = await getHerdState(sql, herdId);
-        return { herdState: state, changes: await listPendingChanges(sql, state.key) };
-      });
-      if (changes.length === 0) return;
-      const lastReceipt = herdState.highestReceipt;
-      const reply = await client.callApi('pushChanges', { herdId, lastReceipt, changes });
-      const time = store.getTime();
-      await database.runTransaction((sql) =>
-        applyPushReply(sql, herdState, { changes, reply, time }),
-      );
-      const hasRefusals = reply.verdicts.some((verdict) => verdict.status !== 'accepted');
-      store.notifyListeners({ herdId, hasRecordChanges: hasRefusals });
-    }
-  }
-
-  async function pullPage(herdId) {
-    const herdState = await database.runExclusive((sql) => getHerdState(sql, herdId));
-    const reply = await client.callApi('pullRecords', {
-      herdId,
-      since: herdState.cursor,
-      lastReceipt: herdState.highestReceipt,
-    });
-    const time = store.getTime();
-    await database.runTransaction((sql) => applyPullReply(sql, herdState, { reply, time }));
-    return reply;
-  }
-
-  async function pullRecords(herdId) {
-    let receivedCount = 0;
+  /** An owner cannot be removed, so `not_member` means a backup that is older than the herd. */
+  async function callHerdApi(name, { id, settings, highestReceipt }, parameters) {
+    const request = { ...parameters, herdId: id, lastReceipt: highestReceipt };
     try {
-      for (;;) {
-        const { records, hasMore, remainingCount } = await pullPage(herdId);
-        receivedCount += records.length;
-        if (!hasMore) return;
-        store.setDownloading(herdId, true);
-        onProgress(herdId, { receivedCount, totalCount: receivedCount + remainingCount });
-      }
-    } finally {
-      store.setDownloading(herdId, false);
-      onProgress(herdId, null);
-      store.notifyListeners({ herdId, hasRecordChanges: receivedCount > 0 });
+      return await client.callApi(name, request);
+    } catch (error) {
+      if (error.code !== 'not_member' || settings.ownerId !== store.userId) throw error;
+      await client.callApi('createHerd', { id, name: settings.name });
+      return client.callApi(name, request);
     }
   }
 
-  async function syncHerd(herdId) {
+  /** Returns `{ reply, requestTime, time }`. A reset is applied, and then thrown. */
+  async function sendRequest(name, herdState, parameters) {
+    const requestTime = store.getTime();
+    try {
+      const reply = await callHerdApi(name, herdState, parameters);
+      return { reply, requestTime, time: store.getTime() };
+    } catch (error) {
+      if (error.code === 'reset') {
+        await database.runTransaction((sql) => applyReset(sql, herdState, store.userId));
+      }
+      throw error;
+    }
+  }
+
+  /** Pushes the outbox and pulls one page. Returns true when the herd needs another round. */
+  async function syncHerd(herdId, resetHerdIds) {
+    let hasMore = false;
     try {
       await pushOutbox(herdId);
-      await pullRecords(herdId);
+      hasMore = await puller.pullPage(herdId);
+      return hasMore;
     } catch (error) {
+      // A second reset in one sync is thrown, so that the scheduler backs off.
+      if (error.code === 'reset' && !resetHerdIds.has(herdId)) {
+        resetHerdIds.add(herdId);
+        return true;
+      }
       if (error.code !== 'not_member') throw error;
       await database.runTransaction((sql) => markHerdRemoved(sql, herdId));
-      store.notifyListeners({ herdId });
+      return false;
+    } finally {
+      if (!hasMore) puller.finishDownload(herdId);
     }
   }
 
-  /** Syncs every herd. One herd's failure does not stop the others, and is thrown at the end. */
-  function syncAllHerds() {
-    return mutex.runExclusive(async () => {
-      const herdStates = await database.runExclusive(listHerdStates);
-      const errors = [];
-      for (const { id, isRemoved } of herdStates) {
-        if (!isRemoved) await syncHerd(id).catch((error) => errors.push(error));
+  /**
+   * Syncs every herd, in rounds, so that a long download holds up no save. One herd's failure does
+   * not stop the others, and is thrown at the end.
+   */
+  async function runRounds() {
+    const errorsByHerdId = new Map();
+    const resetHerdIds = new Set();
+    let hasMore = true;
+    while (hasMore) {
+      hasMore = false;
+      for (const { id, isRemoved } of await database.runExclusive(listHerdStates)) {
+        if (isRemoved || errorsByHerdId.has(id)) continue;
+        try {
+          if (await syncHerd(id, resetHerdIds)) hasMore = true;
+        } catch (error) {
+          errorsByHerdId.set(id, error);
+        }
       }
-      if (errors.length > 0) throw errors[0];
-    });
+    }
+    const errors = [...errorsByHerdId.values()];
+    if (errors.length > 0) throw errors.find((error) => error.retryAfterMs) ?? errors[0];
   }
 
   /** Stores the herds that the user belongs to, and returns the server's reply. */
@@ -89,5 +92,5 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
     return reply;
   }
 
-  return { syncAllHerds, refreshHerdList };
+  return { syncAllHerds: () => mutex.runExclusive(runRounds), refreshHerdList };
 }

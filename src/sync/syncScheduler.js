@@ -1,13 +1,10 @@
-import { listHerdStates } from '../store/herds.js';
+import { inRange } from 'es-toolkit';
 import { ApiError } from './apiError.js';
+import { createChangeWatcher } from './changeWatcher.js';
+import { getRetryDelayMs } from './retryDelay.js';
 
-const RETRY_DELAYS_MS = [1000, 2000, 5000, 10_000, 30_000, 60_000];
-
-/** Jitter spreads the delay over its upper half, so that phones do not retry in step. */
-export function getRetryDelayMs(failureCount, retryAfterMs = 0, random = Math.random) {
-  const delayMs = RETRY_DELAYS_MS[Math.min(failureCount, RETRY_DELAYS_MS.length) - 1];
-  return retryAfterMs + delayMs * (0.5 + random() / 2);
-}
+// Retry-After can also come from a captive portal, which must not stop syncing for days.
+const MAX_RETRY_AFTER_MS = 15 * 60_000;
 
 function getConnectionState(error) {
   if (error.code === 'sign_in_required') return 'signInRequired';
@@ -18,81 +15,86 @@ function getConnectionState(error) {
  * Runs the sync engine on request, retries failures, and between syncs holds a long poll open so
  * that another phone's save arrives at once.
  *
- * `onStatus` receives `{ isSyncing, connection? }`, where `connection` is `online`, `offline`,
- * `failing` or `signInRequired`. `onError` receives errors that are not from the API.
+ * `onStatus` receives `{ isSyncing }` or `{ connection }`, where `connection` is `online`,
+ * `offline`, `failing` or `signInRequired`. `onError` receives errors that are not from the API.
  */
 export function createSyncScheduler({ store, client, engine, onStatus, onError }) {
+  const changeWatcher = createChangeWatcher({ store, client, engine });
   let currentRun = null;
   let isRequested = false;
   let isActive = false;
   let failureCount = 0;
-  let retryTimer = null;
-  let isThrottled = false;
+  let syncTimer = null;
+  let throttle = null;
   let longPoll = null;
+
+  function startThrottle({ retryAfterMs }) {
+    if (!retryAfterMs) return;
+    throttle = { startTime: Date.now(), durationMs: Math.min(retryAfterMs, MAX_RETRY_AFTER_MS) };
+  }
+
+  /** What is left of a Retry-After. A clock that is set back ends it, instead of prolonging it. */
+  function getThrottleMs() {
+    if (!throttle) return 0;
+    const elapsedMs = Date.now() - throttle.startTime;
+    return inRange(elapsedMs, throttle.durationMs) ? throttle.durationMs - elapsedMs : 0;
+  }
+
+  function stopWaiting() {
+    clearTimeout(syncTimer);
+    longPoll?.abort();
+  }
+
+  function scheduleSync(delayMs) {
+    stopWaiting();
+    if (isActive) syncTimer = setTimeout(requestSync, getThrottleMs() + delayMs);
+  }
+
+  /** A failed long poll sets no status: the sync after it shows whether the API is reachable. */
+  async function startLongPoll() {
+    longPoll = new AbortController();
+    const { signal } = longPoll;
+    const { delayMs, error } = await changeWatcher.waitForChanges(signal);
+    if (signal.aborted) return;
+    if (error) startThrottle(error);
+    if (error?.code === 'sign_in_required') handleFailure(error);
+    else if (delayMs === 0) requestSync();
+    else scheduleSync(delayMs);
+  }
+
+  function handleSuccess() {
+    failureCount = 0;
+    onStatus({ connection: 'online' });
+    if (isActive && !isRequested) startLongPoll();
+  }
 
   function handleFailure(error) {
     if (!(error instanceof ApiError)) onError(error);
     const connection = getConnectionState(error);
     onStatus({ connection });
     failureCount += 1;
-    clearTimeout(retryTimer);
-    isThrottled = isActive && Boolean(error.retryAfterMs);
-    if (!isActive || connection === 'signInRequired') return;
-    retryTimer = setTimeout(
-      () => {
-        isThrottled = false;
-        requestSync();
-      },
-      getRetryDelayMs(failureCount, error.retryAfterMs),
-    );
-  }
-
-  async function waitForHerdChanges({ id, cursor }, signal) {
-    let reply;
-    do {
-      reply = await client.callApi('waitForChanges', { herdId: id, since: cursor }, signal);
-    } while (!reply.hasChanges);
-  }
-
-  async function startLongPoll() {
-    longPoll = new AbortController();
-    const { signal } = longPoll;
-    try {
-      const herdStates = await store.database.runExclusive(listHerdStates);
-      const memberHerds = herdStates.filter((herdState) => !herdState.isRemoved);
-      if (memberHerds.length === 0) return;
-      await Promise.race(memberHerds.map((herdState) => waitForHerdChanges(herdState, signal)));
-      requestSync();
-    } catch (error) {
-      if (signal.aborted) return;
-      if (error.code === 'not_member') requestSync();
-      else handleFailure(error);
-    }
+    startThrottle(error);
+    if (connection !== 'signInRequired') scheduleSync(getRetryDelayMs(failureCount));
   }
 
   async function runRequestedSyncs() {
     onStatus({ isSyncing: true });
-    try {
-      while (isRequested) {
-        isRequested = false;
-        await engine.syncAllHerds();
-      }
-      failureCount = 0;
-      onStatus({ connection: 'online' });
-      if (isActive) startLongPoll();
-    } catch (error) {
-      handleFailure(error);
-    } finally {
-      currentRun = null;
-      onStatus({ isSyncing: false });
-    }
+    // Also after a failure: the request may come from a reconnect or a new sign-in.
+    do {
+      isRequested = false;
+      stopWaiting();
+      await engine.syncAllHerds().then(handleSuccess, handleFailure);
+    } while (isRequested && getThrottleMs() === 0);
+    currentRun = null;
+    onStatus({ isSyncing: false });
   }
 
   /** Never rejects. A request made during a sync causes one more sync. */
   async function requestSync() {
-    if (isThrottled) return;
-    clearTimeout(retryTimer);
-    longPoll?.abort();
+    if (getThrottleMs() > 0) {
+      scheduleSync(getRetryDelayMs(1));
+      return;
+    }
     isRequested = true;
     currentRun ??= runRequestedSyncs();
     await currentRun;
@@ -106,9 +108,7 @@ export function createSyncScheduler({ store, client, engine, onStatus, onError }
 
   function pause() {
     isActive = false;
-    isThrottled = false;
-    clearTimeout(retryTimer);
-    longPoll?.abort();
+    stopWaiting();
   }
 
   return { requestSync, resume, pause };

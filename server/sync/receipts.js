@@ -1,0 +1,25 @@
+import { HttpError } from '../errors.js';
+
+/**
+ * An SQL condition: `receipt` is 0 or was issued for the herd `herdId`. Both arguments are
+ * placeholders. A comparison with the latest receipt would miss a restore once another phone wrote.
+ */
+export function buildIssuedCondition(herdId, receipt) {
+  return `(${receipt}::bigint = 0 OR (
+    SELECT first_receipt <= ${receipt} FROM receipt_ranges
+    WHERE herd_id = ${herdId} AND last_receipt >= ${receipt} ORDER BY last_receipt LIMIT 1
+  ) IS TRUE)`;
+}
+
+export function createResetError() {
+  return new HttpError(409, 'reset', 'The server was restored from a backup.');
+}
+
+export async function requireIssuedReceipt(client, herdId, receipt) {
+  const { rows } = await client.query({
+    name: 'check-receipt',
+    text: `SELECT ${buildIssuedCondition('$1', '$2')} AS is_issued`,
+    values: [herdId, receipt],
+  });
+  if (!rows[0].is_issued) throw createResetError();
+}

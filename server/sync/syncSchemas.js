@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { MAX_PUSH_CHANGES, PULL_PAGE_SIZE } from '../../src/herd/limits.js';
+import { idSchema } from '../schemas.js';
+
+const nameSchema = z.string().regex(/^[a-zA-Z][a-zA-Z0-9_]{0,62}$/, 'must be an identifier');
+const timeSchema = z.int().nonnegative();
+const fieldsSchema = z.record(nameSchema, z.unknown());
+const stampsSchema = z.record(nameSchema, timeSchema);
+const serverTimeSchema = timeSchema.describe('The server’s clock, in epoch milliseconds');
+
+const herdIdParameter = idSchema.optional().describe('Optional for a user with one herd');
+const receiptParameter = z.coerce.number().int().nonnegative().default(0);
+const lastReceiptParameter = receiptParameter.describe(
+  'The highest receipt that the caller has seen. An unknown one gets 409 with the code "reset".',
+);
+
+export const changeSchema = z.object({
+  actionId: idSchema,
+  id: idSchema,
+  table: nameSchema,
+  fields: fieldsSchema,
+  updatedAt: timeSchema.describe('Epoch milliseconds'),
+  create: z.boolean().optional(),
+  stamps: stampsSchema.optional().describe('Only on a row that is sent back after a reset'),
+  updatedBy: idSchema.nullish().describe('Only with stamps: who last changed the row'),
+});
+
+const malformedChangeSchema = z
+  .looseObject({ actionId: idSchema })
+  .describe('Any other change gets the verdict "invalid", so that it holds up no other action');
+
+export const pushSchema = {
+  summary: 'Apply actions in order, each whole or not at all',
+  body: z.object({
+    herdId: herdIdParameter,
+    lastReceipt: lastReceiptParameter,
+    changes: z.array(z.union([changeSchema, malformedChangeSchema])).max(MAX_PUSH_CHANGES),
+  }),
+  response: {
+    200: z.object({
+      verdicts: z.array(
+        z.discriminatedUnion('status', [
+          z.object({
+            actionId: idSchema,
+            status: z.literal('accepted'),
+            stamp: timeSchema,
+            receipt: timeSchema,
+          }),
+          z.object({
+            actionId: idSchema,
+            status: z.enum(['forbidden', 'invalid', 'missing']),
+            message: z.string(),
+          }),
+        ]),
+      ),
+      serverTime: serverTimeSchema,
+    }),
+  },
+};
+
+export const pullSchema = {
+  summary: 'List the rows written after a receipt, deleted ones included',
+  querystring: z.object({
+    herdId: herdIdParameter,
+    since: receiptParameter,
+    lastReceipt: lastReceiptParameter,
+    limit: z.coerce.number().int().min(1).max(PULL_PAGE_SIZE).optional(),
+  }),
+  response: {
+    200: z.object({
+      records: z.array(
+        z.object({
+          id: idSchema,
+          table: nameSchema,
+          fields: fieldsSchema,
+          stamps: stampsSchema.describe('A field that is not listed has stamp 0'),
+          updatedAt: timeSchema,
+          updatedBy: idSchema.nullable(),
+          receipt: timeSchema,
+        }),
+      ),
+      since: timeSchema.describe('The value of since for the next pull'),
+      hasMore: z.boolean(),
+      remainingCount: z.int().nonnegative(),
+      serverTime: serverTimeSchema,
+    }),
+  },
+};
+
+export const waitSchema = {
+  summary: 'Wait until one of the caller’s herds, or the list of them, changes',
+  body: z.object({
+    cursors: z.record(idSchema, timeSchema).describe('The since of each herd, by herd id'),
+  }),
+  response: {
+    200: z.object({ changedHerdIds: z.array(idSchema).describe('Empty after a timeout') }),
+  },
+};
