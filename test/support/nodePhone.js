@@ -22,7 +22,7 @@ async function writeRecords(context, records) {
   for (const { table, id, fields } of records) context.writeFields(table, id, fields);
 }
 
-async function readFieldsById(sql, herdId) {
+export async function readFieldsById(sql, herdId) {
   const rows = await sql.getAllAsync(
     `SELECT records.id, fields FROM records JOIN herds ON key = herd_key
      WHERE herds.id = ? AND table_name <> 'members'`,
@@ -53,6 +53,7 @@ export async function createNodePhone({
     store,
     client,
     engine,
+    secureStorage,
     syncHerds: engine.syncAllHerds,
     runQuery: (query, parameters) => store.runQuery(herdId, query, parameters),
     runCommand: (command, input, answers) => store.runCommand(herdId, command, input, answers),
