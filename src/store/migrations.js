@@ -170,6 +170,9 @@ const MIGRATIONS = [
   CREATE TRIGGER records_updated AFTER UPDATE OF fields ON records WHEN NEW.fields <> OLD.fields BEGIN
     ${buildStaleMarkStatements('OLD')}
     ${buildStaleMarkStatements('NEW')}
+    -- A deleted calf is no longer among its dam's calves.
+    INSERT INTO stale_animals SELECT NEW.herd_key, 0, NEW.id
+    WHERE NEW.table_name = 'calves' ON CONFLICT DO NOTHING;
   END;
 
   CREATE TRIGGER records_deleted AFTER DELETE ON records BEGIN
