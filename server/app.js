@@ -7,6 +7,7 @@ import { registerAuthRoutes } from './accounts/authRoutes.js';
 import { authenticateRequest } from './accounts/sessions.js';
 import { createPool, migrateDatabase } from './database.js';
 import { handleError } from './errors.js';
+import { registerCopyRoutes } from './herds/copyRoutes.js';
 import { registerHerdRoutes } from './herds/herdRoutes.js';
 import { registerSyncRoutes } from './sync/syncRoutes.js';
 
@@ -15,6 +16,7 @@ const API_VERSION = '1';
 async function registerSignedInRoutes(server) {
   server.addHook('onRequest', authenticateRequest);
   await server.register(registerHerdRoutes);
+  await server.register(registerCopyRoutes);
   await server.register(registerSyncRoutes);
 }
 

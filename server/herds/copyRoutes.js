@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_TEXT_LENGTH } from '../../src/herd/fields.js';
 import { getUser } from '../accounts/users.js';
 import { handleError } from '../errors.js';
-import { idSchema } from '../schemas.js';
+import { herdSchema, idSchema } from '../schemas.js';
 import { createTooLargeError, parseHerdCopy } from './copyFile.js';
 import { createHerd, listHerds } from './herds.js';
 
@@ -34,7 +34,11 @@ export async function registerCopyRoutes(server) {
   server.post(
     '/herds/copies',
     {
-      schema: { summary: 'Open a herd copy as a new herd', body: copyBody },
+      schema: {
+        summary: 'Open a herd copy as a new herd',
+        body: copyBody,
+        response: { 200: z.object({ herd: herdSchema }) },
+      },
       bodyLimit: MAX_BODY_BYTES,
       errorHandler: handleCopyError,
     },

@@ -1,10 +1,10 @@
-import { kebabCase } from 'es-toolkit';
 import { Button } from '../../components/Button.js';
 import { getToday } from '../../herd/dates.js';
 import { confirmWithUser } from '../../state/dialogs.js';
 import { useFileSharing } from '../../state/useFileSharing.js';
 import { useAccount, useSession } from '../../state/useSession.js';
 import { buildHerdCopy } from '../../store/herdCopy.js';
+import { buildFileName } from '../../transfer/fileNames.js';
 
 function confirmPartialCopy() {
   return confirmWithUser({
@@ -25,7 +25,7 @@ export function SaveHerdCopyButton({ herd, variant = 'outline' }) {
   async function saveCopy() {
     if (!isDownloaded && !(await confirmPartialCopy())) return;
     await exportFile(async () => ({
-      name: `${kebabCase(`${herd.name} herd copy ${getToday()}`)}.json`,
+      name: buildFileName([herd.name, 'Full copy', getToday()], 'json'),
       content: await buildHerdCopy(store, herd.id),
     }));
   }

@@ -1,3 +1,4 @@
 import { HerdCopy } from './HerdCopy.js';
+import { Import } from './Import.js';
 
-export const TRANSFER_ROUTES = { screens: { HerdCopy } };
+export const TRANSFER_ROUTES = { screens: { HerdCopy }, fullScreens: { Import } };

@@ -1,0 +1,78 @@
+import { getDamTag } from '../../herd/animals.js';
+import { isSameCalving, listSiblings, MIN_CALVING_INTERVAL_DAYS } from '../../herd/calvings.js';
+import { addDays, countDaysBetween, formatDay } from '../../herd/dates.js';
+import { normalizeTag } from '../../herd/tags.js';
+import { resolveCalfCows } from './calfCows.js';
+import { buildRecord } from './sharedFields.js';
+
+const WEIGHINGS = [
+  { dateName: 'weanDate', ageName: 'weanAge' },
+  { dateName: 'yearlingDate', ageName: 'yearlingAge' },
+];
+
+/** Two calves with the same key are duplicates. */
+export function getCalfKey(herd, calf) {
+  return [
+    normalizeTag(getDamTag(herd, calf)),
+    calf.birthDate,
+    calf.sex,
+    normalizeTag(calf.tag),
+  ].join('\n');
+}
+
+/** An age counted from a partial birth date would give a wrong adjusted weight. */
+function getWeighingDate(draft, { dateName, ageName }) {
+  const { values, partialDayNames } = draft;
+  if (values[dateName] && !partialDayNames.includes('birthDate')) return values[dateName];
+  if (values[ageName]) return addDays(values.birthDate, values[ageName]);
+  if (values[dateName] && !draft.isSkipped()) {
+    draft.skipForCell('birthDate', 'needs a day, to work out the calf’s age when it was weighed');
+  }
+  return null;
+}
+
+function checkDuplicate(draft, calf, { herd, calfIdsByKey, rowNumbersById }) {
+  const duplicateId = calfIdsByKey.get(getCalfKey(herd, calf));
+  if (!duplicateId) return;
+  const original = rowNumbersById.has(duplicateId)
+    ? `row ${rowNumbersById.get(duplicateId)}`
+    : 'a calf already in the herd';
+  draft.skipReasons.push(`A duplicate of ${original}: same dam, birth date, sex and tag.`);
+}
+
+/** Two rows of one calving are twins. A match with a saved calf is left for the user to settle. */
+function checkSiblings(draft, calf, { herd, rowNumbersById }) {
+  const closeSiblings = listSiblings(herd, calf).filter(
+    ({ birthDate }) =>
+      Math.abs(countDaysBetween(birthDate, calf.birthDate)) < MIN_CALVING_INTERVAL_DAYS,
+  );
+  if (closeSiblings.length === 0) return;
+  const twin = closeSiblings.find(({ birthDate }) => isSameCalving(birthDate, calf.birthDate));
+  if (twin && rowNumbersById.has(twin.id)) {
+    calf.isConfirmedTwin = true;
+  } else if (twin) {
+    draft.marks.push(
+      `This cow already has a calf born ${formatDay(twin.birthDate)}. Leave this row out unless it is a twin.`,
+    );
+  } else {
+    draft.marks.push(
+      `This cow also calved on ${formatDay(closeSiblings[0].birthDate)}. Check the cow and the date.`,
+    );
+  }
+}
+
+/** Returns `{ record, missingCows }` for a row of calves. A skipped `draft` has no `record`. */
+export function planCalfRow(draft, planner) {
+  const { dam, donorTag } = draft.values;
+  if (!dam && !donorTag && !draft.isSkipped()) draft.skipReasons.push('No dam.');
+  if (draft.isSkipped()) return {};
+  const { fields, newCows } = resolveCalfCows(draft, planner);
+  if (draft.isSkipped()) return { missingCows: planner.missingDamStatus === 'skip' ? newCows : [] };
+  for (const weighing of WEIGHINGS) fields[weighing.dateName] = getWeighingDate(draft, weighing);
+  const record = buildRecord(draft, planner, fields);
+  draft.checkRecord(planner.herd, record, planner.today);
+  checkDuplicate(draft, record, planner);
+  if (draft.isSkipped()) return {};
+  checkSiblings(draft, record, planner);
+  return { record, missingCows: newCows };
+}

@@ -1,0 +1,101 @@
+import { MAX_NOTES_LENGTH } from '../../herd/fields.js';
+import { roundNumber } from '../../herd/numbers.js';
+import { parseFieldInput } from '../../herd/validation.js';
+import { findAnimalKind, findEaseScore, findSex, STATUS_LOOKUPS } from './choiceValues.js';
+import { parseDay } from './dayValues.js';
+import { hasKilogramUnit } from './headerKeys.js';
+
+const POUNDS_PER_KILOGRAM = 2.20462;
+const BLANK = /^(\?*|[-–—.]+|#?n\/?a|n\.a\.?|none|null|unknown|unk\.?|not recorded|\(blank\))$/i;
+const NO_TAG = /^(no ?tag|nt|untagged)$/i;
+const ZERO_DATE = /^(0|0+[/-]0+[/-]0+|1\/0\/(19)?00)$/;
+const SPREADSHEET_ERROR = /^(#(REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|ERROR!)|#{3,})$/;
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+E\+?|E\+)\d+$/i;
+const TAG_TURNED_DATE =
+  /^(\d{1,2}-)(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)$|^\d{1,2}\/\d{1,2}\/\d{4}$/;
+const WEIGHT_UNIT = / ?(lbs?|pounds?|#|kgs?|kilos?|kilograms?)\.?$/i;
+
+/** `NaN` is matched in its exact case, because Nan is also a cow's name. */
+export function isBlankCell(text) {
+  return BLANK.test(text) || text === 'NaN';
+}
+
+function parseNumber(text) {
+  if (/^[1-9]\.\d{3}$/.test(text)) {
+    return { error: `could mean ${text.replace('.', ',')} or about ${Math.round(Number(text))}` };
+  }
+  const hasGroupedDigits = /^\d{1,3}([, '’]\d{3})+(\.\d+)?$/.test(text);
+  const plainText = hasGroupedDigits
+    ? text.replace(/[, '’]/g, '')
+    : text.replace(/^(\d+)(?:[. ](\d{3}))?,(\d{1,2})$/, '$1$2.$3');
+  const isNumber = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(plainText);
+  return isNumber ? { value: Number(plainText) } : { error: 'is not a number' };
+}
+
+function parseWeight(text, { isKilograms }) {
+  const result = parseNumber(text.replace(WEIGHT_UNIT, ''));
+  const needsConversion = WEIGHT_UNIT.test(text) ? hasKilogramUnit(text) : isKilograms;
+  if (result.error || !needsConversion) return result;
+  return { value: roundNumber(result.value * POUNDS_PER_KILOGRAM, 1) };
+}
+
+function parseInteger(text, { field }) {
+  const easeScore = field.name === 'easeScore' && findEaseScore(text);
+  return easeScore ? { value: easeScore } : parseNumber(text.replace(/ ?(d|days?)$/i, ''));
+}
+
+function parseTag(text) {
+  if (NO_TAG.test(text)) return {};
+  if (SCIENTIFIC_NOTATION.test(text)) {
+    return {
+      error:
+        'is an ID that the spreadsheet has damaged. Format the column as text and enter it again',
+    };
+  }
+  if (TAG_TURNED_DATE.test(text)) {
+    return { value: text, warning: 'looks like a tag that the spreadsheet turned into a date' };
+  }
+  // Programs that store tags as numbers write 101 as 101.0.
+  return { value: text.replace(/^(\d+)\.0+$/, '$1').replace(/\s+/g, ' ') };
+}
+
+function parseDayCell(text, { field, dateOrder }) {
+  if (ZERO_DATE.test(text)) return {};
+  const result = parseDay(text, dateOrder);
+  const isWeighingDate = field.name === 'weanDate' || field.name === 'yearlingDate';
+  return result.isPartial && isWeighingDate ? { error: 'has no day' } : result;
+}
+
+function parseChoice(text, { field, table }) {
+  const value = field.name === 'sex' ? findSex(text) : STATUS_LOOKUPS[table](text);
+  return value ? { value } : { error: `is not one of: ${Object.values(field.choices).join(', ')}` };
+}
+
+function parseAnimalKind(text) {
+  const value = findAnimalKind(text);
+  return value ? { value } : { error: 'is not one of: Cow, Heifer, Bull, Steer, Calf' };
+}
+
+const PARSERS = {
+  tag: parseTag,
+  day: parseDayCell,
+  weight: parseWeight,
+  integer: parseInteger,
+  choice: parseChoice,
+  animalKind: parseAnimalKind,
+};
+
+/**
+ * Converts one cell for `source` (`{ table, field, dateOrder?, isKilograms? }`). Returns
+ * `{ value?, warning?, error? }`, where each message continues a sentence that quotes the cell.
+ */
+export function parseCell(text, source) {
+  if (text.length > MAX_NOTES_LENGTH) return { error: 'is too long' };
+  if (isBlankCell(text)) return {};
+  if (SPREADSHEET_ERROR.test(text)) return { error: 'is a spreadsheet error' };
+  const parseText = PARSERS[source.field.type];
+  // NFKC turns full-width digits into ASCII.
+  return parseText
+    ? parseText(text.normalize('NFKC'), source)
+    : { value: parseFieldInput(source.field, text) };
+}

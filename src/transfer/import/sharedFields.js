@@ -1,0 +1,40 @@
+import { pickBy } from 'es-toolkit';
+import { hasDeparted } from '../../herd/animals.js';
+import { getField } from '../../herd/records.js';
+import { STATUS_LOOKUPS } from './choiceValues.js';
+
+function getSireFields(draft, { animalIndex }) {
+  const { sire, birthDate } = draft.values;
+  if (!sire) return {};
+  const { bull, warning } = animalIndex.findSire(sire, birthDate);
+  if (warning) draft.markCell('sire', warning);
+  return bull ? { sireId: bull.id } : { sireName: sire };
+}
+
+/** A date under a header such as `Date sold` also gives the status. */
+function getStatusFields(draft, { table }) {
+  const { statusDate, birthDate } = draft.values;
+  const headerWords = statusDate ? draft.getColumn('statusDate').header.split(/[^a-z]|date/i) : [];
+  const status =
+    draft.values.status ??
+    headerWords.map(STATUS_LOOKUPS[table]).find(Boolean) ??
+    (table === 'calves' ? 'alive' : 'active');
+  if (status === 'stillborn') return { status, statusDate: birthDate };
+  if (hasDeparted({ status })) return { status, statusDate };
+  if (statusDate)
+    draft.markCell('statusDate', 'is left blank, because the animal is not sold or dead');
+  return { status, statusDate: null, statusReason: null };
+}
+
+/** Builds a record from the draft's values, its sire and status, and `extraFields`. */
+export function buildRecord(draft, planner, extraFields) {
+  const { table } = planner;
+  const fields = {
+    ...draft.values,
+    ...getSireFields(draft, planner),
+    ...getStatusFields(draft, planner),
+    ...extraFields,
+  };
+  const storedFields = pickBy(fields, (value, name) => value != null && getField(table, name));
+  return { ...storedFields, id: planner.createId(), table };
+}
