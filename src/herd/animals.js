@@ -2,6 +2,9 @@ import { normalizeTag } from './tags.js';
 
 const DEPARTED_STATUSES = new Set(['sold', 'dead', 'culled', 'stillborn', 'died']);
 
+/** A sire is either a bull record or a typed name, so these two fields change together. */
+export const SIRE_FIELD_NAMES = ['sireId', 'sireName'];
+
 export const STATUS_LABELS = {
   active: 'Active',
   open: 'Open',
@@ -42,9 +45,12 @@ export function getSireKey(record) {
   return record.sireName ? `name:${normalizeTag(record.sireName)}` : null;
 }
 
-/** The tag of the genetic dam, who may be a donor outside the herd. */
+/**
+ * The tag of the genetic dam, who may be a donor outside the herd. A plan without recipients stores
+ * an embryo calf with a `donorTag`, and with the cow that carried it as `damId`.
+ */
 export function getDamTag(herd, calf) {
-  return herd.getRecord(calf.damId)?.tag ?? calf.donorTag ?? null;
+  return calf.donorTag ?? herd.getRecord(calf.damId)?.tag ?? null;
 }
 
 export function getBirthCowId(calf) {

@@ -1,3 +1,4 @@
+import { getBirthCowId } from './animals.js';
 import { RECORD_TYPES } from './records.js';
 
 // Each rule is `[fieldNames, isViolated, message]`. The message is shown under the first of
@@ -34,8 +35,25 @@ function listCowRules(cow, herd) {
 }
 
 function listCalfRules(calf, herd) {
+  const isStillborn = calf.status === 'stillborn';
   return [
     ...listAnimalRules(calf),
+    [['tag'], !calf.tag && !isStillborn && calf.status !== 'died', 'Calf tag is required'],
+    [
+      ['status', 'weanWeight', 'weanDate', 'yearlingWeight', 'yearlingDate'],
+      isStillborn && (calf.weanDate || calf.yearlingDate),
+      'A stillborn calf cannot have a weaning or yearling weight',
+    ],
+    [
+      ['sex'],
+      calf.sex !== 'heifer' && herd.getLiveRecord(calf.promotedCowId),
+      'She is in the cows list. Delete that cow first.',
+    ],
+    [
+      ['fosterId'],
+      calf.fosterId && calf.fosterId === getBirthCowId(calf),
+      'That cow had this calf. Choose another as its foster cow.',
+    ],
     [['damId', 'donorTag', 'recipId'], !calf.damId && !calf.donorTag, 'Dam is required'],
     [
       ['recipId', 'damId'],

@@ -1,6 +1,11 @@
 import { sortBy } from 'es-toolkit';
 import { hasDeparted } from './animals.js';
+import { isCalved } from './breedings.js';
 import { listBorneCalves } from './calvings.js';
+import { countDaysBetween } from './dates.js';
+
+// No new pregnancy can be detected this soon after a calving.
+const MIN_DAYS_TO_NEXT_PREGNANCY = 45;
 
 // Orders events that share a day: the highest precedence is the last to apply.
 const PRECEDENCE = { manual: 0, open: 1, pregnant: 2, calving: 3, manualOverride: 4 };
@@ -9,6 +14,7 @@ function listCheckEvents(herd, cowId) {
   return herd
     .listLinked('breedings', 'cowId', cowId)
     .filter((breeding) => breeding.status === 'confirmed' || breeding.status === 'open')
+    .filter((breeding) => !isCalved(herd, breeding))
     .map((breeding) => {
       const status = breeding.status === 'open' ? 'open' : 'pregnant';
       const date = breeding.checkDate ?? breeding.date;
@@ -54,11 +60,23 @@ function isBredSince(herd, cowId, day) {
     .some((breeding) => (breeding.status ?? 'pending') === 'pending' && breeding.date >= day);
 }
 
+/** True for a cow that was marked pregnant on `day`, when her calf had not been found yet. */
+function hasJustCalved(events, day) {
+  const lastCalving = events.findLast(({ precedence }) => precedence === PRECEDENCE.calving);
+  if (!lastCalving) return false;
+  return countDaysBetween(lastCalving.date, day) < MIN_DAYS_TO_NEXT_PREGNANCY;
+}
+
 /** The data model's status: active, open, pregnant, sold, dead or culled. */
 export function getCowStatus(herd, cow) {
   if (hasDeparted(cow)) return cow.status;
-  const latestEvent = listStatusEvents(herd, cow).at(-1);
+  const events = listStatusEvents(herd, cow);
+  const latestEvent = events.at(-1);
   if (!latestEvent) return 'active';
+  const isOverride = latestEvent.precedence === PRECEDENCE.manualOverride;
+  if (latestEvent.status === 'pregnant' && !isOverride && hasJustCalved(events, latestEvent.date)) {
+    return 'active';
+  }
   const isRebred = latestEvent.status === 'open' && isBredSince(herd, cow.id, latestEvent.date);
   return isRebred ? 'active' : latestEvent.status;
 }

@@ -25,7 +25,7 @@ export function getDamAgeAddition(damAgeDays, sex) {
   return sex === 'heifer' ? additions.heifer : additions.male;
 }
 
-function isWithinRange(ageDays, range) {
+export function isWithinRange(ageDays, range) {
   return ageDays >= range.min && ageDays <= range.max;
 }
 

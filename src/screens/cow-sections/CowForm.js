@@ -1,4 +1,6 @@
 import { pick } from 'es-toolkit';
+import { useWatch } from 'react-hook-form';
+import { Button } from '../../components/Button.js';
 import { DeleteButton } from '../../components/DeleteButton.js';
 import { ChoiceField, toOptions } from '../../components/fields/ChoiceField.js';
 import { DateField } from '../../components/fields/DateField.js';
@@ -6,24 +8,50 @@ import { SireField } from '../../components/fields/SireField.js';
 import { TextField } from '../../components/fields/TextField.js';
 import { FormScreen } from '../../components/Form.js';
 import { FormLoader } from '../../components/FormLoader.js';
-import { STATUS_LABELS } from '../../herd/animals.js';
+import { Notice } from '../../components/Notice.js';
+import { hasDeparted, STATUS_LABELS } from '../../herd/animals.js';
 import { useCommand } from '../../state/useCommand.js';
 import { useRecordForm } from '../../state/useRecordForm.js';
 import { deleteCow, saveCow } from '../../store/commands/cows.js';
 import { getCowFormValues } from '../../store/queries/cows.js';
+import { PastureField } from './PastureField.js';
 
 const STATUS_OPTIONS = toOptions(
   pick(STATUS_LABELS, ['active', 'open', 'pregnant', 'sold', 'dead', 'culled']),
 );
 
-function CowFields({ title, cow, navigation }) {
+function DepartureFields() {
+  const status = useWatch({ name: 'status' });
+  if (!hasDeparted({ status })) return null;
+  return (
+    <>
+      <DateField name="statusDate" />
+      <TextField name="statusReason" autoCapitalize="sentences" />
+    </>
+  );
+}
+
+function CowFields({ title, cow, savedTag, navigation }) {
   const runCommand = useCommand();
   const state = useRecordForm({
     table: 'cows',
     recordId: cow.id,
     initialValues: cow,
     onSave: (input) => runCommand(saveCow, input),
+    onSaved: ({ result }, { addsAnother } = {}) => {
+      if (addsAnother) navigation.replace('CowForm', { savedTag: result.tag });
+      else navigation.goBack();
+    },
   });
+  const nextCowButton = (
+    <Button
+      label="Another"
+      accessibilityLabel="Save and add another"
+      icon="plus"
+      variant="outline"
+      onPress={() => state.submit({ addsAnother: true })}
+    />
+  );
 
   function leaveDeletedCow() {
     state.finish();
@@ -31,7 +59,12 @@ function CowFields({ title, cow, navigation }) {
   }
 
   return (
-    <FormScreen title={title} state={state}>
+    <FormScreen title={title} state={state} secondaryAction={state.isNew ? nextCowButton : null}>
+      {savedTag ? (
+        <Notice tone="success" icon="check-circle">
+          Cow {savedTag} is saved.
+        </Notice>
+      ) : null}
       <TextField name="tag" autoFocus={state.isNew} />
       <TextField name="name" />
       <TextField name="breed" />
@@ -39,6 +72,9 @@ function CowFields({ title, cow, navigation }) {
       <SireField />
       <TextField name="damTag" />
       <ChoiceField name="status" options={STATUS_OPTIONS} isDropdown />
+      <DepartureFields />
+      <PastureField />
+      <TextField name="electronicId" />
       <TextField name="notes" />
       {state.isNew ? null : (
         <DeleteButton
@@ -53,11 +89,11 @@ function CowFields({ title, cow, navigation }) {
 }
 
 export function CowForm({ route, navigation }) {
-  const id = route.params?.id;
+  const { id, savedTag } = route.params ?? {};
   const title = id ? 'Edit cow' : 'Add cow';
   return (
     <FormLoader title={title} query={getCowFormValues} parameters={{ id }}>
-      {(cow) => <CowFields title={title} cow={cow} navigation={navigation} />}
+      {(cow) => <CowFields title={title} cow={cow} savedTag={savedTag} navigation={navigation} />}
     </FormLoader>
   );
 }

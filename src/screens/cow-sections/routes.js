@@ -1,8 +1,9 @@
 import { Cows } from '../Cows.js';
+import { CowDetail } from './CowDetail.js';
 import { CowForm } from './CowForm.js';
 
 export const COW_ROUTES = {
   tab: { screenName: 'Cows', label: 'Cows', icon: 'cow' },
-  screens: { Cows },
+  screens: { Cows, CowDetail },
   fullScreens: { CowForm },
 };

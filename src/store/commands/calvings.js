@@ -1,93 +1,41 @@
-import { getBirthCowId, getTagLabel, hasDeparted } from '../../herd/animals.js';
+import { omit, pickBy } from 'es-toolkit';
+import {
+  getBirthCowId,
+  getPasture,
+  getSireKey,
+  getTagLabel,
+  hasDeparted,
+  SIRE_FIELD_NAMES,
+} from '../../herd/animals.js';
 import { canExplainBirth } from '../../herd/breedings.js';
-import {
-  isSameCalving,
-  listBorneCalves,
-  listSiblings,
-  MIN_CALVING_INTERVAL_DAYS,
-} from '../../herd/calvings.js';
-import { countDaysBetween, formatDay } from '../../herd/dates.js';
+import { countDaysBetween } from '../../herd/dates.js';
 import { getSeason } from '../../herd/seasons.js';
-import { getTagSortKey, normalizeTag } from '../../herd/tags.js';
-import { parseRecordInput } from '../../herd/validation.js';
-import {
-  computeAdjustedWeights,
-  describeAgeOutOfRange,
-  WEANING_AGE_RANGE,
-  YEARLING_AGE_RANGE,
-} from '../../herd/weights.js';
-import { selectAnimals } from '../queries/animals.js';
+import { findFieldErrors, parseRecordInput } from '../../herd/validation.js';
+import { throwIfInvalid } from '../errors.js';
 import { checkWithdrawal } from './animalChecks.js';
+import {
+  askTwinOrSameCalf,
+  checkCalfTag,
+  checkCalvingInterval,
+  confirmTwins,
+  findCalfOfSameCalving,
+  warnAboutAges,
+} from './calfChecks.js';
 import { closeMatchingBreedings, linkBreedingToCalf } from './calvingLinks.js';
-import { promoteCalf } from './promotions.js';
+import { copyCorrectionsToCow, promoteCalf } from './promotions.js';
 
 const BIRTH_FIELD_NAMES = ['damId', 'recipId', 'birthDate'];
 
-function findCalfOfSameCalving(herd, calf) {
-  return listBorneCalves(herd, getBirthCowId(calf)).find(
-    (other) => other.id !== calf.id && isSameCalving(other.birthDate, calf.birthDate),
-  );
-}
-
-function askTwinOrSameCalf(context, otherCalf) {
-  const cowTag = context.herd.getRecord(getBirthCowId(otherCalf))?.tag;
-  const description = [otherCalf.sex, 'calf', otherCalf.tag].filter(Boolean).join(' ');
-  return context.askQuestion({
-    key: 'twin',
-    title: 'Twin, or the same calf?',
-    message: `Cow ${cowTag} already has ${description}, born ${formatDay(otherCalf.birthDate)}.`,
-    options: [
-      { value: 'twin', label: 'A twin' },
-      { value: 'same', label: 'The same calf' },
-    ],
-  });
-}
-
 /** Keeps what the first entry recorded, and adds what only the second one has. */
-function fillBlankFields(calf, values) {
-  return Object.fromEntries(Object.entries(values).filter(([name]) => calf[name] == null));
+function fillBlankFields(calf, fields) {
+  const sireFieldNames = getSireKey(calf) ? SIRE_FIELD_NAMES : [];
+  const addedFields = omit(fields, [...BIRTH_FIELD_NAMES, 'donorTag', ...sireFieldNames]);
+  return pickBy(addedFields, (value, fieldName) => calf[fieldName] == null);
 }
 
-function checkCalvingInterval(context, calf) {
-  const closeSibling = listSiblings(context.herd, calf).find(
-    ({ birthDate }) =>
-      !isSameCalving(birthDate, calf.birthDate) &&
-      Math.abs(countDaysBetween(birthDate, calf.birthDate)) < MIN_CALVING_INTERVAL_DAYS,
-  );
-  if (!closeSibling) return;
-  context.askConfirmation({
-    key: 'shortInterval',
-    title: 'Too soon for another calving?',
-    message: `This cow also calved on ${formatDay(closeSibling.birthDate)}. Check the cow and the date.`,
-  });
-}
-
-async function checkCalfTag(context, calf) {
-  const similarCalves = await selectAnimals(
-    context,
-    "kind = 'calf' AND season = ? AND sort_key = ? AND id <> ?",
-    [getSeason(calf.birthDate, context.settings), getTagSortKey(calf.tag), calf.id],
-  );
-  if (similarCalves.length === 0) return;
-  const { tag, birthDate } =
-    similarCalves.find((other) => normalizeTag(other.tag) === normalizeTag(calf.tag)) ??
-    similarCalves[0];
-  context.askConfirmation({
-    key: 'repeatedTag',
-    title: `There is already a calf ${tag} this season`,
-    message: `It was born ${formatDay(birthDate)}. Use ${calf.tag} for this calf too?`,
-  });
-}
-
-function warnAboutAges(context, calf, changedFields) {
-  const { weaning, yearling } = computeAdjustedWeights(context.herd, calf);
-  if ((changedFields.weanDate || changedFields.weanWeight) && weaning?.isInRange === false) {
-    context.addWarning(describeAgeOutOfRange(weaning.ageDays, WEANING_AGE_RANGE));
-  }
-  const hasNewYearling = changedFields.yearlingDate || changedFields.yearlingWeight;
-  if (hasNewYearling && yearling?.isInRange === false) {
-    context.addWarning(describeAgeOutOfRange(yearling.ageDays, YEARLING_AGE_RANGE));
-  }
+function hasSeasonChanged(previousCalf, calf, settings) {
+  if (!previousCalf) return false;
+  return getSeason(previousCalf.birthDate, settings) !== getSeason(calf.birthDate, settings);
 }
 
 function getStatusDate(calf, today) {
@@ -109,7 +57,12 @@ async function closeOwnBreeding(context, calf, breedingId) {
 
 async function updateBreedingLinks(context, calf, { previousCalf, breedingId }) {
   for (const breeding of context.herd.listLinked('breedings', 'calfId', calf.id)) {
-    context.writeFields('breedings', breeding.id, { calfId: null });
+    // Only "Create calving" links a breeding whose dates are odd, and matching could not restore it.
+    const isExplicitLink =
+      previousCalf &&
+      breeding.cowId === getBirthCowId(calf) &&
+      !canExplainBirth(breeding, previousCalf.birthDate);
+    if (!isExplicitLink) context.writeFields('breedings', breeding.id, { calfId: null });
   }
   if (breedingId) await closeOwnBreeding(context, calf, breedingId);
   await closeMatchingBreedings(context, getBirthCowId(calf));
@@ -129,9 +82,13 @@ export async function saveCalf(context, { id, values, breedingId, promotion }) {
   const previousCalf = context.herd.getRecord(id);
   const enteredCalf = { ...previousCalf, ...fields, id };
 
-  const otherCalf = !previousCalf && findCalfOfSameCalving(context.herd, enteredCalf);
-  if (otherCalf && !fields.isConfirmedTwin) {
-    if (askTwinOrSameCalf(context, otherCalf) === 'same') {
+  const otherCalf = findCalfOfSameCalving(context.herd, enteredCalf);
+  const wasTwin = previousCalf && findCalfOfSameCalving(context.herd, previousCalf);
+  if (otherCalf && !wasTwin && !fields.isConfirmedTwin) {
+    throwIfInvalid(findFieldErrors('calves', fields, { isCreate: !previousCalf }));
+    if (previousCalf) {
+      confirmTwins(context, otherCalf);
+    } else if (askTwinOrSameCalf(context, otherCalf) === 'same') {
       const addedValues = fillBlankFields(otherCalf, fields);
       return saveCalf(context, { id: otherCalf.id, values: addedValues, breedingId, promotion });
     }
@@ -140,14 +97,21 @@ export async function saveCalf(context, { id, values, breedingId, promotion }) {
   if ('status' in fields || enteredCalf.status === 'stillborn') {
     fields.statusDate = getStatusDate(enteredCalf, context.today);
   }
+  // A weaned calf no longer follows its dam, so it keeps the pasture that it was in.
+  if (fields.weanDate && previousCalf && !previousCalf.weanDate) {
+    fields.pasture ??= getPasture(context.herd, previousCalf) ?? undefined;
+  }
 
   context.startAction(`${previousCalf ? 'Edit' : 'Add'} calf ${getTagLabel(enteredCalf)}`);
   const { record: calf, changedFields } = context.saveRecord('calves', id, fields);
   const hasBirthChanged = BIRTH_FIELD_NAMES.some((fieldName) => fieldName in changedFields);
   if (hasBirthChanged) checkCalvingInterval(context, calf);
-  if (changedFields.tag) await checkCalfTag(context, calf);
-  if (changedFields.status) checkWithdrawal(context, calf);
+  if (calf.tag && (changedFields.tag || hasSeasonChanged(previousCalf, calf, context.settings))) {
+    await checkCalfTag(context, calf);
+  }
+  if (changedFields.status || changedFields.statusDate) checkWithdrawal(context, calf);
   warnAboutAges(context, calf, changedFields);
+  if (previousCalf) copyCorrectionsToCow(context, previousCalf, calf);
   if (hasBirthChanged || breedingId || 'deleted' in changedFields) {
     await updateBreedingLinks(context, calf, { previousCalf, breedingId });
   }

@@ -18,7 +18,7 @@ export async function saveCow(context, { id, values }) {
     ...enteredDate,
   });
   if (needsTagCheck(existingCow, changedFields)) await checkAdultTag(context, cow);
-  if (changedFields.status) checkWithdrawal(context, cow);
+  if (changedFields.status || changedFields.statusDate) checkWithdrawal(context, cow);
   return cow;
 }
 
