@@ -6,6 +6,7 @@ import {
   getLastServiceDay,
   hasPregnancyEnded,
   isCalved,
+  isChecked,
   listBreedings,
 } from './breedings.js';
 import { listStatusEvents } from './cowStatus.js';
@@ -114,6 +115,24 @@ export function listDueSpans(herd, cow) {
 
 export function selectDueSpan(dueSpans, today) {
   return dueSpans.find((span) => span.currentUntil >= today);
+}
+
+/** True for an unchecked breeding of a pregnant cow that is due from a different breeding. */
+export function isDueFromOtherBreeding(breeding, { status, dueSpans }) {
+  return (
+    !isChecked(breeding) &&
+    status === 'pregnant' &&
+    dueSpans.length > 0 &&
+    dueSpans.every((span) => span.breedingId !== breeding.id)
+  );
+}
+
+/** The span of a confirmed pregnancy that should still be under way on `day`, or undefined. */
+export function findConfirmedSpan(herd, cow, day) {
+  return listDueSpans(herd, cow).find((span) => {
+    const { status, checkDate } = herd.getRecord(span.breedingId);
+    return status === 'confirmed' && checkDate < day && day <= span.lastDay;
+  });
 }
 
 /** The day of the cow's latest service if it is an unchecked AI, which starts her heat watch. */

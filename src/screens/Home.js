@@ -8,7 +8,7 @@ import { useHerd } from '../state/useSession.js';
 import { getHomeSummary } from '../store/queries/home.js';
 import { CountTiles } from './home-sections/CountTiles.js';
 import { GettingStarted } from './home-sections/GettingStarted.js';
-import { DueNext, WatchForHeat } from './home-sections/WatchLists.js';
+import { WatchLists } from './home-sections/WatchLists.js';
 import { AttentionNotice } from './settings-sections/AttentionNotice.js';
 
 function MainActions({ navigation }) {
@@ -50,8 +50,7 @@ export function Home({ navigation }) {
             <AttentionNotice />
             <CountTiles summary={summary} />
             <MainActions navigation={navigation} />
-            {summary.cowCount === 0 ? <GettingStarted /> : <DueNext cows={summary.dueCows} />}
-            <WatchForHeat cows={summary.heatWatchCows} />
+            {summary.cowCount === 0 ? <GettingStarted /> : <WatchLists summary={summary} />}
           </ScrollBody>
         )}
       </QueryContent>

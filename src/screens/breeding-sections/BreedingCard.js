@@ -24,6 +24,14 @@ function describeService({ method, date, exposureEnd }) {
   return `${methodLabel}, ${formatDayRange(date, exposureEnd ?? date)}`;
 }
 
+/** Why no calf is expected from a breeding that is neither open nor calved, or null. */
+function describeClosure({ status, isDueFromOtherBreeding }) {
+  if (status === 'superseded') return 'She has calved since.';
+  return status === 'pending' && isDueFromOtherBreeding
+    ? 'She is due from another breeding.'
+    : null;
+}
+
 function BreedingTitle({ breeding, showsCow }) {
   const { cow, status } = breeding;
   if (!showsCow) {
@@ -51,7 +59,8 @@ export function BreedingCard({ breeding, showsCow }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const { id, cow, calf, status, checkDate } = breeding;
-  const isAwaitingCalf = status === 'pending' || status === 'confirmed';
+  const note = describeClosure(breeding);
+  const isAwaitingCalf = !note && (status === 'pending' || status === 'confirmed');
   return (
     <Card testID={`breeding-${cow.tag}`} style={styles.card}>
       <Touchable onPress={() => navigation.navigate('BreedingForm', { id })} style={styles.body}>
@@ -65,7 +74,7 @@ export function BreedingCard({ breeding, showsCow }) {
           }}
         />
         {isAwaitingCalf ? <ProjectionFacts projection={breeding} /> : null}
-        {status === 'superseded' ? <Text variant="muted">She has calved since.</Text> : null}
+        {note ? <Text variant="muted">{note}</Text> : null}
         {showsCow ? <WithdrawalWarning withdrawalEnd={cow.withdrawalEnd} /> : null}
       </Touchable>
       {isAwaitingCalf && cow.isPresent ? (

@@ -21,7 +21,7 @@ function ListHeading({ title, routeName }) {
   );
 }
 
-export function DueNext({ cows }) {
+function DueNext({ cows }) {
   const navigation = useNavigation();
   if (cows.length === 0) {
     return (
@@ -43,7 +43,7 @@ export function DueNext({ cows }) {
   );
 }
 
-export function WatchForHeat({ cows }) {
+function WatchForHeat({ cows }) {
   if (cows.length === 0) return null;
   return (
     <>
@@ -51,6 +51,18 @@ export function WatchForHeat({ cows }) {
       {cows.map((cow) => (
         <HeatWatchCard key={cow.id} cow={cow} />
       ))}
+    </>
+  );
+}
+
+/** Outside the calving season the heat watch is the more urgent list, so it comes first. */
+export function WatchLists({ summary: { dueSoonCount, dueCows, heatWatchCows } }) {
+  const isCalvingSeason = dueSoonCount > 0;
+  return (
+    <>
+      {isCalvingSeason ? <DueNext cows={dueCows} /> : null}
+      <WatchForHeat cows={heatWatchCows} />
+      {isCalvingSeason ? null : <DueNext cows={dueCows} />}
     </>
   );
 }

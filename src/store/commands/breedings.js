@@ -1,5 +1,6 @@
 import { findNextCalf, isChecked } from '../../herd/breedings.js';
 import { formatDay, toLocalDate } from '../../herd/dates.js';
+import { findConfirmedSpan } from '../../herd/due.js';
 import { getStrawMovementId } from '../../herd/ids.js';
 import { getLotBalance, getLotSire, LOT_KINDS_BY_METHOD } from '../../herd/tank.js';
 import { parseRecordInput } from '../../herd/validation.js';
@@ -73,6 +74,15 @@ function validateCheckDate({ herd }, breeding) {
   }
 }
 
+/** The new service takes her confirmed pregnancy off the due list, and may be a mistyped tag. */
+function confirmRebreeding(context, cow, confirmedSpan) {
+  context.askConfirmation({
+    key: 'alreadyPregnant',
+    title: `Cow ${cow.tag} was checked pregnant`,
+    message: `She is due by ${formatDay(confirmedSpan.lastDay)}. This breeding replaces that date.`,
+  });
+}
+
 async function isInGroup(context, breeding) {
   const group = await context.loadRecord(breeding.groupId);
   return Boolean(group) && !group.deleted;
@@ -84,9 +94,11 @@ export async function saveBreeding(context, { id, values }) {
   const fields = parseRecordInput('breedings', values);
   const enteredBreeding = { ...previousBreeding, ...fields };
   await context.loadFamilies([enteredBreeding.cowId, previousBreeding?.cowId]);
-  const cowTag = context.herd.getRecord(enteredBreeding.cowId)?.tag;
+  const cow = context.herd.getRecord(enteredBreeding.cowId);
+  const isNewInsemination = cow && !previousBreeding && fields.method !== 'natural';
+  const confirmedSpan = isNewInsemination && findConfirmedSpan(context.herd, cow, fields.date);
 
-  context.startAction(`${previousBreeding ? 'Edit' : 'Add'} breeding of cow ${cowTag}`);
+  context.startAction(`${previousBreeding ? 'Edit' : 'Add'} breeding of cow ${cow?.tag}`);
   const { record: breeding, changedFields } = context.saveRecord('breedings', id, {
     ...fields,
     status: enteredBreeding.status ?? 'pending',
@@ -107,6 +119,7 @@ export async function saveBreeding(context, { id, values }) {
   if (previousBreeding && changedFields.cowId) {
     await closeMatchingBreedings(context, previousBreeding.cowId);
   }
+  if (confirmedSpan) confirmRebreeding(context, cow, confirmedSpan);
   return context.herd.getRecord(id);
 }
 

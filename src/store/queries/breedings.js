@@ -1,6 +1,7 @@
 import { keyBy } from 'es-toolkit';
 import { getSireLabel } from '../../herd/animals.js';
 import { getProjection } from '../../herd/breedings.js';
+import { isDueFromOtherBreeding } from '../../herd/due.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { JSON_LIST, selectJson } from '../database.js';
 import { buildAnimalFilter, listAnimalsById } from './animals.js';
@@ -30,6 +31,7 @@ export async function listBreedingsById(reader, ids) {
     ...breeding,
     ...getProjection(breeding, settings),
     status: statuses.get(breeding.id),
+    isDueFromOtherBreeding: isDueFromOtherBreeding(breeding, cowsById[breeding.cowId]),
     sireLabel: getSireLabel(herd, breeding),
     cow: cowsById[breeding.cowId],
     calf: herd.getLiveRecord(breeding.calfId),

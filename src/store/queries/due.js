@@ -8,11 +8,7 @@ import { selectJson } from '../database.js';
 import { buildAnimalFilter, listAnimalsById, selectAnimals } from './animals.js';
 
 // One row for each cow that is due. Its parameters are the herd's key and today.
-const CURRENT_SPANS = `(SELECT herd_key, animals.id AS cow_id, sort_key,
-    value ->> 'firstDay' AS first_day, value ->> 'lastDay' AS last_day,
-    value ->> 'currentFrom' AS current_from, value ->> 'currentUntil' AS current_until
-  FROM animals, json_each(summary, '$.dueSpans') WHERE due_from IS NOT NULL)
-  WHERE herd_key = ? AND ? BETWEEN current_from AND current_until`;
+const CURRENT_SPANS = 'due_spans WHERE herd_key = ? AND ? BETWEEN current_from AND current_until';
 
 /** Returns cow summaries with `due` added. `clauses` is the SQL that follows `CURRENT_SPANS`. */
 async function selectDueCows(reader, clauses, parameters) {

@@ -7,8 +7,8 @@ import { JSON_LIST } from '../database.js';
 async function summarizeLots(reader, lots) {
   if (lots.length === 0) return [];
   const rows = await reader.sql.getAllAsync(
-    `SELECT parent_id AS lotId, sum(fields ->> 'delta') AS balance FROM records
-     WHERE herd_key = ? AND parent_id IN ${JSON_LIST} AND fields ->> 'deleted' IS NOT TRUE
+    `SELECT parent_id AS lotId, sum(straw_delta) AS balance FROM records
+     WHERE herd_key = ? AND parent_id IN ${JSON_LIST} AND straw_delta IS NOT NULL
      GROUP BY parent_id`,
     [reader.herdKey, JSON.stringify(lots.map((lot) => lot.id))],
   );
