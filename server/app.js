@@ -10,6 +10,7 @@ import { handleError } from './errors.js';
 import { registerCopyRoutes } from './herds/copyRoutes.js';
 import { registerHerdRoutes } from './herds/herdRoutes.js';
 import { registerSyncRoutes } from './sync/syncRoutes.js';
+import { registerWebsiteRoutes } from './website/websiteRoutes.js';
 
 const API_VERSION = '1';
 
@@ -18,6 +19,7 @@ async function registerSignedInRoutes(server) {
   await server.register(registerHerdRoutes);
   await server.register(registerCopyRoutes);
   await server.register(registerSyncRoutes);
+  await server.register(registerWebsiteRoutes);
 }
 
 /** Migrates the schema and builds the API. The entry point hands in `mailer` and `receiptChecker`. */

@@ -1,5 +1,5 @@
 import { sum } from 'es-toolkit';
-import { createContext, useContext, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { Animated, useWindowDimensions, View } from 'react-native';
 import { SIZES } from '../theme.js';
 import { CELL_PADDING, computeColumnWidths } from './columnWidths.js';
@@ -42,6 +42,12 @@ export function TableFrame({ label, columns, rows, totals, style, children }) {
     };
   }, [columns, rows, totals, viewportWidth, fontScale, scrollX]);
 
+  const scrollViewRef = useRef(null);
+  const firstColumnKey = columns[0].key;
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ x: 0, animated: false });
+  }, [firstColumnKey]);
+
   function measureViewport({ nativeEvent }) {
     // A screen that is hidden behind another one can report a width of 0.
     if (nativeEvent.layout.width > 0) setViewportWidth(nativeEvent.layout.width);
@@ -49,6 +55,7 @@ export function TableFrame({ label, columns, rows, totals, style, children }) {
 
   return (
     <Animated.ScrollView
+      ref={scrollViewRef}
       horizontal
       role="group"
       aria-label={label}
