@@ -2,6 +2,10 @@ import { fileURLToPath } from 'node:url';
 import { runner as runMigrations } from 'node-pg-migrate';
 import pg from 'pg';
 
+const CONNECTION_TIMEOUT_MS = 30_000;
+// Frees a herd's lock when the machine of the process that holds it goes down.
+const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
+
 // Receipts and stamps are bigint milliseconds, well inside the safe integer range.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
@@ -16,21 +20,35 @@ export async function migrateDatabase(databaseUrl) {
   });
 }
 
-export function createPool(databaseUrl, onIdleError) {
-  return new pg.Pool({ connectionString: databaseUrl }).on('error', onIdleError);
+/** A connection that fails is reported to `onConnectionError`, and replaced on the next query. */
+export function createPool(databaseUrl, onConnectionError) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
+  // The pool listens only to idle clients. An unheard error on a checked-out one ends the process.
+  pool.on('acquire', (client) => client.on('error', onConnectionError));
+  pool.on('release', (error, client) => client.off('error', onConnectionError));
+  return pool.on('error', onConnectionError);
 }
 
 export async function runTransaction(pool, work) {
   const client = await pool.connect();
+  let rollbackError;
   try {
     await client.query('BEGIN');
     const result = await work(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    await client.query('ROLLBACK').catch((failure) => {
+      rollbackError = failure;
+    });
     throw error;
   } finally {
-    client.release();
+    // Releasing with an error discards the connection.
+    client.release(rollbackError);
   }
 }

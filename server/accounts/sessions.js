@@ -2,7 +2,7 @@ import { HttpError } from '../errors.js';
 
 const ACCESS_TOKEN_LIFETIME = '1h';
 
-function createSignedOutError() {
+export function createSignedOutError() {
   return new HttpError(401, 'unauthorized', 'Sign in again.');
 }
 

@@ -1,22 +1,26 @@
 import { z } from 'zod';
+import { ACCOUNT_SCHEMAS } from '../../src/herd/accounts.js';
 import { createId } from '../../src/herd/ids.js';
 import { PLANS } from '../../src/herd/plans.js';
-import { RECORD_TYPES } from '../../src/herd/records.js';
 import { getUser } from '../accounts/users.js';
 import { herdParamsSchema, herdSchema, idSchema } from '../schemas.js';
 import { createHerd, listHerds } from './herds.js';
 import { listRecordEdits, MAX_HISTORY_EDITS } from './history.js';
+import { listReceivedInvitations } from './invitations.js';
 import { authorizeMember, authorizeOwner } from './membership.js';
 import { applyPurchase } from './plans.js';
 
 const MAX_RECEIPT_LENGTH = 100_000;
 
-const { name, defaultBreed } = RECORD_TYPES.herds.fields;
-
-const newHerdBody = z.object({
+const newHerdBody = ACCOUNT_SCHEMAS.newHerd.extend({
   id: idSchema.optional().describe('Repeating a request with the same id creates no second herd.'),
-  name: name.schema.trim().min(1, `${name.label} is required`),
-  defaultBreed: defaultBreed.schema.nullish(),
+});
+
+const invitationSchema = z.object({
+  id: idSchema,
+  herdName: z.string(),
+  ownerName: z.string(),
+  ownerEmail: z.string(),
 });
 
 const editSchema = z.looseObject({
@@ -34,9 +38,14 @@ export async function registerHerdRoutes(server) {
   server.get('/herds', {
     schema: {
       summary: 'List the user’s herds and open invitations',
-      response: { 200: z.object({ herds: z.array(herdSchema) }) },
+      response: {
+        200: z.object({ herds: z.array(herdSchema), invitations: z.array(invitationSchema) }),
+      },
     },
-    handler: async ({ user }) => ({ herds: await listHerds(pool, user.id) }),
+    handler: async ({ user }) => ({
+      herds: await listHerds(pool, user.id),
+      invitations: await listReceivedInvitations(pool, user.id),
+    }),
   });
 
   server.post('/herds', {

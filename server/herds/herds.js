@@ -1,7 +1,10 @@
 import { DEFAULT_HERD_SETTINGS } from '../../src/herd/records.js';
 import { runTransaction } from '../database.js';
-import { openHerdWriter } from '../sync/herdWriter.js';
+import { CHANGE_CHANNEL, openHerdWriter } from '../sync/herdWriter.js';
 import { createNotMemberError } from './membership.js';
+
+// The tables with a herd_id that have no cascading foreign key.
+const RECORD_TABLE_NAMES = ['records', 'record_edits', 'verdicts', 'receipt_ranges'];
 
 /** Each herd is `{ id, ...fields of its herds row }`. */
 export async function listHerds(pool, userId) {
@@ -11,6 +14,12 @@ export async function listHerds(pool, userId) {
     [userId],
   );
   return rows.map((row) => JSON.parse(row.body)).map(({ id, fields }) => ({ ...fields, id }));
+}
+
+export async function getMemberHerd(pool, herdId, userId) {
+  const herd = (await listHerds(pool, userId)).find(({ id }) => id === herdId);
+  if (!herd) throw createNotMemberError();
+  return herd;
 }
 
 /** Adds a member, and the `members` row from which phones learn the name. */
@@ -45,7 +54,15 @@ export async function createHerd(pool, owner, { id, settings, plan = 'basic', re
     writer.applyAction(records.map((record) => ({ ...record, create: true })));
     await writer.flush();
   });
-  const herd = (await listHerds(pool, owner.id)).find((candidate) => candidate.id === id);
-  if (!herd) throw createNotMemberError();
-  return herd;
+  return getMemberHerd(pool, id, owner.id);
+}
+
+/** Erases everything stored for the herd, and wakes its crew's long polls. */
+export async function deleteHerd(client, herdId) {
+  // The herd's row goes first: its lock keeps a concurrent push from adding rows.
+  await client.query('DELETE FROM herds WHERE id = $1', [herdId]);
+  for (const tableName of RECORD_TABLE_NAMES) {
+    await client.query(`DELETE FROM ${tableName} WHERE herd_id = $1`, [herdId]);
+  }
+  await client.query('SELECT pg_notify($1, $2)', [CHANGE_CHANNEL, herdId]);
 }

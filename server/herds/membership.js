@@ -32,12 +32,10 @@ export async function authorizeMember({ server, params, user }) {
   user.role = await requireMember(server.services.pool, params.herdId, user.id);
 }
 
-export function createOwnerOnlyError() {
-  return new HttpError(403, 'owner_only', 'Only the herd’s owner can do this.');
-}
-
 /** As `authorizeMember`, for a route that helpers may not use. */
 export async function authorizeOwner(request) {
   await authorizeMember(request);
-  if (request.user.role !== 'owner') throw createOwnerOnlyError();
+  if (request.user.role !== 'owner') {
+    throw new HttpError(403, 'owner_only', 'Only the herd’s owner can do this.');
+  }
 }

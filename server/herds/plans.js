@@ -19,7 +19,10 @@ export async function applyPurchase({ pool, receiptChecker }, { herdId, userId, 
     const message = 'Purchases are unavailable. Your plan has not changed.';
     throw new HttpError(403, 'purchases_unavailable', message);
   }
-  const purchase = await receiptChecker.checkReceipt({ receipt, herdId });
+  const purchase = await receiptChecker.checkReceipt({ receipt, herdId }).catch((cause) => {
+    const message = 'The purchase could not be checked just now. Restore it in a few minutes.';
+    throw new HttpError(503, 'store_unavailable', message, { cause });
+  });
   if (!PLANS.includes(purchase?.plan)) {
     const message = 'The purchase could not be confirmed. Your plan has not changed.';
     throw new HttpError(403, 'purchase_refused', message);

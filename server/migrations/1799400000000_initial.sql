@@ -23,6 +23,13 @@ CREATE TABLE mail_codes (
   PRIMARY KEY (email, purpose)
 );
 
+-- The layout that rate-limiter-flexible requires.
+CREATE TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);
+
 CREATE TABLE herds (
   id uuid PRIMARY KEY,
   plan text NOT NULL DEFAULT 'basic',
@@ -36,6 +43,16 @@ CREATE TABLE members (
   PRIMARY KEY (user_id, herd_id)
 );
 CREATE INDEX ON members (herd_id);
+
+-- Addressed to an e-mail, so that inviting works the same whether or not it has an account.
+CREATE TABLE invitations (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  herd_id uuid NOT NULL REFERENCES herds ON DELETE CASCADE,
+  email text NOT NULL,
+  expires_at timestamptz NOT NULL,
+  UNIQUE (herd_id, email)
+);
+CREATE INDEX ON invitations (email);
 
 -- The tables below are written in bulk under the herd's lock. They have no foreign key to "herds",
 -- whose check would run once a row; deleting a herd clears them explicitly.
