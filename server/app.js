@@ -12,6 +12,7 @@ import { createPool, migrateDatabase } from './database.js';
 import { registerCopyRoutes } from './herds/copyRoutes.js';
 import { handleError, handleUnknownRoute, serializeError } from './errors.js';
 import { registerHealthRoutes } from './healthRoutes.js';
+import { registerCopyRoutes } from './herds/copyRoutes.js';
 import { registerCrewRoutes } from './herds/crewRoutes.js';
 import { registerHerdRoutes } from './herds/herdRoutes.js';
 import { API_VERSION, OPENAPI_OPTIONS } from './openApi.js';
@@ -24,6 +25,7 @@ const MAX_BODY_BYTES = 128 * 1024;
 async function registerSignedInRoutes(server) {
   server.addHook('onRequest', authenticateRequest);
   await server.register(registerAccountRoutes);
+  await server.register(registerCopyRoutes);
   await server.register(registerCrewRoutes);
   await server.register(registerHerdRoutes);
   await server.register(registerCopyRoutes);

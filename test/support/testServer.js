@@ -17,6 +17,15 @@ function createSuffix() {
   return randomBytes(6).toString('hex');
 }
 
+export function createEmail() {
+  return `${createSuffix()}@calfside.test`;
+}
+
+/** Returns the code in the text of `mail`, or undefined. */
+export function findCode(mail) {
+  return mail.text.match(/code is (\d{6})/)?.[1];
+}
+
 /** Starts the real server on loopback, on a database of its own. Mail is collected in `mails`. */
 export async function startTestServer(serverOptions = {}) {
   const databaseName = `calfside_test_${createSuffix()}`;
@@ -37,7 +46,7 @@ export async function startTestServer(serverOptions = {}) {
   const { pool } = server.services;
 
   function addUser({ name = 'Owner' } = {}) {
-    return createUser(pool, { email: `${createSuffix()}@calfside.test`, name, password: PASSWORD });
+    return createUser(pool, { email: createEmail(), name, password: PASSWORD });
   }
 
   /** Creates a herd, and its owner unless one is given. `records` is `[{ id, table, fields }]`. */
@@ -62,6 +71,20 @@ export async function startTestServer(serverOptions = {}) {
     return helper;
   }
 
+  /** `route` is such as `GET /herds`. Passing `user` signs that user in for this request. */
+  async function sendRequest(route, { user, accessToken, body, headers, remoteAddress } = {}) {
+    const [method, path] = route.split(' ');
+    const token = user ? (await startSession(server, user)).accessToken : accessToken;
+    const response = await server.inject({
+      method,
+      url: path,
+      body,
+      headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
+      remoteAddress,
+    });
+    return { status: response.statusCode, headers: response.headers, body: response.json() };
+  }
+
   async function stop() {
     await server.close();
     await dropDatabase(databaseName);
@@ -78,6 +101,8 @@ export async function startTestServer(serverOptions = {}) {
     addHelper,
     setPlan: (herd, plan) => setHerdPlan(pool, { herdId: herd.id, plan }),
     signIn: (user) => startSession(server, user),
+    sendRequest,
+    findLastMail: (email) => mails.findLast(({ to }) => to === email),
     stop,
   };
 }

@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { execFile, spawn } from 'node:child_process';
+import { on, once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { omit, pick } from 'es-toolkit';
+import { startTestServer } from '../support/testServer.js';
+
+const SERVER_PATH = fileURLToPath(new URL('../../server/index.js', import.meta.url));
+const SET_PLAN_PATH = fileURLToPath(new URL('../../server/setPlan.js', import.meta.url));
+
+const backend = await startTestServer();
+const { sendRequest } = backend;
+after(backend.stop);
+
+function runNode(commandArguments, env) {
+  return promisify(execFile)(process.execPath, commandArguments, { env });
+}
+
+function runSetPlan(...commandArguments) {
+  return runNode([SET_PLAN_PATH, ...commandArguments], pick(backend.environment, ['DATABASE_URL']));
+}
+
+async function listPlans(user) {
+  return (await sendRequest('GET /herds', { user })).body.herds.map(({ plan }) => plan);
+}
+
+function spawnServer() {
+  const child = spawn(process.execPath, [SERVER_PATH], {
+    env: { ...backend.environment, PORT: '0' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const lines = on(createInterface(child.stdout), 'line', { close: ['close'] });
+
+  async function waitForLog(pattern) {
+    for (;;) {
+      const { value, done } = await lines.next();
+      assert.ok(!done, `The server exited without logging ${pattern}`);
+      const match = value[0].match(pattern);
+      if (match) return match[0];
+    }
+  }
+
+  return { child, waitForLog };
+}
+
+for (const name of ['DATABASE_URL', 'SMTP_URL', 'TOKEN_SECRET']) {
+  test(`the server says that ${name} is missing, and stops`, async () => {
+    await assert.rejects(runNode([SERVER_PATH], omit(backend.environment, [name])), {
+      code: 1,
+      stderr: new RegExp(`^${name} is missing`, 'm'),
+    });
+  });
+}
+
+test('on SIGTERM the server answers an open long poll and exits with code 0', async (context) => {
+  const { child, waitForLog } = spawnServer();
+  context.after(() => child.kill('SIGKILL'));
+  const url = await waitForLog(/http:\/\/127\.0\.0\.1:\d+/);
+  const { accessToken } = await backend.signIn((await backend.addHerd()).owner);
+  const { since } = (await sendRequest('GET /sync/pull', { accessToken })).body;
+  const longPoll = fetch(`${url}/sync/wait?since=${since}`, {
+    headers: { authorization: `Bearer ${accessToken}` },
+  });
+  await waitForLog(/sync\/wait/);
+
+  const exit = once(child, 'exit');
+  child.kill('SIGTERM');
+  assert.equal((await longPoll).headers.get('calfside-api'), '1');
+  assert.deepEqual(await exit, [0, null]);
+});
+
+test('set-plan changes the plan of an owner’s only herd', async () => {
+  const { owner } = await backend.addHerd({ plan: 'basic' });
+  const { stdout } = await runSetPlan(owner.email, 'plus');
+  assert.match(stdout, /"Willow Creek": basic -> plus/);
+  assert.deepEqual(await listPlans(owner), ['plus']);
+});
+
+test('set-plan needs a herd id from an owner of several', async () => {
+  const { owner } = await backend.addHerd({ plan: 'basic' });
+  const { herd } = await backend.addHerd({ owner, plan: 'basic' });
+  await assert.rejects(runSetPlan(owner.email, 'plus'), { code: 1, stderr: new RegExp(herd.id) });
+  await runSetPlan(owner.email, 'plus', herd.id);
+  assert.deepEqual(await listPlans(owner), ['basic', 'plus']);
+});
+
+test('set-plan prints its usage for an unknown plan', async () => {
+  await assert.rejects(runSetPlan('owner@calfside.test', 'gold'), { code: 1, stderr: /^Usage/ });
+});
