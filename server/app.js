@@ -9,7 +9,6 @@ import { registerAuthRoutes } from './accounts/authRoutes.js';
 import { authenticateRequest } from './accounts/sessions.js';
 import { scheduleCleanup } from './cleanup.js';
 import { createPool, migrateDatabase } from './database.js';
-import { registerCopyRoutes } from './herds/copyRoutes.js';
 import { handleError, handleUnknownRoute, serializeError } from './errors.js';
 import { registerHealthRoutes } from './healthRoutes.js';
 import { registerCopyRoutes } from './herds/copyRoutes.js';
@@ -28,7 +27,6 @@ async function registerSignedInRoutes(server) {
   await server.register(registerCopyRoutes);
   await server.register(registerCrewRoutes);
   await server.register(registerHerdRoutes);
-  await server.register(registerCopyRoutes);
   await server.register(registerSyncRoutes);
   await server.register(registerWebsiteRoutes);
 }

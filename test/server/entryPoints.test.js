@@ -59,16 +59,19 @@ test('on SIGTERM the server answers an open long poll and exits with code 0', as
   const { child, waitForLog } = spawnServer();
   context.after(() => child.kill('SIGKILL'));
   const url = await waitForLog(/http:\/\/127\.0\.0\.1:\d+/);
-  const { accessToken } = await backend.signIn((await backend.addHerd()).owner);
+  const { owner, herd } = await backend.addHerd();
+  const { accessToken } = await backend.signIn(owner);
   const { since } = (await sendRequest('GET /sync/pull', { accessToken })).body;
-  const longPoll = fetch(`${url}/sync/wait?since=${since}`, {
-    headers: { authorization: `Bearer ${accessToken}` },
+  const longPoll = fetch(`${url}/sync/wait`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
+    body: JSON.stringify({ cursors: { [herd.id]: since } }),
   });
   await waitForLog(/sync\/wait/);
 
   const exit = once(child, 'exit');
   child.kill('SIGTERM');
-  assert.equal((await longPoll).headers.get('calfside-api'), '1');
+  assert.deepEqual(await (await longPoll).json(), { changedHerdIds: [] });
   assert.deepEqual(await exit, [0, null]);
 });
 

@@ -118,13 +118,14 @@ test('a transaction whose connection drops is rolled back, and the server goes o
 test('the server reconnects after PostgreSQL has closed all its connections', async () => {
   const { owner } = await backend.addHerd();
   const { accessToken } = await backend.signIn(owner);
-  await sendRequest('GET /sync/wait', { accessToken });
+  const pollChanges = () => sendRequest('POST /sync/wait', { accessToken, body: { cursors: {} } });
+  await pollChanges();
   await pool.query(
     `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
      WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
   );
-  await retry(
-    async () => assert.equal((await sendRequest('GET /sync/wait', { accessToken })).status, 200),
-    { retries: 20, delay: 100 },
-  );
+  await retry(async () => assert.equal((await pollChanges()).status, 200), {
+    retries: 20,
+    delay: 100,
+  });
 });

@@ -1,8 +1,8 @@
 import { Button } from '../../components/Button.js';
 import { confirmWithUser } from '../../state/dialogs.js';
+import { useBusyAction } from '../../state/useBusyAction.js';
 import { useSession, useSessionActions } from '../../state/useSession.js';
 import { describeUnsentCount, useUnsentCount } from './unsentWork.js';
-import { useButtonAction } from './useButtonAction.js';
 
 function describeSignOut(unsentCount, email) {
   if (unsentCount === 0) return 'You will need a signal to sign in again.';
@@ -14,7 +14,7 @@ export function SignOutButton() {
   const unsentCount = useUnsentCount();
   const { signOut } = useSessionActions();
 
-  const buttonProps = useButtonAction(async () => {
+  const { runAction } = useBusyAction(async () => {
     const isConfirmed = await confirmWithUser({
       title: 'Sign out?',
       message: describeSignOut(unsentCount, email),
@@ -25,5 +25,5 @@ export function SignOutButton() {
     if (isConfirmed) await signOut();
   });
 
-  return <Button label="Sign out" icon="logout" variant="outline" {...buttonProps} />;
+  return <Button label="Sign out" icon="logout" variant="outline" onPress={runAction} />;
 }

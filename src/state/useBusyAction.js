@@ -1,19 +1,19 @@
 import { useRef, useState } from 'react';
-import { showToast } from '../../state/dialogs.js';
-import { useErrorDescriber } from '../../state/useCommand.js';
+import { showToast } from './dialogs.js';
+import { useErrorDescriber } from './useCommand.js';
 
-/** `Button` props that run the async `action` once at a time, and show its failure as a toast. */
-export function useButtonAction(action) {
+/** Wraps an async `action`: a second call while it runs is ignored, and a failure is a toast. */
+export function useBusyAction(action) {
   const describeError = useErrorDescriber();
   const isRunning = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
 
-  async function onPress() {
+  async function runAction(...actionArguments) {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsBusy(true);
     try {
-      await action();
+      await action(...actionArguments);
     } catch (error) {
       showToast(describeError(error), { type: 'error' });
     } finally {
@@ -22,5 +22,5 @@ export function useButtonAction(action) {
     }
   }
 
-  return { isBusy, onPress };
+  return { runAction, isBusy };
 }
