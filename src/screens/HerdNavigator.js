@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
+import { ErrorBoundary } from '../components/ErrorBoundary.js';
 import { TabBar } from '../components/TabBar.js';
 import { TabBarVisibleContext } from '../components/useBottomClearance.js';
 import { loadDraft } from '../state/drafts.js';
@@ -12,8 +13,12 @@ import { STACK_OPTIONS } from './stackOptions.js';
 const Tab = createBottomTabNavigator();
 const Stack = createStackNavigator();
 
-function renderScreenLayout({ route, children }) {
-  return <TabBarVisibleContext value={!FULL_SCREENS[route.name]}>{children}</TabBarVisibleContext>;
+function renderScreenLayout({ route, navigation, children }) {
+  return (
+    <TabBarVisibleContext value={!FULL_SCREENS[route.name]}>
+      <ErrorBoundary navigation={navigation}>{children}</ErrorBoundary>
+    </TabBarVisibleContext>
+  );
 }
 
 /** Reopens the form that was half filled when the app was killed. */

@@ -5,6 +5,11 @@ import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { useAccount } from '../../state/useSession.js';
 import { getLastChange } from '../../store/queries/recordHistory.js';
 
+/** `change` is from `getLastChange`. */
+export function describeAuthorship({ authorName, time, isPending }) {
+  return `by ${authorName}, ${formatInstant(time)}${isPending ? ' (not synced yet)' : ''}`;
+}
+
 /**
  * Who last changed a record and when; opens its history. An edit form passes `replacesScreen`,
  * because its fields would not follow a value that is put back.
@@ -20,12 +25,11 @@ export function LastChange({ recordId, replacesScreen }) {
     else navigation.push('RecordHistory', { recordId });
   }
 
-  const syncNote = change.isPending ? ' (not synced yet)' : '';
   return (
     <LinkRow
       icon="history"
       label="History"
-      detail={`Last changed by ${change.authorName}, ${formatInstant(change.time)}${syncNote}`}
+      detail={`Last changed ${describeAuthorship(change)}`}
       onPress={openHistory}
     />
   );

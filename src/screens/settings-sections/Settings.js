@@ -8,7 +8,9 @@ import { PLAN_LABELS } from '../../herd/plans.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { useHerd, useSession, useSessionActions } from '../../state/useSession.js';
 import { countConflicts } from '../../store/queries/conflicts.js';
+import { SignOutButton } from '../account-sections/SignOutButton.js';
 import { HerdSettingsCard } from './HerdSettingsCard.js';
+import { RefusedChanges } from './RefusedChanges.js';
 import { SyncStatus } from './SyncStatus.js';
 
 function ScreenLink({ screenName, ...props }) {
@@ -26,6 +28,7 @@ export function Settings() {
       <ScrollBody isRefreshable>
         <Heading>Sync</Heading>
         <SyncStatus />
+        <RefusedChanges />
 
         <Heading>Herd</Heading>
         <HerdSettingsCard />
@@ -50,6 +53,7 @@ export function Settings() {
         <Text variant="muted">Signed in as {email}</Text>
         <ScreenLink screenName="ChangePassword" icon="key" label="Change password" />
         <ScreenLink screenName="DeleteAccount" icon="account-remove" label="Delete account" />
+        <SignOutButton />
       </ScrollBody>
     </Screen>
   );

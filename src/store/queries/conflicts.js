@@ -1,29 +1,18 @@
 import { sortBy, uniq } from 'es-toolkit';
 import { listCalvings } from '../../herd/calvings.js';
 import { isPossibleDuplicate } from '../../herd/duplicates.js';
-import { getLotLabel } from '../../herd/tank.js';
 import { selectJson } from '../database.js';
 import { listAnimalsById, selectAnimals } from './animals.js';
+import { listOverdrawnLots } from './lots.js';
+import { getLastChange } from './recordHistory.js';
 
 // A conflict is a rule that two offline phones broke together: `{ id, type, ... }`.
 
 const PRESENT_ADULTS = "kind <> 'calf' AND is_present = 1";
 
-async function listOverdrawnLots(reader) {
-  const balances = await reader.sql.getAllAsync(
-    `SELECT parent_id AS lotId, sum(fields ->> 'delta') AS balance FROM records
-     WHERE herd_key = ? AND table_name = 'tankMovements' AND fields ->> 'deleted' IS NOT TRUE
-     GROUP BY parent_id HAVING balance < 0`,
-    [reader.herdKey],
-  );
-  const lots = await reader.loadRecords(balances.map(({ lotId }) => lotId));
-  await reader.loadRecords(lots.map((lot) => lot.bullId));
-  return balances.flatMap(({ lotId, balance }) => {
-    const lot = reader.herd.getLiveRecord(lotId);
-    if (!lot) return [];
-    const label = getLotLabel(reader.herd, lot);
-    return [{ id: lotId, type: 'overdrawnLot', lot, label, shortfall: -balance }];
-  });
+async function listLotConflicts(reader) {
+  const lots = await listOverdrawnLots(reader);
+  return lots.map((lot) => ({ id: lot.id, type: 'overdrawnLot', lot, shortfall: -lot.balance }));
 }
 
 async function listDuplicateTags({ sql, herdKey }) {
@@ -41,7 +30,7 @@ async function listDuplicateCalvings(reader) {
   const birthCowIds = await selectJson(
     sql,
     `SELECT summary -> 'birthCowId' AS json FROM animals
-     WHERE herd_key = ? AND summary ->> 'isPossibleDuplicate'`,
+     WHERE herd_key = ? AND is_possible_duplicate = 1`,
     [herdKey],
   );
   await reader.loadFamilies(birthCowIds);
@@ -61,7 +50,7 @@ async function findConflicts(reader) {
   return [
     ...(await listDuplicateTags(reader)),
     ...(await listDuplicateCalvings(reader)),
-    ...(await listOverdrawnLots(reader)),
+    ...(await listLotConflicts(reader)),
   ];
 }
 
@@ -75,10 +64,13 @@ function listConflictAnimals(reader, { tagKey, calfIds = [] }) {
 }
 
 /** The first `limit` conflicts, each with the summaries of its `animals`, oldest record first. */
-export async function listConflicts(reader, { limit }) {
+export async function listConflicts(reader, { limit, userId }) {
   const conflicts = (await findConflicts(reader)).slice(0, limit);
   for (const conflict of conflicts) {
     conflict.animals = sortBy(await listConflictAnimals(reader, conflict), ['id']);
+    for (const animal of conflict.animals) {
+      animal.lastChange = await getLastChange(reader, { recordId: animal.id, userId });
+    }
   }
   return conflicts;
 }

@@ -1,3 +1,7 @@
+import { orderBy } from 'es-toolkit';
+import { describeEdit, reconstructVersions } from '../../herd/editHistory.js';
+import { mergeChange } from '../../herd/merge.js';
+import { getRecordTitle, listLinkedIds } from '../../herd/recordLabels.js';
 import { selectJson } from '../database.js';
 
 /** The outbox changes that are replayed on a record, oldest first. */
@@ -19,7 +23,7 @@ function getStoredRow({ sql, herdKey }, recordId) {
 }
 
 /** `userId` is the signed-in user. A removed member's row is deleted but keeps the name. */
-export async function getAuthorName(reader, authorId, userId) {
+async function getAuthorName(reader, authorId, userId) {
   if (authorId === userId) return 'you';
   if (!authorId) return 'Calfside';
   return (await reader.loadRecord(authorId))?.name ?? 'a former crew member';
@@ -37,4 +41,67 @@ export async function getLastChange(reader, { recordId, userId }) {
     time,
     isPending: isQueuedLatest && queuedChange.state === 'pending',
   };
+}
+
+/** The outbox's edits of `storedRow` in the form of `reconstructVersions`, oldest first. */
+function replayQueuedEdits(storedRow, queuedChanges, userId) {
+  let row = storedRow.stamps && {
+    fields: JSON.parse(storedRow.pulled_fields ?? storedRow.fields),
+    stamps: JSON.parse(storedRow.stamps),
+  };
+  const edits = [];
+  for (const { change, stamp, state } of queuedChanges) {
+    const before = row?.fields;
+    row = mergeChange(row, change, stamp);
+    if (change.create || !row) continue;
+    const { fields } = change;
+    edits.push({
+      userId,
+      editedAt: stamp,
+      isPending: state === 'pending',
+      fields,
+      before,
+      after: { ...before, ...fields },
+      lostFieldNames: Object.keys(fields).filter((name) => row.fields[name] !== fields[name]),
+    });
+  }
+  return edits;
+}
+
+/**
+ * A record's edits in the user's words, newest first. `serverEdits` is the API's history, to which
+ * the edits still in the outbox are added. Returns null for an unknown record.
+ */
+export async function getRecordHistory(reader, { recordId, userId, serverEdits }) {
+  const { herd } = reader;
+  const record = await reader.loadRecord(recordId);
+  if (!record) return null;
+  const storedRow = await getStoredRow(reader, recordId);
+  const isOnServer = ({ editedAt }) =>
+    serverEdits.some((edit) => edit.userId === userId && edit.editedAt === editedAt);
+  const queuedEdits = replayQueuedEdits(
+    storedRow,
+    await listQueuedChanges(reader, recordId),
+    userId,
+  );
+  const edits = [
+    ...queuedEdits.filter((edit) => !isOnServer(edit)),
+    ...reconstructVersions(JSON.parse(storedRow.pulled_fields ?? storedRow.fields), serverEdits),
+  ];
+  const versions = [record, ...edits.flatMap(({ before, after }) => [before, after])];
+  await reader.loadRecords(versions.flatMap((fields) => listLinkedIds(record.table, fields)));
+
+  const entries = [];
+  for (const edit of orderBy(edits, ['editedAt'], ['desc'])) {
+    const changes = describeEdit(herd, record, edit);
+    if (changes.length === 0) continue;
+    entries.push({
+      id: String(entries.length),
+      authorName: await getAuthorName(reader, edit.userId, userId),
+      time: edit.editedAt,
+      isPending: Boolean(edit.isPending),
+      changes,
+    });
+  }
+  return { table: record.table, title: getRecordTitle(herd, record), entries };
 }
