@@ -33,7 +33,7 @@ function ColumnBar({ bar, barStyle, baselinePercent }) {
     <View accessible testID={`bar-${bar.label}`} style={styles.column}>
       <View style={styles.columnTrack}>
         <View style={[styles.baseline, styles.columnBaseline, { bottom: `${baselinePercent}%` }]} />
-        {bar.value == null ? null : <View style={[barStyle, styles.columnBar, extent]} />}
+        {bar.value ? <View style={[barStyle, styles.columnBar, extent]} /> : null}
         <Text
           variant="strong"
           maxFontSizeMultiplier={1.3}
@@ -66,7 +66,7 @@ function RowBar({ bar, barStyle, baselinePercent }) {
       </Row>
       <View style={styles.rowTrack}>
         <View style={[styles.baseline, styles.rowBaseline, { left: `${baselinePercent}%` }]} />
-        {bar.value == null ? null : <View style={[barStyle, styles.rowBar, extent]} />}
+        {bar.value ? <View style={[barStyle, styles.rowBar, extent]} /> : null}
       </View>
     </View>
   );

@@ -45,7 +45,7 @@ function explainMppa({ damAdjustedRatios, mppa }, calfCount) {
   if (mppa === null) return { missingReason: describeMissingRatios(calfCount) };
   const value = formatNumber(mppa, 1);
   const count = damAdjustedRatios.length;
-  const meanRatio = formatOperand(mean(damAdjustedRatios));
+  const meanRatio = formatNumber(mean(damAdjustedRatios), 2);
   return {
     value,
     inputs: {

@@ -6,7 +6,7 @@ import { CELL_PADDING, computeColumnWidths } from './columnWidths.js';
 
 const TableLayoutContext = createContext(null);
 
-/** Returns `{ columns, cellStyles, rowHeight, viewportWidth, pinnedStyle }`. */
+/** Returns `{ columns, cellStyles, rowHeight, viewportWidth, isScrollable, pinnedStyle }`. */
 export function useTableLayout() {
   return useContext(TableLayoutContext);
 }
@@ -30,12 +30,12 @@ export function TableFrame({ label, columns, rows, totals, style, children }) {
   );
 
   const layout = useMemo(() => {
-    const measuredRows = totals ? [...rows, totals] : rows;
-    const widths = computeColumnWidths(columns, measuredRows, { viewportWidth, fontScale });
+    const widths = computeColumnWidths({ columns, rows, totals }, { viewportWidth, fontScale });
     return {
       columns,
       viewportWidth,
       tableWidth: rows.length === 0 ? viewportWidth : sum(widths),
+      isScrollable: Math.floor(sum(widths)) > viewportWidth,
       cellStyles: widths.map((width) => ({ width, paddingHorizontal: CELL_PADDING })),
       rowHeight: Math.ceil(SIZES.touchTarget * Math.max(fontScale, 1)),
       pinnedStyle: { transform: [{ translateX: scrollX }] },

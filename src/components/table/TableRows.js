@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Animated, Pressable, View } from 'react-native';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { formatCell, formatTotal, getNextSort } from '../../herd/reports/cells.js';
 import { Icon } from '../Icon.js';
 import { Text } from '../Text.js';
@@ -17,6 +17,15 @@ const useStyles = createStylesHook((colors) => ({
   danger: { backgroundColor: colors.tones.danger.background },
   totals: { backgroundColor: colors.panel },
   pinnedCell: { zIndex: 1, flexDirection: 'row' },
+  divider: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: StyleSheet.hairlineWidth,
+    opacity: 0.5,
+    backgroundColor: colors.border,
+  },
   cell: { justifyContent: 'center', minHeight: SIZES.touchTarget },
   number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   link: { color: colors.primary, fontWeight: 'bold' },
@@ -29,7 +38,7 @@ const useStyles = createStylesHook((colors) => ({
 /** Lays out `renderCell(column, cellStyle)` for each column, and pins the first. */
 function RowCells({ background, renderCell }) {
   const styles = useStyles();
-  const { columns, cellStyles, rowHeight, pinnedStyle } = useTableLayout();
+  const { columns, cellStyles, rowHeight, isScrollable, pinnedStyle } = useTableLayout();
   const [firstCell, ...otherCells] = columns.map((column, index) =>
     renderCell(column, [styles.cell, cellStyles[index]]),
   );
@@ -37,6 +46,7 @@ function RowCells({ background, renderCell }) {
     <View style={[styles.row, background, { height: rowHeight }]}>
       <Animated.View style={[styles.pinnedCell, background, pinnedStyle]}>
         {firstCell}
+        {isScrollable ? <View style={styles.divider} /> : null}
       </Animated.View>
       {otherCells}
     </View>

@@ -1,10 +1,12 @@
 import { sum } from 'es-toolkit';
-import { formatCell } from '../../herd/reports/cells.js';
+import { formatCell, formatTotal } from '../../herd/reports/cells.js';
 
 // Widths are estimated from character counts, because a virtualized row cannot be measured.
 export const CELL_PADDING = 6;
 const CHARACTER_WIDTH = 10;
-const HEADER_CHARACTER_WIDTH = 9;
+const HEADER_CHARACTER_WIDTH = 8;
+// Short headings are mostly capitals, which are wider than the average character.
+const HEADER_MARGIN = 12;
 const DAY_WIDTH = 108;
 const MIN_COLUMN_WIDTH = 48;
 const MAX_TEXT_WIDTH = 190;
@@ -23,19 +25,23 @@ function estimateValueWidth(column, rows) {
   return Math.min(length * CHARACTER_WIDTH, MAX_TEXT_WIDTH);
 }
 
-/** A header has two lines, so it needs the width of its best break between words. */
-function estimateHeaderWidth(column) {
-  const words = (column.shortLabel ?? column.label).split(' ');
+/** The length of the longer line when `text` is broken between words into two even lines. */
+function getWrappedLength(text) {
+  const words = text.split(' ');
   const lineLengths = words.map((word, index) =>
     Math.max(words.slice(0, index).join(' ').length, words.slice(index).join(' ').length),
   );
-  return Math.min(...lineLengths) * HEADER_CHARACTER_WIDTH + CELL_PADDING;
+  return Math.min(...lineLengths);
 }
 
 /** Returns a width for each column. Columns stretch evenly to fill `viewportWidth`. */
-export function computeColumnWidths(columns, rows, { viewportWidth, fontScale }) {
+export function computeColumnWidths({ columns, rows, totals = {} }, { viewportWidth, fontScale }) {
   const widths = columns.map((column) => {
-    const textWidth = Math.max(estimateValueWidth(column, rows), estimateHeaderWidth(column));
+    const textWidth = Math.max(
+      estimateValueWidth(column, rows),
+      getWrappedLength(column.shortLabel ?? column.label) * HEADER_CHARACTER_WIDTH + HEADER_MARGIN,
+      getWrappedLength(formatTotal(column, totals)) * CHARACTER_WIDTH,
+    );
     return Math.max((column.width ?? textWidth) * fontScale + 2 * CELL_PADDING, MIN_COLUMN_WIDTH);
   });
   widths[0] = Math.min(widths[0], viewportWidth * MAX_FIRST_COLUMN_SHARE);

@@ -111,7 +111,7 @@ function groupByText(rows, key) {
 
 function buildConceptionTable(groupLabel, groups) {
   return {
-    title: `By ${groupLabel.toLowerCase()}`,
+    title: `${groupLabel}s`,
     columns: [defineTextColumn('name', groupLabel), ...CONCEPTION_COLUMNS],
     rows: groups.map(({ key, label, rows }) => ({
       id: key,

@@ -7,7 +7,7 @@ import { AVERAGE_COLUMNS, averageCalves, buildCalfTable, listAverageNotes } from
 import { defineTextColumn } from './columns.js';
 import { listExposures } from './exposures.js';
 import { BENCHMARK_SOURCE, countWhere } from './figures.js';
-import { buildLossFigure, listExposureFigures } from './herdRates.js';
+import { listHerdRates } from './herdRates.js';
 
 const CHART_SEASON_COUNT = 5;
 const SEX_LABELS = getField('calves', 'sex').choices;
@@ -60,7 +60,7 @@ function describeOtherCalves(calves, exposures) {
 function buildSections({ source, rows, sireKey }) {
   const exposures = listExposures(source);
   return {
-    figures: [...listExposureFigures(exposures), buildLossFigure(source.calves)],
+    figures: listHerdRates(exposures, source.calves),
     chart: buildChart(source),
     tables: [buildCalfTable(rows), buildSexTable(rows)],
     notes: [

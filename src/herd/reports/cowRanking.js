@@ -1,6 +1,7 @@
 import { groupBy, mapValues } from 'es-toolkit';
 import { STATUS_LABELS } from '../animals.js';
-import { getAgeInYears } from '../dates.js';
+import { GESTATION_TOLERANCE_DAYS } from '../breedings.js';
+import { countDaysBetween, getAgeInYears } from '../dates.js';
 import { selectDueSpan } from '../due.js';
 import { averageRecorded, formatCount, formatNumber } from '../numbers.js';
 import { computeCowProductivity } from '../productivity.js';
@@ -56,7 +57,9 @@ function describeLateness({ herd, today }, cow, startDaysBySeason) {
     if (!startDays) return 'No recent calf';
     if (isLateCalving(cow.lastCalvingDate, startDays)) return 'Late';
   }
-  return selectDueSpan(cow.dueSpans, today)?.lastDay < today ? 'Overdue' : null;
+  const span = selectDueSpan(cow.dueSpans, today);
+  const isOverdue = span && countDaysBetween(span.lastDay, today) > GESTATION_TOLERANCE_DAYS;
+  return isOverdue ? 'Overdue' : null;
 }
 
 function buildRow(source, cow, startDaysBySeason) {
@@ -120,7 +123,7 @@ function listFigures(rows) {
     buildFlagFigure(
       'Late',
       'isLate',
-      `Cows that last calved after day ${LAST_ON_TIME_DAY} of calving, are overdue now, or had no calf in the herd’s last two seasons.`,
+      `Cows that last calved after day ${LAST_ON_TIME_DAY} of calving, are more than ${GESTATION_TOLERANCE_DAYS} days overdue, or had no calf in the herd’s last two seasons.`,
     ),
     buildFlagFigure(
       'Lost her calf',
@@ -143,16 +146,27 @@ function buildChart(rows) {
   };
 }
 
-function buildSections({ rows }) {
+function buildCowTable(title, rows) {
   const averages = ['mppa', 'age', 'averageWeaningRatio', 'calvingInterval'].map((key) => [
     key,
     averageRecorded(rows.map((row) => row[key])),
   ]);
   const totals = { tag: formatCount(rows.length, 'cow'), ...Object.fromEntries(averages) };
+  return { title, columns: omitBlankColumns(COLUMNS, rows), rows, totals };
+}
+
+function buildSections({ rows }) {
+  const flaggedRows = rows.filter((row) => row.flags);
   return {
     figures: listFigures(rows),
     chart: buildChart(rows),
-    tables: [{ title: 'Cows', columns: omitBlankColumns(COLUMNS, rows), rows, totals }],
+    tables: [
+      buildCowTable('All cows', rows),
+      {
+        ...buildCowTable('Cull list', sortRows(flaggedRows, { key: 'mppa' })),
+        caption: 'Cows that are open, late or lost their calf, lowest MPPA first.',
+      },
+    ],
     notes: [],
   };
 }

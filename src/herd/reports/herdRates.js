@@ -10,7 +10,6 @@ import {
 } from './figures.js';
 
 const NO_BREEDINGS = 'No breedings recorded';
-const NONE_WEANED = 'None weaned yet';
 const EXPOSED_COWS =
   'A cow is exposed if she has a breeding for this season, even if she was later sold open.';
 
@@ -47,8 +46,8 @@ function buildPoundsFigure(weanedCalves, exposedCount, isPartial) {
   };
 }
 
-/** The per-exposed rates of `listExposures`' result, each beside its benchmark. */
-export function listExposureFigures(exposures) {
+/** The rates per cow exposed, each with its benchmark, and the death loss of `seasonCalves`. */
+export function listHerdRates(exposures, seasonCalves) {
   const calves = exposures.flatMap((exposure) => exposure.calves);
   const weanedCalves = calves.filter(isWeaned);
   const isCalvingPartial = exposures.some((exposure) => exposure.isAwaitingCalf);
@@ -77,8 +76,9 @@ export function listExposureFigures(exposures) {
       definition: `Calves weaned, out of the cows exposed. ${EXPOSED_COWS}`,
       count: weanedCalves.length,
       isPartial: isWeaningPartial,
-      pendingNote: NONE_WEANED,
+      pendingNote: 'None weaned yet',
     }),
+    buildLossFigure(seasonCalves),
     {
       ...buildPoundsFigure(weanedCalves, exposures.length, isWeaningPartial),
       benchmark: formatWeight(BENCHMARKS.poundsPerCowExposed),
