@@ -61,6 +61,7 @@ export function FormScreen({
   state,
   submitLabel = 'Save',
   submitIcon = 'check',
+  submitVariant,
   secondaryAction,
   children,
   ...screenProps
@@ -80,6 +81,7 @@ export function FormScreen({
         <Button
           label={submitLabel}
           icon={submitIcon}
+          variant={submitVariant}
           isBusy={isSubmitting}
           onPress={submit}
           style={layoutStyles.fill}

@@ -116,7 +116,8 @@ const MIGRATIONS = [
       electronic_id);
   CREATE INDEX animals_by_status ON animals (herd_key, kind, status, season);
   CREATE INDEX animals_by_tag ON animals (herd_key, tag_key, kind, is_present);
-  CREATE INDEX animals_by_sire ON animals (herd_key, sire_key, kind, season) WHERE sire_key IS NOT NULL;
+  CREATE INDEX animals_by_sire ON animals (herd_key, sire_key, kind, season DESC, sort_key, is_present)
+    WHERE sire_key IS NOT NULL;
   CREATE INDEX animals_by_pasture ON animals (herd_key, pasture) WHERE pasture IS NOT NULL AND is_present = 1;
   CREATE INDEX animals_by_electronic_id ON animals (herd_key, electronic_id) WHERE electronic_id IS NOT NULL;
   CREATE INDEX animals_by_due_day ON animals (herd_key, due_from, sort_key) WHERE due_from IS NOT NULL;

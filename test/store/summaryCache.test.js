@@ -8,7 +8,6 @@ import { createId } from '../../src/herd/ids.js';
 import { ANIMAL_KINDS } from '../../src/herd/records.js';
 import { summarizeAnimal } from '../../src/herd/summaries.js';
 import { selectJson } from '../../src/store/database.js';
-import { getRecord } from '../../src/store/queries/records.js';
 
 const [cowIds, calfIds, breedingIds, eventIds] = [4, 5, 3, 3].map((count) =>
   range(count).map(() => createId()),
@@ -92,6 +91,10 @@ async function computeAllSummaries(reader) {
   return JSON.parse(JSON.stringify(sortBy(summaries, ['id'])));
 }
 
+async function hasBothHeiferRecords(reader) {
+  return (await reader.loadRecords(Object.keys(FIXED_FIELDS))).length === 2;
+}
+
 function listCachedSummaries({ sql }) {
   return selectJson(sql, 'SELECT summary AS json FROM animals ORDER BY id');
 }
@@ -104,8 +107,8 @@ test('after any sequence of writes, the cache equals summaries computed from eve
       for (const write of writes) {
         await herd.runCommand(writeUnvalidated, write);
         const cachedSummaries = await herd.runQuery(listCachedSummaries);
-        // Until the heifer's calf record arrives, nothing links its events to her cow.
-        if (!(await herd.runQuery(getRecord, { id: calfIds[0] }))) continue;
+        // The heifer's events are linked only once both of her records have arrived.
+        if (!(await herd.runQuery(hasBothHeiferRecords))) continue;
         assert.deepEqual(cachedSummaries, await herd.runQuery(computeAllSummaries));
       }
     },
