@@ -16,7 +16,7 @@ export function createMemorySecureStorage() {
 }
 
 /** A command that saves `[{ id, table, fields }]` as one action, checking only the plan. */
-async function writeRecords(context, records) {
+export async function writeRecords(context, records) {
   await context.loadRecords(records.map((record) => record.id));
   context.startAction(`Write ${records[0].table}`);
   for (const { table, id, fields } of records) context.writeFields(table, id, fields);
@@ -77,4 +77,17 @@ export async function openNodePhone(testServer, { user, herd, ...options }) {
   await phone.engine.refreshHerdList();
   await phone.syncHerds();
   return phone;
+}
+
+/** Creates a herd with the `options` of `addHerd`, and a phone for its owner and for a helper. */
+export async function openCrewPhones(testServer, options) {
+  const { owner, herd } = await testServer.addHerd(options);
+  const helper = await testServer.addHelper(herd);
+  const ownerPhone = await openNodePhone(testServer, { user: owner, herd });
+  const helperPhone = await openNodePhone(testServer, { user: helper, herd });
+  return { herd, owner, helper, ownerPhone, helperPhone };
+}
+
+export async function syncInOrder(...phones) {
+  for (const phone of phones) await phone.syncHerds();
 }
