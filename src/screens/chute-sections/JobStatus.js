@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+import { Card, Facts } from '../../components/Card.js';
+import { Notice } from '../../components/Notice.js';
+import { Text } from '../../components/Text.js';
+import { SIZES } from '../../components/theme.js';
+import { UndoRow } from '../../components/UndoRow.js';
+import { formatDay } from '../../herd/dates.js';
+import { formatLotCount } from '../../herd/tank.js';
+import { showToast } from '../../state/dialogs.js';
+import { useButtonCommand } from '../../state/useCommand.js';
+import { undoChuteEntry } from '../../store/chute/entryCommands.js';
+
+const styles = StyleSheet.create({
+  prompt: { minHeight: SIZES.touchTarget, paddingVertical: 0, justifyContent: 'center' },
+});
+
+export function LastEntry({ entry }) {
+  const runCommand = useButtonCommand();
+  if (!entry) {
+    return (
+      <Card style={styles.prompt}>
+        <Text variant="muted">Type or read the first tag</Text>
+      </Card>
+    );
+  }
+
+  async function undoEntry() {
+    const outcome = await runCommand(undoChuteEntry, {
+      animalId: entry.id,
+      sequence: entry.sequence,
+    });
+    if (outcome?.warnings.length === 0) showToast(`Undid the entry for ${entry.tag}`);
+  }
+
+  return (
+    <UndoRow onUndo={undoEntry}>
+      <Text variant="strong">{entry.tag}</Text> saved: {entry.description}
+    </UndoRow>
+  );
+}
+
+/** Shown between animals: warnings about the last entry, and what the day shares. */
+export function JobNotes({ progress: { job, lot, lastEntry } }) {
+  const { date, pasture, service, treatment } = job;
+  return (
+    <>
+      {lastEntry?.warnings.map((warning) => (
+        <Notice key={warning}>{warning}</Notice>
+      ))}
+      <Facts
+        facts={{
+          Lot: lot && `${lot.label}, ${formatLotCount(lot, lot.onHand)} left`,
+          Product: treatment?.product,
+          Dose: treatment?.dose,
+          Technician: service.technician,
+          Date: formatDay(date),
+          Pasture: pasture,
+        }}
+      />
+    </>
+  );
+}
