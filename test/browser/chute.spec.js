@@ -1,4 +1,13 @@
-import { buildPastVaccination, enterWeight, expectLastSave, getDayBefore, selectLot, startJob, tapKeys, typeAndSubmit } from '../support/browserChute.js';
+import {
+  buildPastVaccination,
+  enterWeight,
+  expectLastSave,
+  getDayBefore,
+  selectLot,
+  startJob,
+  tapKeys,
+  typeAndSubmit,
+} from '../support/browserChute.js';
 import { expect, test } from '../support/browserTest.js';
 import { buildCalf, buildCow, buildStockedLot } from '../support/records.js';
 
@@ -55,7 +64,9 @@ test('a tag read neither discards a typed weight nor moves it', async ({ openHer
   await expect(phone.getByTestId('calf-501')).toContainText('Already through: 548 lb');
 });
 
-test('an unknown tag and an unknown electronic id are resolved at the chute', async ({ openHerd }) => {
+test('an unknown tag and an unknown electronic id are resolved at the chute', async ({
+  openHerd,
+}) => {
   const phone = await openHerd({ records });
   await startJob(phone, 'Pregnancy check');
   await tapKeys(phone, '99B');
@@ -112,13 +123,20 @@ for (const plan of ['basic', 'plus']) {
     await phone.tapButton('Work cattle');
     await expect(phone.getButton(/^Treatment, .*locked, needs Premier$/)).toBeVisible();
     await phone.tapButton(/^Weaning weights, /);
-    await expect(phone.getByRole('checkbox', 'Also treat each calf, locked, needs Premier')).toBeVisible();
+    await expect(
+      phone.getByRole('checkbox', 'Also treat each calf, locked, needs Premier'),
+    ).toBeVisible();
   });
 }
 
 for (const colorScheme of ['light', 'dark']) {
-  test(`the chute screens are accessible on a small phone in the ${colorScheme} theme`, async ({ openHerd }) => {
-    const phone = await openHerd({ records }, { colorScheme, viewport: { width: 320, height: 568 } });
+  test(`the chute screens are accessible on a small phone in the ${colorScheme} theme`, async ({
+    openHerd,
+  }) => {
+    const phone = await openHerd(
+      { records },
+      { colorScheme, viewport: { width: 320, height: 568 } },
+    );
     await phone.tapButton('Work cattle');
     await expect(phone.getButton(/^AI, /)).toBeVisible();
     await phone.expectAccessible();

@@ -13,7 +13,10 @@ async function enterWeighings(phone, weighings) {
   }
 }
 
-test('100 calves weighed offline across a restart reach a second phone', async ({ openHerd, openPhone }) => {
+test('100 calves weighed offline across a restart reach a second phone', async ({
+  openHerd,
+  openPhone,
+}) => {
   const records = WEIGHINGS.flatMap(({ tag }) => {
     const dam = buildCow(`D${tag}`);
     return [dam, buildCalf(dam, { tag, birthDate: getDayBefore(200) })];
@@ -32,9 +35,11 @@ test('100 calves weighed offline across a restart reach a second phone', async (
   await phone.expectSyncStatus('synced');
 
   const secondPhone = await openPhone({ user: phone.owner, herd: phone.herd });
-  await secondPhone.openTab('Calves');
+  await startJob(secondPhone, 'Weaning weights');
   for (const { tag, weight } of WEIGHINGS) {
-    await secondPhone.page.getByRole('searchbox').fill(tag);
-    await expect(secondPhone.getByTestId(`calf-${tag}`)).toContainText(`${weight} lb`);
+    await secondPhone.fillField('Tag', tag);
+    await expect(secondPhone.getByTestId(`calf-${tag}`)).toContainText(
+      `Already weighed: ${weight} lb`,
+    );
   }
 });

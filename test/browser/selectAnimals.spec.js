@@ -1,8 +1,17 @@
-import { buildPastVaccination, expectLastSave, getDayBefore, typeAndSubmit } from '../support/browserChute.js';
+import {
+  buildPastVaccination,
+  expectLastSave,
+  getDayBefore,
+  typeAndSubmit,
+} from '../support/browserChute.js';
 import { expect, test } from '../support/browserTest.js';
 import { buildCalf, buildCow } from '../support/records.js';
 
-const cows = [buildCow('10', { pasture: 'North' }), buildCow('11', { pasture: 'North' }), buildCow('12', { electronicId: '840003123456781' })];
+const cows = [
+  buildCow('10', { pasture: 'North' }),
+  buildCow('11', { pasture: 'North' }),
+  buildCow('12', { electronicId: '840003123456781' }),
+];
 const records = [
   ...cows,
   buildCalf(cows[0], { tag: '10', birthDate: getDayBefore(0) }),
@@ -11,7 +20,9 @@ const records = [
 ];
 
 for (const colorScheme of ['light', 'dark']) {
-  test(`selling a pasture asks about withdrawals and can be undone, in the ${colorScheme} theme`, async ({ openHerd }) => {
+  test(`selling a pasture asks about withdrawals and can be undone, in the ${colorScheme} theme`, async ({
+    openHerd,
+  }) => {
     const phone = await openHerd({ records }, { colorScheme });
     await phone.openTab('Cows');
     await phone.tapButton('Select');
@@ -29,7 +40,9 @@ for (const colorScheme of ['light', 'dark']) {
     await expect(phone.getButton('Select all 2')).toBeVisible();
   });
 
-  test(`a tag read in the search opens the animal, in the ${colorScheme} theme`, async ({ openHerd }) => {
+  test(`a tag read in the search opens the animal, in the ${colorScheme} theme`, async ({
+    openHerd,
+  }) => {
     const phone = await openHerd({ records }, { colorScheme });
     await phone.tapButton('Search');
     await phone.fillField('Tag, name or electronic ID', '10');

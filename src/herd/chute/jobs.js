@@ -1,6 +1,7 @@
 import { countDaysBetween } from '../dates.js';
 import { formatNumber } from '../numbers.js';
-import { WEANING_AGE_RANGE, YEARLING_AGE_RANGE } from '../weights.js';
+import { WEIGHINGS } from '../weighings.js';
+import { isWithinRange } from '../weights.js';
 
 /** `valueLabel` names the number that is typed for each animal, where the job has one. */
 export const JOB_TYPES = {
@@ -8,17 +9,13 @@ export const JOB_TYPES = {
     label: 'Weaning weights',
     kinds: ['calf'],
     valueLabel: 'Weight (lb)',
-    weighing: { weightField: 'weanWeight', dateField: 'weanDate', ageRange: WEANING_AGE_RANGE },
+    weighing: WEIGHINGS.weaning,
   },
   yearling: {
     label: 'Yearling weights',
     kinds: ['calf'],
     valueLabel: 'Weight (lb)',
-    weighing: {
-      weightField: 'yearlingWeight',
-      dateField: 'yearlingDate',
-      ageRange: YEARLING_AGE_RANGE,
-    },
+    weighing: WEIGHINGS.yearling,
   },
   pregnancyCheck: { label: 'Pregnancy check', kinds: ['cow'], valueLabel: 'Days pregnant' },
   ai: { label: 'AI', kinds: ['cow'] },
@@ -40,9 +37,9 @@ export function getMinWeighingAge(jobType) {
 
 /** The calf's age on the job's date, and whether a weight at that age gets a ratio. */
 export function getWeighingAge(job, calf) {
-  const { min, max } = JOB_TYPES[job.type].weighing.ageRange;
+  const { ageRange } = JOB_TYPES[job.type].weighing;
   const ageDays = countDaysBetween(calf.birthDate, job.date);
-  return { ageDays, isInRange: ageDays >= min && ageDays <= max };
+  return { ageDays, isInRange: isWithinRange(ageDays, ageRange) };
 }
 
 export function describeProgress({ entryCount, totalCount }) {

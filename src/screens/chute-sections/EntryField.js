@@ -52,6 +52,7 @@ export function EntryField({ name, label, placeholder, inputStore, isCompact, on
         onSubmitEditing={onSubmit}
         showSoftInputOnFocus={false}
         submitBehavior="submit"
+        blurOnSubmit={false}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -9,7 +9,6 @@ import { parseRecordInput } from '../../herd/validation.js';
 import { JSON_LIST, selectJson } from '../database.js';
 import { ValidationError } from '../errors.js';
 import { listPastures } from '../queries/animals.js';
-import { listRelativeIds } from '../reader.js';
 import { stageHealthEvent } from './healthEvents.js';
 
 // Each command takes the `ids` of animals of one kind, and returns a summary for the user.
@@ -25,7 +24,9 @@ export async function loadSelectedAnimals(context, ids) {
     [context.herdKey, JSON.stringify(ids)],
   );
   const animals = await context.loadRecords(presentIds);
-  await context.loadRecords(animals.flatMap(listRelativeIds));
+  await context.loadRecords(
+    animals.flatMap(({ damId, recipId, fosterId }) => [damId, recipId, fosterId]),
+  );
   if (animals.length === 0)
     throw new ValidationError({ form: 'None of these animals is still here' });
   return animals;

@@ -14,7 +14,7 @@ function listAdultTagKeys({ sql, herdKey }) {
   return selectJson(
     sql,
     `SELECT json_quote(tag_key) AS json FROM animals
-     WHERE herd_key = ? AND kind IN ('cow', 'bull') AND is_present = 1`,
+     WHERE herd_key = ? AND kind <> 'calf' AND is_present = 1`,
     [herdKey],
   );
 }
