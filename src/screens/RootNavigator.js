@@ -25,6 +25,18 @@ function ScreenStack({ screens }) {
   );
 }
 
+/**
+ * Starts the navigator in `children` afresh for each `name`. A navigator that directly replaces
+ * another inherits its open screens, wherever the two share a route name.
+ */
+function NavigationScope({ name, children }) {
+  return (
+    <Stack.Navigator key={name} screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name={name}>{() => children}</Stack.Screen>
+    </Stack.Navigator>
+  );
+}
+
 function StartupFailure() {
   return (
     <Page>
@@ -47,11 +59,19 @@ export function RootNavigator() {
 
   if (status === 'starting') return <Page />;
   if (status === 'failed') return <StartupFailure />;
-  if (status === 'signedOut') return <ScreenStack screens={SIGNED_OUT_SCREENS} />;
+  if (status === 'signedOut') {
+    return (
+      <NavigationScope name="SignedOut">
+        <ScreenStack screens={SIGNED_OUT_SCREENS} />
+      </NavigationScope>
+    );
+  }
   return (
     <AccountContext value={account}>
       <HerdContext value={herd}>
-        {herd ? <HerdNavigator key={herd.id} /> : <ScreenStack screens={NO_HERD_SCREENS} />}
+        <NavigationScope name={herd?.id ?? 'NoHerd'}>
+          {herd ? <HerdNavigator /> : <ScreenStack screens={NO_HERD_SCREENS} />}
+        </NavigationScope>
       </HerdContext>
     </AccountContext>
   );
