@@ -1,0 +1,17 @@
+function buildProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/phone/*.jest.js'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/nativeModules.js'],
+    // These ship ES modules or JSX, which Metro transforms for the phone.
+    transformIgnorePatterns: [
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|@exodus))',
+    ],
+  };
+}
+
+export default {
+  projects: ['ios', 'android'].map(buildProject),
+  testTimeout: 300_000,
+  verbose: true,
+};
