@@ -113,7 +113,7 @@ const MIGRATIONS = [
   );
   CREATE INDEX animals_by_kind
     ON animals (herd_key, kind, season DESC, sort_key, is_present, status, pasture, search_text,
-      electronic_id);
+      electronic_id, breed);
   CREATE INDEX animals_by_status ON animals (herd_key, kind, status, season);
   CREATE INDEX animals_by_tag ON animals (herd_key, tag_key, kind, is_present);
   CREATE INDEX animals_by_sire ON animals (herd_key, sire_key, kind, season DESC, sort_key, is_present)
