@@ -23,9 +23,10 @@ export function Calves({ navigation }) {
   const [search, setSearch] = useState('');
   const [selection, setSelection] = useState(DEFAULT_SELECTION);
   const { readyFor, ...filters } = toCalfFilters(selection);
-  const query = usePagedQuery(listCalves, { search, readyFor, ...filters });
-  const { data: matchCount } = useHerdQuery(countCalves, { search, readyFor, ...filters });
+  // Queries resolve in order: the header is in place before a card can be tapped.
   const { data: choices } = useHerdQuery(getCalfFilterChoices, { season: selection.season });
+  const { data: matchCount } = useHerdQuery(countCalves, { search, readyFor, ...filters });
+  const query = usePagedQuery(listCalves, { search, readyFor, ...filters });
   const hasNoCalves = choices?.seasons.length === 0;
   const hasCalves = choices?.seasons.length > 0;
   const seasonOptions = [
@@ -51,7 +52,7 @@ export function Calves({ navigation }) {
         <ListSummary
           summary={formatCount(matchCount, 'calf', 'calves')}
           kind="calf"
-          filters={filters}
+          filters={readyFor ? null : filters}
         />
       ) : null}
     </>

@@ -33,8 +33,9 @@ export function Cows({ route, navigation }) {
   const setStatusFilter = (filter) => navigation.setParams({ filter });
   const { conditions } = STATUS_FILTERS.find(({ value }) => value === statusFilter);
   const filters = { pasture, ...conditions };
-  const query = usePagedQuery(listAnimals, { kind: 'cow', search, ...filters });
+  // Queries resolve in order: the header is in place before a card can be tapped.
   const { data: overview } = useHerdQuery(getCowListOverview, { search, ...filters });
+  const query = usePagedQuery(listAnimals, { kind: 'cow', search, ...filters });
   const hasCows = overview?.hasCows ?? true;
   const isFiltered = statusFilter !== 'all' || Boolean(pasture);
 
@@ -62,7 +63,7 @@ export function Cows({ route, navigation }) {
           variant="outline"
           feature="bulls"
           onPress={() => navigation.navigate('Bulls')}
-          style={layoutStyles.shrink}
+          style={layoutStyles.grow}
         />
       </FilterRow>
       {query.data?.length > 0 ? (

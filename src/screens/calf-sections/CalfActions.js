@@ -63,11 +63,10 @@ export function CalfActions({ calf, needsCowTag }) {
             onPress={() => navigation.navigate('CalfStatusForm', { id })}
           />
         )}
-        {calf.fosterId ? (
-          <ActionButton label="Remove graft" onPress={removeGraft} />
-        ) : (
+        {calf.fosterId ? <ActionButton label="Remove graft" onPress={removeGraft} /> : null}
+        {calf.isPresent && !calf.fosterId ? (
           <ActionButton label="Graft to a foster cow" onPress={() => setIsPickingFosterCow(true)} />
-        )}
+        ) : null}
         <ActionButton
           label="Add health event"
           feature="health"

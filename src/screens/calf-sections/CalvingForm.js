@@ -27,18 +27,18 @@ function EaseField() {
   return <ChoiceField name="easeScore" label={label} options={EASE_OPTIONS} />;
 }
 
-/** With `followsSex`, choosing the sex moves the focus here, which saves a tap. */
-function BirthWeightField({ form, followsSex }) {
+/** With `focusesAfterSex`, choosing the sex moves the focus here, which saves a tap. */
+function BirthWeightField({ form, focusesAfterSex }) {
   const inputRef = useRef(null);
   useEffect(() => {
-    if (!followsSex) return undefined;
+    if (!focusesAfterSex) return undefined;
     return form.subscribe({
       formState: { values: true },
       callback: ({ name, type, values }) => {
         if (type === 'change' && name === 'sex' && !values.birthWeight) inputRef.current.focus();
       },
     });
-  }, [form, followsSex]);
+  }, [form, focusesAfterSex]);
   return <TextField name="birthWeight" ref={inputRef} />;
 }
 
@@ -71,7 +71,7 @@ function CalvingFields({ title, calf, breedingId, navigation }) {
       <CalfTagField />
       <DateField name="birthDate" />
       <ChoiceField name="sex" />
-      <BirthWeightField form={state.form} followsSex={state.isNew && suggestions?.weighsAtBirth} />
+      <BirthWeightField form={state.form} focusesAfterSex={calf.weighsAtBirth} />
       <EaseField />
       <CheckboxField name="isStillborn" label="Stillborn" />
       <CalfSireField breeding={suggestions?.breeding} />

@@ -17,7 +17,8 @@ import { getRecord } from '../../store/queries/records.js';
 function WeighingDateFields({ calf, weighing }) {
   const field = useField({ name: WEIGHINGS[weighing].dateField });
   const suggestedDay = getSuggestedWeighingDay(calf, weighing, useHerd());
-  const offersSuggestedDay = suggestedDay < getToday() && suggestedDay !== field.value;
+  const offersSuggestedDay =
+    !calf[field.name] && suggestedDay < getToday() && suggestedDay !== field.value;
   return (
     <>
       <DateField name={field.name} hint={describeWeighingAge(calf, weighing, field.value)} />
@@ -35,17 +36,14 @@ function WeighingDateFields({ calf, weighing }) {
 function WeighingFields({ calf, weighing, navigation }) {
   const runCommand = useCommand();
   const { label, dateField, weightField } = WEIGHINGS[weighing];
+  const dateValue = { [dateField]: calf[dateField] ?? getToday() };
   const state = useRecordForm({
     table: 'calves',
     recordId: calf.id,
-    initialValues: { [dateField]: calf[dateField] ?? getToday(), [weightField]: calf[weightField] },
-    // The default date is not among the changed values, but must be saved with them.
+    initialValues: { ...dateValue, [weightField]: calf[weightField] },
+    // A default date is not among the changed values, but must be saved with them.
     onSave: ({ id, values }) =>
-      runCommand(saveWeighing, {
-        id,
-        weighing,
-        values: { ...values, [dateField]: state.form.getValues(dateField) },
-      }),
+      runCommand(saveWeighing, { id, weighing, values: { ...dateValue, ...values } }),
   });
 
   function closeForm() {

@@ -35,21 +35,22 @@ export function NameFilter({ label, allLabel, names = [], value, onChange }) {
   );
 }
 
-/** The size of a list, and the way to select its animals. `children` are further buttons. */
-export function ListSummary({ summary, kind, filters, children }) {
+/** The size of a list. Select is offered where `filters` (of `listAnimals`) can match animals here. */
+export function ListSummary({ summary, kind, filters }) {
   const navigation = useNavigation();
   return (
     <Row>
       <Text variant="muted" style={layoutStyles.fill}>
         {summary}
       </Text>
-      {children}
-      <Button
-        label="Select"
-        icon="checkbox-multiple-marked-outline"
-        variant="plain"
-        onPress={() => navigation.navigate('SelectAnimals', { kind, filters })}
-      />
+      {filters && filters.isPresent !== false ? (
+        <Button
+          label="Select"
+          icon="checkbox-multiple-marked-outline"
+          variant="plain"
+          onPress={() => navigation.navigate('SelectAnimals', { kind, filters })}
+        />
+      ) : null}
     </Row>
   );
 }

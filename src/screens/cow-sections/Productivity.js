@@ -6,6 +6,7 @@ import { FigureTile } from '../../components/FigureTile.js';
 import { Row } from '../../components/Layout.js';
 import { Table } from '../../components/Table.js';
 import { Heading, Text } from '../../components/Text.js';
+import { getTagLabel } from '../../herd/animals.js';
 import { CALF_MARK_LABELS } from '../../herd/calvings.js';
 import { formatCount, formatNumber, NOT_RECORDED } from '../../herd/numbers.js';
 import { openAnimal } from '../animalRoutes.js';
@@ -13,11 +14,12 @@ import { openAnimal } from '../animalRoutes.js';
 const SEX_INITIALS = { bull: 'B', heifer: 'H', steer: 'S' };
 const LOSS_STATUSES = ['stillborn', 'died'];
 
+// The fixed widths let all seven columns fit a 390 pt screen.
 const COLUMNS = [
   { key: 'season', label: 'Year', type: 'text' },
   { key: 'tag', label: 'Calf', type: 'text' },
   { key: 'sexInitial', label: 'Sex', type: 'text' },
-  { key: 'birthWeight', label: 'Birth weight', shortLabel: 'Birth', type: 'number' },
+  { key: 'birthWeight', label: 'Birth weight', shortLabel: 'Birth', width: 36, type: 'number' },
   {
     key: 'adjustedWeaningWeight',
     label: 'Adjusted 205-day weight',
@@ -29,10 +31,17 @@ const COLUMNS = [
     key: 'weaningRatio',
     label: 'Weaning ratio',
     shortLabel: 'Ratio',
+    width: 36,
     type: 'number',
     figure: 'weaningRatio',
   },
-  { key: 'yearlingWeight', label: 'Yearling weight', shortLabel: 'Yrlg', type: 'number' },
+  {
+    key: 'yearlingWeight',
+    label: 'Yearling weight',
+    shortLabel: 'Yrlg',
+    width: 42,
+    type: 'number',
+  },
 ];
 
 function describeMarks(marks) {
@@ -46,7 +55,7 @@ function getFootnote({ season, tag, status, marks, isEstimated }) {
     marks.length > 0 && `${describeMarks(marks).toLowerCase()}, so not in her averages`,
     isEstimated && '205-day weight estimated',
   ].filter(Boolean);
-  return remarks.length > 0 ? `${season}, ${tag}: ${remarks.join('; ')}` : null;
+  return remarks.length > 0 ? `${season}, ${getTagLabel({ tag })}: ${remarks.join('; ')}` : null;
 }
 
 function RatioChart({ calfRows }) {

@@ -1,5 +1,5 @@
 import { orderBy } from 'es-toolkit';
-import { getBirthCowId, getTagLabel } from '../../herd/animals.js';
+import { getBirthCowId } from '../../herd/animals.js';
 import {
   listBorneCalves,
   listCalfMarks,
@@ -25,7 +25,7 @@ function toProductivityRow(herd, calf, groupTotals) {
   return {
     id: calf.id,
     season: formatSeason(getSeason(calf.birthDate, herd.settings), herd.settings),
-    tag: getTagLabel(calf),
+    tag: calf.tag ?? null,
     sex: calf.sex,
     status: calf.status,
     marks: listCalfMarks(herd, calf),

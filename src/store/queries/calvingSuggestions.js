@@ -114,5 +114,5 @@ export async function getCalvingFormValues(reader, { id, damId, breedingId, twin
     birthDate: values.birthDate,
     breedingId,
   });
-  return { ...suggestions.values, ...values };
+  return { ...suggestions.values, ...values, weighsAtBirth: suggestions.weighsAtBirth };
 }
