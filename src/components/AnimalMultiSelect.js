@@ -50,7 +50,7 @@ function SelectionBar({ filters, selectedIds, onChange }) {
  */
 export function AnimalMultiSelect({ kind, filters, selectedIds, onChange, children }) {
   const [search, setSearch] = useState(filters?.search ?? '');
-  const [pasture, setPasture] = useState(filters?.pasture ?? null);
+  const [pasture, setPasture] = useState(filters?.pasture);
   const shownFilters = { isPresent: true, ...filters, kind, search, pasture };
   const query = usePagedQuery(listAnimals, shownFilters);
   const { data: pastures = [] } = useHerdQuery(listPastures);
@@ -63,6 +63,7 @@ export function AnimalMultiSelect({ kind, filters, selectedIds, onChange, childr
           <Dropdown
             isFilter
             label="Pasture"
+            placeholder="Pasture"
             options={[ALL_PASTURES, ...pastures.map((name) => ({ value: name, label: name }))]}
             value={pasture}
             onChange={setPasture}

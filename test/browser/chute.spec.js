@@ -100,7 +100,12 @@ test('a half-typed entry survives a restart', async ({ openHerd }) => {
   await startJob(phone, 'Weaning weights');
   await tapKeys(phone, '501');
   await expect(phone.getByTestId('calf-501')).toBeVisible();
+  await phone.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  // The day's list is read through the same queue as the write, so the write has committed.
+  await phone.tapButton(/^Day’s list/);
+  await expect(phone.getText('None through yet')).toBeVisible();
   await phone.restartApp();
+  await phone.tapButton('Work cattle');
   await expect(phone.getField('Tag')).toHaveValue('501');
 });
 

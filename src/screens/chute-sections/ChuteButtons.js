@@ -5,9 +5,9 @@ import { Row } from '../../components/Layout.js';
 import { JOB_TYPES } from '../../herd/chute/jobs.js';
 
 const PREGNANT_LABELS = {
-  ai: 'Pregnant to AI',
-  natural: 'Pregnant to bull',
-  embryo: 'Pregnant to embryo',
+  ai: 'Pregnant to\u00A0AI',
+  natural: 'Pregnant to\u00A0bull',
+  embryo: 'Pregnant to\u00A0embryo',
 };
 
 const styles = StyleSheet.create({

@@ -43,7 +43,10 @@ export function ChuteEntry({ progress }) {
   const input = useStore(inputStore);
   const actions = useChuteActions(job, inputStore);
   const query = useHerdQuery(findChuteMatches, { text: input.tag, animalId: input.animalId });
-  const matches = isInputEmpty(input) ? undefined : query.data;
+  // The query keeps its last result while it reloads, which may be another animal's card.
+  const isCardCurrent = query.isCurrent || query.data?.text === input.tag;
+  const isIdle = isInputEmpty(input);
+  const matches = isCardCurrent && !isIdle ? query.data : undefined;
   const fieldProps = { inputStore, isCompact, onSubmit: actions.submitField };
 
   function clearInput() {
@@ -95,7 +98,7 @@ export function ChuteEntry({ progress }) {
               {input.error}
             </Text>
           ) : null}
-          {isCompact && !matches ? <LastEntry entry={lastEntry} /> : null}
+          {isCompact && isIdle ? <LastEntry entry={lastEntry} /> : null}
           {matches ? (
             <ChuteMatches
               job={job}
@@ -104,9 +107,8 @@ export function ChuteEntry({ progress }) {
               onSelectTag={selectTag}
               onClear={clearInput}
             />
-          ) : (
-            <JobNotes progress={progress} />
-          )}
+          ) : null}
+          {isIdle ? <JobNotes progress={progress} /> : null}
         </ScrollView>
         <Keypad
           minHeight={keypadHeight}

@@ -22,6 +22,7 @@ const styles = StyleSheet.create({
 export function EntryField({ name, label, placeholder, inputStore, isCompact, onSubmit }) {
   const inputStyles = useInputStyles();
   const inputRef = useRef(null);
+  const isFocusRequested = useRef(false);
   const input = useStore(inputStore);
   const isScreenFocused = useIsFocused();
   const hasDialog = useDialogStore((state) => Boolean(state.dialog));
@@ -30,8 +31,16 @@ export function EntryField({ name, label, placeholder, inputStore, isCompact, on
 
   // Runs after every render, since a dialog or another control may have taken the focus.
   useLayoutEffect(() => {
-    if (isActive && isScreenFocused && !hasDialog) inputRef.current.focus();
+    if (!isActive || !isScreenFocused || hasDialog || inputRef.current.isFocused()) return;
+    isFocusRequested.current = true;
+    inputRef.current.focus();
   });
+
+  /** A requested focus is reported asynchronously, when the other field may already be active. */
+  function handleFocus() {
+    if (!isFocusRequested.current) inputStore.setState({ activeField: name });
+    isFocusRequested.current = false;
+  }
 
   return (
     <View style={styles.field}>
@@ -48,7 +57,7 @@ export function EntryField({ name, label, placeholder, inputStore, isCompact, on
         onChangeText={(newText) =>
           inputStore.setState((current) => setFieldText(current, name, newText))
         }
-        onFocus={() => isActive || inputStore.setState({ activeField: name })}
+        onFocus={handleFocus}
         onSubmitEditing={onSubmit}
         showSoftInputOnFocus={false}
         submitBehavior="submit"

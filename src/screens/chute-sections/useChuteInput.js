@@ -1,10 +1,15 @@
 import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
+import { debounce } from 'es-toolkit';
 import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand';
-import { EMPTY_INPUT } from '../../herd/chute/entryInput.js';
+import { EMPTY_INPUT, isInputEmpty } from '../../herd/chute/entryInput.js';
 import { discardDraft, saveDraft } from '../../state/drafts.js';
 import { useAccount, useHerd } from '../../state/useSession.js';
 import { getInputName } from '../../store/chute/jobStorage.js';
+
+// A durable write for each key would queue ahead of the lookup that shows the card.
+const INPUT_SAVE_DELAY_MS = 500;
 
 /** Makes the app reopen on this screen if it is killed while the screen has focus. */
 function useScreenRestoration() {
@@ -31,10 +36,19 @@ export function useChuteInput({ job, savedInput }) {
   const inputName = getInputName(job);
   useScreenRestoration();
 
-  useEffect(
-    () => inputStore.subscribe((input) => store.preferences.setValue(inputName, input)),
-    [inputStore, store, inputName],
-  );
+  useEffect(() => {
+    const saveInput = debounce((input) => {
+      if (isInputEmpty(input)) store.preferences.removeValue(inputName);
+      else store.preferences.setValue(inputName, input);
+    }, INPUT_SAVE_DELAY_MS);
+    const unsubscribe = inputStore.subscribe(saveInput);
+    const appStateSubscription = AppState.addEventListener('change', saveInput.flush);
+    return () => {
+      saveInput.flush();
+      unsubscribe();
+      appStateSubscription.remove();
+    };
+  }, [inputStore, store, inputName]);
 
   // The day's list returns the animal that was tapped there.
   useEffect(() => {
