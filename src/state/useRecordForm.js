@@ -1,6 +1,6 @@
-import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { useFocusEffect, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { isEqual, omit, pickBy } from 'es-toolkit';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { createId } from '../herd/ids.js';
 import { confirmWithUser } from './dialogs.js';
@@ -44,24 +44,31 @@ export function useRecordForm({ table, recordId, initialValues: currentValues, o
   const hasUserInput = useRef(Boolean(draft));
   const isFinished = useRef(false);
 
+  const updateDraft = useCallback(() => {
+    if (!hasUserInput.current || isFinished.current) return;
+    const changedValues = getChangedValues(form.getValues(), initialValues);
+    const hasChanges = Object.keys(changedValues).length > 0;
+    const draftRoute = { name: route.name, params: omit(route.params ?? {}, ['draft']) };
+    setHasEntries(hasChanges);
+    if (!hasChanges) discardDraft(store, herdId);
+    else saveDraft(store, herdId, { route: draftRoute, recordId: id, values: changedValues });
+  }, [form, store, herdId, route, id, initialValues]);
+
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
-        callback: ({ values, type }) => {
+        callback: ({ type }) => {
           // Suggestions that the form fills in by itself are not the user's entries.
           hasUserInput.current ||= type === 'change';
-          if (!hasUserInput.current || isFinished.current) return;
-          const changedValues = getChangedValues(values, initialValues);
-          const hasChanges = Object.keys(changedValues).length > 0;
-          const draftRoute = { name: route.name, params: omit(route.params ?? {}, ['draft']) };
-          setHasEntries(hasChanges);
-          if (!hasChanges) discardDraft(store, herdId);
-          else saveDraft(store, herdId, { route: draftRoute, recordId: id, values: changedValues });
+          updateDraft();
         },
       }),
-    [form, store, herdId, route, id, initialValues],
+    [form, updateDraft],
   );
+
+  // A form opened on top of this one takes over the herd's one draft.
+  useFocusEffect(updateDraft);
 
   /** Drops the draft and lets the screen close without a question. */
   function finish() {

@@ -101,7 +101,6 @@ const MIGRATIONS = [
     sire_key TEXT,
     birth_date TEXT,
     season INTEGER,
-    due_from TEXT,
     pending_ai_day TEXT,
     group_key TEXT,
     weaning_weight REAL,
@@ -120,7 +119,6 @@ const MIGRATIONS = [
     WHERE sire_key IS NOT NULL;
   CREATE INDEX animals_by_pasture ON animals (herd_key, pasture) WHERE pasture IS NOT NULL AND is_present = 1;
   CREATE INDEX animals_by_electronic_id ON animals (herd_key, electronic_id) WHERE electronic_id IS NOT NULL;
-  CREATE INDEX animals_by_due_day ON animals (herd_key, due_from, sort_key) WHERE due_from IS NOT NULL;
   CREATE INDEX animals_by_ai_day ON animals (herd_key, pending_ai_day) WHERE pending_ai_day IS NOT NULL;
   CREATE INDEX animals_by_possible_duplicate
     ON animals (herd_key, is_possible_duplicate) WHERE is_possible_duplicate = 1;

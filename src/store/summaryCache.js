@@ -27,7 +27,6 @@ function toAnimalRow(herdKey, summary) {
     sire_key: getSireKey(summary),
     birth_date: summary.birthDate,
     season: summary.season,
-    due_from: summary.dueSpans?.[0]?.firstDay,
     pending_ai_day: summary.pendingAiDay,
     group_key: summary.groupKey,
     weaning_weight: summary.traitWeights?.weaning,
