@@ -1,4 +1,3 @@
-import { useCallback, useState } from 'react';
 import { IconButton } from '../components/Button.js';
 import { TabScreen } from '../components/Screen.js';
 import { QueryContent } from '../components/States.js';
@@ -7,13 +6,10 @@ import { getReportWithSeasons } from '../store/queries/reports.js';
 import { ReportBody } from './report-sections/ReportBody.js';
 import { ReportFilters } from './report-sections/ReportFilters.js';
 
-export function Reports({ navigation }) {
-  const [filters, setFilters] = useState({ type: 'sire-summary', season: null, sireKey: null });
+/** The route's optional params are the filters: `type`, `season` and `sireKey`. */
+export function Reports({ navigation, route }) {
+  const filters = { type: 'sire-summary', ...route.params };
   const query = useHerdQuery(getReportWithSeasons, filters);
-  const changeFilters = useCallback(
-    (changes) => setFilters((currentFilters) => ({ ...currentFilters, ...changes })),
-    [],
-  );
   return (
     <TabScreen
       title="Reports"
@@ -25,13 +21,13 @@ export function Reports({ navigation }) {
         />
       }
     >
-      <ReportFilters type={filters.type} {...query.data} onChange={changeFilters} />
+      <ReportFilters type={filters.type} {...query.data} onChange={navigation.setParams} />
       <QueryContent query={query}>
         {({ report }) => (
           <ReportBody
             key={`${report.type}:${report.season}:${report.sireKey}`}
             report={report}
-            onFiltersChange={changeFilters}
+            onFiltersChange={navigation.setParams}
           />
         )}
       </QueryContent>

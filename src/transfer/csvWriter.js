@@ -4,14 +4,19 @@ import { buildFileName, buildReportFileName } from './fileNames.js';
 
 // Excel reads a file as UTF-8 only if it starts with this.
 const BYTE_ORDER_MARK = '\uFEFF';
-// Papa Parse's default pattern misses text with a line break. It escapes strings, never numbers.
-const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+// Papa Parse's default pattern misses text with a line break. A negative number is no formula.
+const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
+
+function toCsvValue(column, value) {
+  const roundedValue = roundCell(column, value);
+  return column.decimalCount ? roundedValue?.toFixed(column.decimalCount) : roundedValue;
+}
 
 /** The header and rows of a table, with numbers rounded as on screen and days in ISO form. */
 export function writeCsv({ columns, rows }) {
   const lines = [
     columns.map((column) => column.label),
-    ...rows.map((row) => columns.map((column) => roundCell(column, row[column.key]))),
+    ...rows.map((row) => columns.map((column) => toCsvValue(column, row[column.key]))),
   ];
   return `${Papa.unparse(lines, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }

@@ -24,11 +24,12 @@ export const PRINT_STYLES = `
 
   table { width: 100%; border-collapse: collapse; }
   table.dense { font-size: 7pt; }
+  .dense .number, .dense .day { width: 1%; }
   tr { break-inside: avoid; }
   th, td { padding: 2.5pt 3pt; text-align: left; }
   th { background: #092955; color: #FFF; vertical-align: bottom; }
   tbody tr:nth-child(even) { background: #EEF0F3; }
-  tbody tr.totals { background: #E0E0E0; font-weight: bold; white-space: nowrap; }
+  tbody tr.totals { background: #E0E0E0; font-weight: bold; }
   .number { text-align: right; font-variant-numeric: tabular-nums; }
   .number + .text, .number + .day { padding-left: 7pt; }
   td.day { white-space: nowrap; }

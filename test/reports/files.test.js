@@ -34,6 +34,7 @@ describe('CSV', () => {
 
   test('keeps a negative number numeric', () => {
     assert.equal(writeCell({ type: 'number' }, -12), '-12');
+    assert.equal(writeCell({ type: 'number', decimalCount: 1 }, -12), '-12.0');
   });
 
   test('rounds a computed number, with no thousands separator', () => {

@@ -49,9 +49,9 @@ export function listCalfColumns(keys) {
   return keys?.map((key) => CALF_COLUMNS.find((column) => column.key === key)) ?? CALF_COLUMNS;
 }
 
-function describeRemarks(herd, calf, { weaning, yearling }) {
+function describeRemarks(marks, { weaning, yearling }) {
   const remarks = [
-    ...listCalfMarks(herd, calf).map((mark) => CALF_MARK_LABELS[mark]),
+    marks,
     weaning?.isEstimated && '205-day estimated',
     weaning?.isInRange === false && `Weaned at ${weaning.ageDays} days`,
     yearling?.isInRange === false && `Yearling at ${yearling.ageDays} days`,
@@ -62,6 +62,9 @@ function describeRemarks(herd, calf, { weaning, yearling }) {
 function buildCalfRow(herd, calf, groupTotals) {
   const performance = computeCalfPerformance(herd, calf, groupTotals);
   const { weaning, yearling, ratios } = performance;
+  const marks = listCalfMarks(herd, calf)
+    .map((mark) => CALF_MARK_LABELS[mark])
+    .join(', ');
   return {
     id: calf.id,
     animal: { kind: 'calf', id: calf.id },
@@ -96,7 +99,8 @@ function buildCalfRow(herd, calf, groupTotals) {
     adjustedYearlingWeight: yearling?.adjustedWeight,
     weaningRatio: ratios.weaning,
     yearlingRatio: ratios.yearling,
-    remarks: describeRemarks(herd, calf, performance),
+    marks,
+    remarks: describeRemarks(marks, performance),
   };
 }
 

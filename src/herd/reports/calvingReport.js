@@ -26,10 +26,11 @@ import { buildLossFigure } from './herdRates.js';
 
 const UNASSISTED_SCORE = 1;
 
-const BIRTH_COLUMNS = listCalfColumns([
-  ...['tag', 'dam', 'birthDate', 'sex', 'birthWeight', 'easeScore', 'sire', 'status'],
-  ...['donorTag', 'recipient', 'remarks', 'notes'],
-]);
+const BIRTH_COLUMNS = [
+  ...listCalfColumns(['tag', 'dam', 'birthDate', 'sex', 'birthWeight', 'easeScore', 'sire']),
+  ...listCalfColumns(['status', 'donorTag', 'recipient', 'notes']),
+  defineTextColumn('marks', 'Remarks', { isOptional: true }),
+];
 
 const PERIOD_COLUMNS = [
   defineTextColumn('period', 'Days'),
