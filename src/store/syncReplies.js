@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, difference } from 'es-toolkit';
 import { JSON_LIST, selectJson } from './database.js';
 import { replayOutbox } from './replay.js';
 
@@ -24,15 +24,6 @@ export async function claimReply(sql, herdState, { receipt, clockOffset }) {
   return changes === 1;
 }
 
-function listChangedRecordIds(sql, herdKey, condition, parameters) {
-  return selectJson(
-    sql,
-    `SELECT json_quote(record_id) AS json FROM outbox JOIN outbox_changes USING (sequence)
-     WHERE herd_key = ? AND ${condition}`,
-    [herdKey, ...parameters],
-  );
-}
-
 export async function applyPushReply(sql, herdState, exchange) {
   const { changes } = exchange;
   const { verdicts } = exchange.reply;
@@ -50,13 +41,10 @@ export async function applyPushReply(sql, herdState, exchange) {
     [JSON.stringify(verdicts)],
   );
   // The replay changes only for an action that was refused or given an earlier stamp.
-  const sentStamps = new Map(changes.map((change) => [change.actionId, change.updatedAt]));
-  const alteredActionIds = verdicts
-    .filter((verdict) => verdict.stamp !== sentStamps.get(verdict.actionId))
-    .map((verdict) => verdict.actionId);
-  const recordIds = await listChangedRecordIds(sql, herdState.key, `action_id IN ${JSON_LIST}`, [
-    JSON.stringify(alteredActionIds),
-  ]);
+  const stampsByActionId = new Map(verdicts.map((verdict) => [verdict.actionId, verdict.stamp]));
+  const recordIds = changes
+    .filter((change) => change.updatedAt !== stampsByActionId.get(change.actionId))
+    .map((change) => change.id);
   await replayOutbox(sql, herdState.key, recordIds);
   return true;
 }
@@ -64,9 +52,23 @@ export async function applyPushReply(sql, herdState, exchange) {
 /** Deletes the accepted actions that `cursor` covers, and returns the ids of their records. */
 async function retireAcceptedActions(sql, herdKey, cursor) {
   const condition = "state = 'accepted' AND receipt <= ?";
-  const recordIds = await listChangedRecordIds(sql, herdKey, condition, [cursor]);
+  const recordIds = await selectJson(
+    sql,
+    `SELECT json_quote(record_id) AS json FROM outbox JOIN outbox_changes USING (sequence)
+     WHERE herd_key = ? AND ${condition}`,
+    [herdKey, cursor],
+  );
   await sql.runAsync(`DELETE FROM outbox WHERE herd_key = ? AND ${condition}`, [herdKey, cursor]);
   return recordIds;
+}
+
+/** Those of `recordIds` that the outbox changes. */
+function listQueuedIds(sql, recordIds) {
+  return selectJson(
+    sql,
+    `SELECT json_quote(record_id) AS json FROM outbox_changes WHERE record_id IN ${JSON_LIST}`,
+    [JSON.stringify(recordIds)],
+  );
 }
 
 export async function applyPullReply(sql, herdState, exchange) {
@@ -88,12 +90,9 @@ export async function applyPullReply(sql, herdState, exchange) {
     'UPDATE herds SET cursor = ?, synced_at = coalesce(?, synced_at) WHERE key = ?',
     [cursor, hasMore ? null : serverTime, herdKey],
   );
-  const pulledIds = new Set(records.map((record) => record.id));
+  const pulledIds = records.map((record) => record.id);
   const retiredIds = hasMore ? [] : await retireAcceptedActions(sql, herdKey, cursor);
-  const queuedIds = await listChangedRecordIds(sql, herdKey, "state <> 'refused'", []);
-  await replayOutbox(sql, herdKey, [
-    ...retiredIds.filter((id) => !pulledIds.has(id)),
-    ...queuedIds.filter((id) => pulledIds.has(id)),
-  ]);
+  const queuedIds = await listQueuedIds(sql, pulledIds);
+  await replayOutbox(sql, herdKey, difference(retiredIds, pulledIds).concat(queuedIds));
   return true;
 }
