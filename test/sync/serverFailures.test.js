@@ -1,39 +1,16 @@
 import assert from 'node:assert/strict';
-import { execFileSync, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { range } from 'es-toolkit';
 import { createHttpApi } from '../../src/sync/httpApi.js';
 import { openNodePhone, syncInOrder } from '../support/nodePhone.js';
 import { buildCalf, buildCow } from '../support/records.js';
 import { readServerRecords, waitUntilPastLastReceipt } from '../support/serverHerd.js';
+import { startServerProcess } from '../support/serverProcess.js';
 import { startTestServer } from '../support/testServer.js';
-import { waitUntil } from '../support/waitUntil.js';
 
-const SERVER_ENTRY = fileURLToPath(new URL('../../server/index.js', import.meta.url));
 const PHONE_COUNT = 50;
 const EDITS_PER_PHONE = 4;
-
-async function startServerProcess(environment) {
-  const child = spawn(process.execPath, [SERVER_ENTRY], {
-    env: { ...process.env, ...environment, HOST: '127.0.0.1', PORT: '0' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exit = once(child, 'exit');
-  let url;
-  child.stdout.on('data', (chunk) => {
-    url ??= /http:\/\/127\.0\.0\.1:\d+/.exec(chunk)?.[0];
-  });
-  await waitUntil(() => url, 60_000);
-
-  async function killProcess() {
-    child.kill('SIGKILL');
-    await exit;
-  }
-
-  return { url, killProcess };
-}
 
 /** The processes are killed before their database is dropped. */
 async function startServerProcesses(context, processCount) {
