@@ -5,11 +5,19 @@ import { createAuthorizedClient } from '../sync/credentials.js';
 import { createSyncEngine } from '../sync/syncEngine.js';
 import { createSyncScheduler } from '../sync/syncScheduler.js';
 
+export function getDatabaseName(userId) {
+  return `calfside-${userId}.db`;
+}
+
 /** Opens what belongs to one signed-in user: their own database, API client and sync. */
-export async function openAccount(services, credentials, { onSyncStatus, onSyncProgress }) {
-  const { api, secureStorage, crashReports } = services;
+export async function openAccount(
+  services,
+  credentials,
+  { onSyncStatus, onSyncProgress, onSyncError },
+) {
+  const { api, secureStorage } = services;
   const userId = credentials.user.id;
-  const store = await openStore(await services.openDatabase(`calfside-${userId}.db`), { userId });
+  const store = await openStore(await services.openDatabase(getDatabaseName(userId)), { userId });
   const client = createAuthorizedClient({ api, secureStorage, credentials });
   const engine = createSyncEngine({ store, client, onProgress: onSyncProgress });
   const scheduler = createSyncScheduler({
@@ -17,7 +25,7 @@ export async function openAccount(services, credentials, { onSyncStatus, onSyncP
     client,
     engine,
     onStatus: onSyncStatus,
-    onError: crashReports.recordError,
+    onError: onSyncError,
   });
   store.subscribe((event) => event.hasNewActions && scheduler.requestSync());
   return { store, client, engine, scheduler };

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { addHerd } from '../store/herds.js';
 import { loadCredentials, saveCredentials } from '../sync/credentials.js';
-import { loadHerdOverview, openAccount } from './account.js';
+import { getDatabaseName, loadHerdOverview, openAccount } from './account.js';
 
 const OPEN_HERD_PREFERENCE = 'openHerdId';
 
@@ -31,17 +31,24 @@ export function createSession(services) {
     setState({ outboxes, herds: isEqual(herds, getState().herds) ? getState().herds : herds });
   }
 
+  function setDownloadProgress(herdId, progress) {
+    setState({ downloads: { ...getState().downloads, [herdId]: progress } });
+  }
+
   async function enterAccount(credentials) {
+    // Work that is in flight at sign-out ends on a closed database, and must not reach the next user.
+    const ignoreAfterSignOut =
+      (listener) =>
+      (...listenerArguments) =>
+        getState().account === account && listener(...listenerArguments);
+    const recordError = ignoreAfterSignOut(services.crashReports.recordError);
     const account = await openAccount(services, credentials, {
-      onSyncStatus: (syncStatus) => getState().account === account && setState(syncStatus),
-      onSyncProgress: (herdId, progress) =>
-        setState({ downloads: { ...getState().downloads, [herdId]: progress } }),
+      onSyncStatus: ignoreAfterSignOut(setState),
+      onSyncProgress: ignoreAfterSignOut(setDownloadProgress),
+      onSyncError: recordError,
     });
     const { store } = account;
-    store.subscribe(() => {
-      if (getState().account === account)
-        refreshHerds(store).catch(services.crashReports.recordError);
-    });
+    store.subscribe(ignoreAfterSignOut(() => refreshHerds(store).catch(recordError)));
     services.crashReports.setUserId(credentials.user.id);
     setState({
       ...(await loadHerdOverview(store)),
@@ -75,6 +82,7 @@ export function createSession(services) {
     const { user, account } = getState();
     if (user?.id === signInReply.user.id) {
       await account.client.replaceCredentials(signInReply);
+      setState({ connection: 'online' });
       account.scheduler.requestSync();
       return;
     }
@@ -85,11 +93,19 @@ export function createSession(services) {
   /** The user's database stays on the phone with any unsent work. */
   async function signOut() {
     const { client, scheduler, store } = getState().account;
-    scheduler.pause();
     await client.signOut();
+    scheduler.pause();
     setState(SIGNED_OUT_STATE);
     services.crashReports.setUserId('');
     await store.database.close();
+  }
+
+  /** Erases the user's database from the phone, but only once the server has confirmed. */
+  async function deleteAccount({ password }) {
+    const { account, user } = getState();
+    await account.client.callApi('deleteAccount', { password });
+    await signOut();
+    await services.deleteDatabase(getDatabaseName(user.id));
   }
 
   /** Pass null to return to the herd picker. */
@@ -114,6 +130,6 @@ export function createSession(services) {
 
   return {
     ...session,
-    actions: { start, signIn, signOut, selectHerd, openNewHerd, syncInBackground },
+    actions: { start, signIn, signOut, deleteAccount, selectHerd, openNewHerd, syncInBackground },
   };
 }

@@ -1,27 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { sortBy } from 'es-toolkit';
 import { useEffect } from 'react';
-import { LinkRow } from '../../components/LinkRow.js';
+import { Button } from '../../components/Button.js';
 import { Screen } from '../../components/Screen.js';
 import { ScrollBody } from '../../components/ScrollBody.js';
-import { showToast } from '../../state/dialogs.js';
-import { useAccount, useSession, useSessionActions } from '../../state/useSession.js';
+import { LoadingState } from '../../components/States.js';
+import { Heading, Text } from '../../components/Text.js';
+import { useServerData } from '../../state/useServerData.js';
+import { useAccount, useSession } from '../../state/useSession.js';
+import { OpenHerdCopyButton } from '../transfer-sections/OpenHerdCopyButton.js';
+import { NewHerdForm } from './CreateHerd.js';
+import { HerdRow } from './HerdRow.js';
+import { ReceivedInvitation } from './ReceivedInvitation.js';
+import { ServerErrorNotice } from './ServerErrorNotice.js';
+import { SignOutButton } from './SignOutButton.js';
+import { Welcome } from './Welcome.js';
 
-export function HerdPicker() {
+function AccountSection() {
+  const navigation = useNavigation();
+  const email = useSession((session) => session.user?.email);
+  return (
+    <>
+      <Heading>Your account</Heading>
+      <Text variant="muted">
+        Signed in as {email}. To help with someone else’s herd, ask its owner to invite this
+        address.
+      </Text>
+      <SignOutButton />
+      <Button
+        label="Delete account"
+        variant="plainDanger"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </>
+  );
+}
+
+function Introduction({ query, message }) {
+  return (
+    <>
+      <Welcome title="Your herds" message={message} />
+      <ServerErrorNotice query={query} />
+      {query.data?.invitations.map((invitation) => (
+        <ReceivedInvitation key={invitation.id} invitation={invitation} onChanged={query.reload} />
+      ))}
+    </>
+  );
+}
+
+/** Lists the herds on this phone, so it works offline. A user with none gets the new herd form. */
+export function HerdPicker({ navigation }) {
   const { engine, scheduler } = useAccount();
   const herds = useSession((session) => session.herds);
-  const { selectHerd } = useSessionActions();
+  const query = useServerData(engine.refreshHerdList);
 
+  // Starts downloading a newly listed herd before the user picks it.
   useEffect(() => {
-    engine
-      .refreshHerdList()
-      .then(scheduler.requestSync, (error) => showToast(error.message, { type: 'error' }));
-  }, [engine, scheduler]);
+    scheduler.requestSync();
+  }, [scheduler, herds.length]);
 
+  if (herds.length === 0 && query.data?.herds.length === 0) {
+    const message =
+      query.data.invitations.length > 0
+        ? 'Join a herd, or create your own.'
+        : 'Create your first herd to get started.';
+    return (
+      <NewHerdForm introduction={<Introduction query={query} message={message} />}>
+        <OpenHerdCopyButton variant="plain" />
+        <AccountSection />
+      </NewHerdForm>
+    );
+  }
   return (
-    <Screen title="Your herds">
+    <Screen>
       <ScrollBody>
-        {herds.map(({ id, name }) => (
-          <LinkRow key={id} icon="cow" label={name} onPress={() => selectHerd(id)} />
+        <Introduction query={query} message="Pick the herd to work with." />
+        {herds.length === 0 && !query.error ? <LoadingState /> : null}
+        {sortBy(herds, ['isRemoved', ({ name }) => name.toLowerCase()]).map((herd) => (
+          <HerdRow key={herd.id} herd={herd} />
         ))}
+        <Button
+          label="New herd"
+          icon="plus"
+          variant="outline"
+          onPress={() => navigation.navigate('CreateHerd')}
+        />
+        <OpenHerdCopyButton variant="plain" />
+        <AccountSection />
       </ScrollBody>
     </Screen>
   );

@@ -1,25 +1,65 @@
-import { useForm } from 'react-hook-form';
-import { TextField } from '../../components/fields/TextField.js';
+import { Button } from '../../components/Button.js';
 import { FormScreen } from '../../components/Form.js';
+import { Notice } from '../../components/Notice.js';
+import { ACCOUNT_SCHEMAS } from '../../herd/accounts.js';
 import { useServices } from '../../state/services.js';
-import { useSessionActions } from '../../state/useSession.js';
-import { useSubmit } from '../../state/useSubmit.js';
+import { useSession, useSessionActions } from '../../state/useSession.js';
+import { EmailField, PasswordField, useNextInput } from './AccountFields.js';
+import { useAccountForm } from './useAccountForm.js';
+import { Welcome } from './Welcome.js';
 
-export function SignIn() {
+/** The app's first screen. A user whose sign-in has ended also opens it from inside the app. */
+export function SignIn({ navigation }) {
   const { api } = useServices();
   const { signIn } = useSessionActions();
-  const form = useForm({ defaultValues: { email: '', password: '' } });
-  const submission = useSubmit(form, async (values) => signIn(await api.logIn(values)));
+  const user = useSession((session) => session.user);
+  const [passwordRef, returnKeyProps] = useNextInput();
+  const state = useAccountForm({
+    schema: ACCOUNT_SCHEMAS.signIn,
+    defaultValues: { email: user?.email ?? '', password: '' },
+    async onSubmit(values) {
+      const reply = await api.logIn(values);
+      await signIn(reply);
+      if (reply.user.id === user?.id) navigation.goBack();
+    },
+  });
+
+  function openScreen(screenName) {
+    navigation.navigate(screenName, { email: state.form.getValues('email') });
+  }
+
   return (
-    <FormScreen title="Sign in" submitLabel="Sign in" state={{ form, ...submission }}>
-      <TextField
-        name="email"
-        label="E-mail"
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
+    <FormScreen
+      title={user ? 'Sign in again' : undefined}
+      submitLabel="Sign in"
+      submitIcon="login"
+      state={state}
+    >
+      {user ? (
+        <Notice tone="info" icon="cellphone-check">
+          Everything you recorded is safe on this phone, and is sent once you sign in.
+        </Notice>
+      ) : (
+        <Welcome
+          title="Calfside"
+          message="Calving, breeding and tank records that work with no signal."
+        />
+      )}
+      <EmailField {...returnKeyProps} />
+      <PasswordField ref={passwordRef} returnKeyType="go" onSubmitEditing={state.submit} />
+      <Button
+        label="Forgot password?"
+        variant="plain"
+        onPress={() => openScreen('ResetPassword')}
       />
-      <TextField name="password" label="Password" secureTextEntry autoComplete="current-password" />
+      {user ? null : (
+        <Button
+          label="Create account"
+          icon="account-plus"
+          variant="outline"
+          onPress={() => openScreen('CreateAccount')}
+        />
+      )}
     </FormScreen>
   );
 }
