@@ -33,6 +33,15 @@ export function SignIn({ navigation }) {
       title={user ? 'Sign in again' : undefined}
       submitLabel="Sign in"
       submitIcon="login"
+      secondaryAction={
+        user ? null : (
+          <Button
+            label="Create account"
+            variant="outline"
+            onPress={() => openScreen('CreateAccount')}
+          />
+        )
+      }
       state={state}
     >
       {user ? (
@@ -52,14 +61,6 @@ export function SignIn({ navigation }) {
         variant="plain"
         onPress={() => openScreen('ResetPassword')}
       />
-      {user ? null : (
-        <Button
-          label="Create account"
-          icon="account-plus"
-          variant="outline"
-          onPress={() => openScreen('CreateAccount')}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import { Text } from '../../components/Text.js';
 
 const styles = StyleSheet.create({
   welcome: { alignItems: 'center', gap: 6, paddingTop: 24, paddingBottom: 12 },
+  message: { maxWidth: 300 },
 });
 
 /** The logo above a screen's title, in place of a header. */
@@ -15,7 +16,7 @@ export function Welcome({ title, message }) {
       <Text role="heading" aria-level={1} variant="figure" style={layoutStyles.centeredText}>
         {title}
       </Text>
-      <Text variant="muted" style={layoutStyles.centeredText}>
+      <Text variant="muted" style={[layoutStyles.centeredText, styles.message]}>
         {message}
       </Text>
     </View>
