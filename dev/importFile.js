@@ -5,8 +5,6 @@ import { getInitialMapping } from '../src/store/queries/imports.js';
 import { listFileNotes } from '../src/transfer/import/previewTable.js';
 import { readSheet } from '../src/transfer/import/sheet.js';
 
-const DATE_ORDER_LABELS = { dayFirst: 'day first', monthFirst: 'month first' };
-
 /** Replaces ids with tags, and drops the fields that depend on the run. */
 function describeRecord(herd, record) {
   const fields = omit(record, ['id', 'table', 'pregnancyStatus', 'pregnancyStatusDate']);
@@ -22,12 +20,6 @@ function describeRow({ rowNumber, outcome, messages, missingCows }) {
   return { row: rowNumber, reason: [...cowMessages, ...messages].join(' ') };
 }
 
-function listDateNotes(plan) {
-  return plan.sources
-    .filter((source) => source.dateQuestion)
-    .map(({ column, dateOrder }) => `Dates read ${DATE_ORDER_LABELS[dateOrder]}: ${column.label}`);
-}
-
 /**
  * Imports `bytes` into a herd from `createLocalHerd`, accepting every suggestion that `answers`
  * does not override. Returns `{ added, skipped, marked, notes }`.
@@ -41,6 +33,6 @@ export async function importFile(localHerd, { table, bytes, fileName = 'herd.csv
     added: plan.addedRows.map(({ record }) => describeRecord(plan.herd, record)),
     skipped: plan.skippedRows.map(describeRow),
     marked: plan.addedRows.map(describeRow).filter(({ reason }) => reason),
-    notes: [...listDateNotes(plan), ...listFileNotes(plan, request)],
+    notes: listFileNotes(plan, request),
   };
 }

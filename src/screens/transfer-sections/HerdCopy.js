@@ -10,7 +10,7 @@ import { SaveHerdCopyButton } from './SaveHerdCopyButton.js';
 export function HerdCopy() {
   const herd = useHerd();
   return (
-    <Screen title="Full copy">
+    <Screen title="Herd copy">
       <ScrollBody>
         <Card style={layoutStyles.column}>
           <Heading>Keep a copy</Heading>

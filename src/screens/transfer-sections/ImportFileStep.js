@@ -8,12 +8,12 @@ import { Screen } from '../../components/Screen.js';
 import { ScrollBody } from '../../components/ScrollBody.js';
 import { Heading, Text } from '../../components/Text.js';
 import { useServices } from '../../state/services.js';
+import { useBusyAction } from '../../state/useBusyAction.js';
 import { useAccount, useHerd } from '../../state/useSession.js';
 import { getInitialMapping } from '../../store/queries/imports.js';
 import { checkFileSize, ImportFileError } from '../../transfer/import/fileLimits.js';
 import { readSheet } from '../../transfer/import/sheet.js';
 import { RecentImports } from './RecentImports.js';
-import { useBusyAction } from './useBusyAction.js';
 
 export function ImportFileStep({ expectedTable, onFileRead }) {
   const { files } = useServices();

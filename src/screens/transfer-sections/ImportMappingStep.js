@@ -8,12 +8,12 @@ import { Screen } from '../../components/Screen.js';
 import { Segments } from '../../components/Segments.js';
 import { Text } from '../../components/Text.js';
 import { formatCount } from '../../herd/numbers.js';
+import { useBusyAction } from '../../state/useBusyAction.js';
 import { useAccount, useHerd } from '../../state/useSession.js';
 import { getInitialMapping } from '../../store/queries/imports.js';
 import { IMPORT_TABLES } from '../../transfer/import/importFields.js';
 import { assignColumn, findMappingError, listSampleValues } from '../../transfer/import/mapping.js';
 import { abbreviateCell } from '../../transfer/import/rowDraft.js';
-import { useBusyAction } from './useBusyAction.js';
 
 const SAMPLE_COUNT = 3;
 const TABLE_OPTIONS = Object.entries(IMPORT_TABLES).map(([value, { label }]) => ({ value, label }));

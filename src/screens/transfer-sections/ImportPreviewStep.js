@@ -5,6 +5,7 @@ import { ProgressBar } from '../../components/ProgressBar.js';
 import { Screen } from '../../components/Screen.js';
 import { QueryContent } from '../../components/States.js';
 import { Table } from '../../components/Table.js';
+import { useBusyAction } from '../../state/useBusyAction.js';
 import { useCommand } from '../../state/useCommand.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { importRows } from '../../store/commands/imports.js';
@@ -14,7 +15,6 @@ import { planImport } from '../../transfer/import/importPlan.js';
 import { buildPreviewTable } from '../../transfer/import/previewTable.js';
 import { ImportRowsSheet } from './ImportRowCard.js';
 import { ImportSummary } from './ImportSummary.js';
-import { useBusyAction } from './useBusyAction.js';
 
 const ROWS_PER_PROGRESS_UPDATE = 500;
 

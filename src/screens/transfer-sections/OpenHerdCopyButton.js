@@ -4,10 +4,10 @@ import { HERD_COPY_TOO_LARGE_MESSAGE, MAX_HERD_COPY_BYTES } from '../../herd/her
 import { createId } from '../../herd/ids.js';
 import { showToast } from '../../state/dialogs.js';
 import { useServices } from '../../state/services.js';
+import { useBusyAction } from '../../state/useBusyAction.js';
 import { useAccount, useSessionActions } from '../../state/useSession.js';
 import { ValidationError } from '../../store/errors.js';
 import { encodeHerdCopy } from '../../transfer/herdCopyFile.js';
-import { useBusyAction } from './useBusyAction.js';
 
 /** Picks a herd copy and opens it as a new herd. It needs no open herd. */
 export function OpenHerdCopyButton({ variant = 'outline' }) {

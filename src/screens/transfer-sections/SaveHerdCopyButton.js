@@ -25,7 +25,7 @@ export function SaveHerdCopyButton({ herd, variant = 'outline' }) {
   async function saveCopy() {
     if (!isDownloaded && !(await confirmPartialCopy())) return;
     await exportFile(async () => ({
-      name: buildFileName([herd.name, 'Full copy', getToday()], 'json'),
+      name: buildFileName([herd.name, 'Herd copy', getToday()], 'json'),
       content: await buildHerdCopy(store, herd.id),
     }));
   }

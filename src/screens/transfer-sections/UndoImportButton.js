@@ -1,8 +1,8 @@
 import { Button } from '../../components/Button.js';
 import { confirmWithUser, showToast } from '../../state/dialogs.js';
+import { useBusyAction } from '../../state/useBusyAction.js';
 import { useCommand } from '../../state/useCommand.js';
 import { undoImport } from '../../store/commands/imports.js';
-import { useBusyAction } from './useBusyAction.js';
 
 function showOutcome({ removedSummary, keptSummary }) {
   const sentences = [

@@ -4,6 +4,7 @@ import { ANIMAL_KINDS } from '../../herd/records.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { buildRecord } from './sharedFields.js';
 
+const MAX_ANIMALS_PER_TAG = 20;
 const IDENTIFYING_FIELD_NAMES = ['birthDate', 'name', 'electronicId', 'regNumber', 'statusDate'];
 
 /** For two animals with one tag. A tag may repeat only where one has left and they are distinct. */
@@ -35,6 +36,9 @@ function checkTag(draft, record, { animalIndex, rowNumbersById }) {
       : `a ${ANIMAL_KINDS[duplicate.table]} already in the herd`;
     draft.skipForCell('tag', `is a duplicate of ${original}`);
     return;
+  }
+  if (sameTagAnimals.length >= MAX_ANIMALS_PER_TAG) {
+    draft.skipForCell('tag', `has already been used by ${MAX_ANIMALS_PER_TAG} animals`);
   }
   if (hasDeparted(record)) return;
   const similarAnimal = animalIndex

@@ -5,6 +5,9 @@ import { normalizeTag } from '../../herd/tags.js';
 import { resolveCalfCows } from './calfCows.js';
 import { buildRecord } from './sharedFields.js';
 
+// More than this means that a wrong column, such as a herd code, is mapped as the dam.
+const MAX_CALVES_PER_COW = 100;
+
 const WEIGHINGS = [
   { dateName: 'weanDate', ageName: 'weanAge' },
   { dateName: 'yearlingDate', ageName: 'yearlingAge' },
@@ -42,7 +45,14 @@ function checkDuplicate(draft, calf, { herd, calfIdsByKey, rowNumbersById }) {
 
 /** Two rows of one calving are twins. A match with a saved calf is left for the user to settle. */
 function checkSiblings(draft, calf, { herd, rowNumbersById }) {
-  const closeSiblings = listSiblings(herd, calf).filter(
+  const siblings = listSiblings(herd, calf);
+  if (siblings.length >= MAX_CALVES_PER_COW) {
+    draft.skipReasons.push(
+      `This cow already has ${MAX_CALVES_PER_COW} calves. Check which column holds the dam.`,
+    );
+    return;
+  }
+  const closeSiblings = siblings.filter(
     ({ birthDate }) =>
       Math.abs(countDaysBetween(birthDate, calf.birthDate)) < MIN_CALVING_INTERVAL_DAYS,
   );
@@ -74,5 +84,5 @@ export function planCalfRow(draft, planner) {
   checkDuplicate(draft, record, planner);
   if (draft.isSkipped()) return {};
   checkSiblings(draft, record, planner);
-  return { record, missingCows: newCows };
+  return draft.isSkipped() ? {} : { record, missingCows: newCows };
 }

@@ -21,8 +21,12 @@ export function isBlankCell(text) {
 }
 
 function parseNumber(text) {
+  // No weight or age is that small, so the point groups thousands.
   if (/^[1-9]\.\d{3}$/.test(text)) {
-    return { error: `could mean ${text.replace('.', ',')} or about ${Math.round(Number(text))}` };
+    return {
+      value: Number(text.replace('.', '')),
+      warning: `is read as ${text.replace('.', ',')}`,
+    };
   }
   const hasGroupedDigits = /^\d{1,3}([, '’]\d{3})+(\.\d+)?$/.test(text);
   const plainText = hasGroupedDigits
@@ -36,7 +40,7 @@ function parseWeight(text, { isKilograms }) {
   const result = parseNumber(text.replace(WEIGHT_UNIT, ''));
   const needsConversion = WEIGHT_UNIT.test(text) ? hasKilogramUnit(text) : isKilograms;
   if (result.error || !needsConversion) return result;
-  return { value: roundNumber(result.value * POUNDS_PER_KILOGRAM, 1) };
+  return { ...result, value: roundNumber(result.value * POUNDS_PER_KILOGRAM, 1) };
 }
 
 function parseInteger(text, { field }) {
@@ -44,14 +48,18 @@ function parseInteger(text, { field }) {
   return easeScore ? { value: easeScore } : parseNumber(text.replace(/ ?(d|days?)$/i, ''));
 }
 
+/** The ID can be recovered only where the mantissa still holds every digit. */
+function parseScientificId(text) {
+  const [mantissa, exponent] = text.split(/e/i);
+  const digits = mantissa.replace(/\D/, '');
+  if (digits.length === Number(exponent) + 1)
+    return { value: digits, warning: `is read as ${digits}` };
+  return { error: 'is an ID that the spreadsheet has damaged by dropping digits' };
+}
+
 function parseTag(text) {
   if (NO_TAG.test(text)) return {};
-  if (SCIENTIFIC_NOTATION.test(text)) {
-    return {
-      error:
-        'is an ID that the spreadsheet has damaged. Format the column as text and enter it again',
-    };
-  }
+  if (SCIENTIFIC_NOTATION.test(text)) return parseScientificId(text);
   if (TAG_TURNED_DATE.test(text)) {
     return { value: text, warning: 'looks like a tag that the spreadsheet turned into a date' };
   }

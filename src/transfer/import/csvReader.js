@@ -26,6 +26,26 @@ const MAX_BINARY_SHARE = 0.02;
 // Leaves room for titles, subtotals and repeated headers, which do not count towards the limit.
 const MAX_RAW_ROWS = MAX_IMPORT_ROWS + 1000;
 
+const [LINE_FEED, CARRIAGE_RETURN, QUOTE] = [0x0a, 0x0d, 0x22];
+
+/** Counts non-empty rows on the raw bytes, because decoding a large file takes seconds. */
+function checkRawRowCount(bytes) {
+  let rowCount = 0;
+  let isQuoted = false;
+  let isRowCounted = false;
+  for (const byte of bytes) {
+    if (byte === QUOTE) {
+      isQuoted = !isQuoted;
+    } else if (byte === LINE_FEED || byte === CARRIAGE_RETURN) {
+      if (!isQuoted) isRowCounted = false;
+    } else if (!isRowCounted && /\w/.test(String.fromCharCode(byte))) {
+      isRowCounted = true;
+      rowCount += 1;
+      if (rowCount > MAX_RAW_ROWS) throw new ImportFileError(REFUSAL_MESSAGES.tooManyRows);
+    }
+  }
+}
+
 function decodeText(bytes) {
   try {
     return new TextDecoder(chardet.detect(bytes)).decode(bytes);
@@ -88,7 +108,6 @@ function parseRows(text) {
       if (cells.splice(MAX_IMPORT_COLUMNS).some(Boolean))
         throw new ImportFileError(REFUSAL_MESSAGES.tooManyColumns);
       if (cells.some(Boolean)) rows.push({ rowNumber, cells });
-      if (rows.length > MAX_RAW_ROWS) throw new ImportFileError(REFUSAL_MESSAGES.tooManyRows);
     },
   });
   return rows;
@@ -101,6 +120,7 @@ export function readCsvRows(bytes) {
     signature.every((byte, index) => bytes[index] === byte),
   );
   if (isWorkbook) throw new ImportFileError(REFUSAL_MESSAGES.workbook);
+  checkRawRowCount(bytes);
   const text = decodeText(bytes);
   if (isOtherFormat(text)) throw new ImportFileError(REFUSAL_MESSAGES.notCsv);
   // Excel does not show a `sep=` line as a row.

@@ -61,17 +61,22 @@ function defineAdultFields(kind, otherTagHeaders) {
   };
 }
 
-function defineWeighingFields(prefix, word, label) {
+/** A bare `Age` or `Weight` goes to the first weighing whose likely range fits its values. */
+function defineWeighingFields(prefix, word, ageLabel, likelyAgeRange) {
   return {
     [`${prefix}Date`]: {
       headers: `${word} date, ${word} weight date, calf ${word} date`,
-      weakHeaders: word,
+      weakHeaders: `${word}, date weighed`,
     },
     [`${prefix}Age`]: {
-      description: defineInteger(label, { min: 1, max: 730 }),
+      description: defineInteger(ageLabel, { min: 1, max: 730, likelyRange: likelyAgeRange }),
       headers: `${word} age, calf ${word} age, ${word} weight age`,
+      weakHeaders: 'age, calf age',
     },
-    [`${prefix}Weight`]: { headers: `${word} weight, calf ${word} weight`, weakHeaders: word },
+    [`${prefix}Weight`]: {
+      headers: `${word} weight, calf ${word} weight`,
+      weakHeaders: `${word}, ${word[0]} weight, calf weight, weight`,
+    },
   };
 }
 
@@ -102,7 +107,7 @@ const FIELD_DEFINITIONS = {
     },
     birthDate: {
       headers: 'calf birth date, calving date, birth date, calf date',
-      weakHeaders: 'born, calved, date, birth year',
+      weakHeaders: 'born, calved, date, birth year, year',
     },
     sex: {
       headers: 'calf sex, sex, animal sex',
@@ -116,8 +121,8 @@ const FIELD_DEFINITIONS = {
       headers: 'calving ease, ease, birth ease',
       weakHeaders: 'ce, cd, calving, assist, assistance, calving assistance',
     },
-    ...defineWeighingFields('wean', 'weaning', 'Age at weaning in days'),
-    ...defineWeighingFields('yearling', 'yearling', 'Yearling age in days'),
+    ...defineWeighingFields('wean', 'weaning', 'Age at weaning in days', [100, 300]),
+    ...defineWeighingFields('yearling', 'yearling', 'Yearling age in days', [301, 550]),
     ...SHARED_FIELDS,
     sire: {
       ...SHARED_FIELDS.sire,

@@ -5,6 +5,7 @@ import { planAdultRow } from './adultRows.js';
 import { createAnimalIndex } from './animalIndex.js';
 import { getCalfKey, planCalfRow } from './calfRows.js';
 import { createRowDraft } from './rowDraft.js';
+import { createSpellingUnifier } from './sharedFields.js';
 import { listSources } from './sources.js';
 
 const EXTRA_CELLS_MESSAGE =
@@ -43,6 +44,7 @@ function createPlanner(
     rowNumbersById,
     createId,
     addRecord,
+    unifySpelling: createSpellingUnifier(records),
   };
 }
 

@@ -10,6 +10,7 @@ import { IMPORT_TABLES, isKnownHeader } from './importFields.js';
 const SAMPLE_SIZE = 200;
 const BREED_NAME =
   /angus|hereford|simmental|charolais|limousin|gelbvieh|brahman|shorthorn|wagyu|bald/i;
+const REPORT_HEADERS = ['Weaning ratio', 'Period'];
 const CALF_FIELD_NAMES = ['birthWeight', 'easeScore', 'weanWeight'];
 
 function listSample(column) {
@@ -44,8 +45,6 @@ function findColumnByHeader(columns, field, table) {
   const hasNoDigits = (column) =>
     Number(field.name === 'tag' && !/\d/.test(listSample(column).join()));
   const matches = [...listMatches(field.headerKeys), ...sortBy(weakMatches, [hasNoDigits])];
-  // An empty Notes column still wins, because the Remarks of our own exports are computed.
-  if (field.name === 'notes') return matches[0];
   return matches.find((column) => column.values.length > 0) ?? matches[0];
 }
 
@@ -75,10 +74,22 @@ function findColumnByValues(columns, field, table) {
   );
 }
 
+/** The app's own reports end with a Remarks column that is computed, so it holds no notes. */
+function isComputedColumn(column, sheet) {
+  const headers = sheet.columns.map(({ header }) => header);
+  return (
+    column.header === 'Remarks' &&
+    headers[0] === 'Calf tag' &&
+    REPORT_HEADERS.some((header) => headers.includes(header))
+  );
+}
+
 /** Maps columns by their headers, then the remaining ones by their values. */
 export function suggestMapping(sheet, table) {
-  const columns = sheet.columns.map((column) => ({ ...column, key: getHeaderKey(column.header) }));
-  const mapping = columns.map(() => null);
+  const columns = sheet.columns
+    .filter((column) => !isComputedColumn(column, sheet))
+    .map((column) => ({ ...column, key: getHeaderKey(column.header) }));
+  const mapping = sheet.columns.map(() => null);
   for (const findColumn of [findColumnByHeader, findColumnByValues]) {
     for (const field of IMPORT_TABLES[table].fields) {
       if (mapping.includes(field.name)) continue;

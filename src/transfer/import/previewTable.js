@@ -72,11 +72,14 @@ export function listFileNotes(plan, { sheet, mapping }) {
   const unusedColumns = sheet.columns.filter(
     ({ index, values }) => !mapping[index] && values.length > 0,
   );
-  const kilogramColumns = plan.sources
-    .filter((source) => source.isKilograms)
-    .map(({ column }) => column);
+  const listLabels = (isMatch) =>
+    plan.sources.filter(isMatch).map(({ column }) => getLabel(column));
+  const listDateLabels = (dateOrder) =>
+    listLabels((source) => source.isDateOrderAssumed && source.dateOrder === dateOrder);
   return [
-    ['Changed from kilograms to pounds', kilogramColumns.map(getLabel)],
+    ['Dates read month first', listDateLabels('monthFirst')],
+    ['Dates read day first', listDateLabels('dayFirst')],
+    ['Changed from kilograms to pounds', listLabels((source) => source.isKilograms)],
     ['Columns not imported', unusedColumns.map(getLabel)],
     ['Rows passed over as totals or headings', sheet.annotationRowNumbers],
   ]

@@ -59,6 +59,7 @@ export function createRowDraft({ rowNumber, cells }, sources) {
   /** Applies the herd's rules to `record`, and deletes each optional field that violates one. */
   function checkRecord(herd, record, today) {
     while (skipReasons.length === 0) {
+      // Only rules on fields that the row has apply, so a calf's tag may be blank.
       const changedFieldNames = Object.keys(record);
       const [violation] = Object.entries(
         findConsistencyErrors(herd, record, { today, changedFieldNames }),
@@ -70,6 +71,7 @@ export function createRowDraft({ rowNumber, cells }, sources) {
         describeViolation(fieldName, message),
       );
       delete record[fieldName];
+      if (fieldName === 'status') delete record.statusDate;
     }
     for (const { fieldName, message } of findUnlikelyWeights(record.table, record)) {
       marks.push(`${describeViolation(fieldName, message)} Is that right?`);

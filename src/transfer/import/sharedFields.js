@@ -1,7 +1,24 @@
 import { pickBy } from 'es-toolkit';
 import { hasDeparted } from '../../herd/animals.js';
 import { getField } from '../../herd/records.js';
+import { normalizeTag } from '../../herd/tags.js';
 import { STATUS_LOOKUPS } from './choiceValues.js';
+
+/**
+ * Returns `unifySpelling(text)`, which gives a breed or pasture the letter case that it first had in
+ * `records` or in the file, so that `NORTH` and `North` are one pasture.
+ */
+export function createSpellingUnifier(records) {
+  const spellings = new Map();
+  function unifySpelling(text) {
+    if (!text) return null;
+    const key = normalizeTag(text);
+    if (!spellings.has(key)) spellings.set(key, text);
+    return spellings.get(key);
+  }
+  records.flatMap(({ breed, pasture }) => [breed, pasture]).forEach(unifySpelling);
+  return unifySpelling;
+}
 
 function getSireFields(draft, { animalIndex }) {
   const { sire, birthDate } = draft.values;
@@ -31,6 +48,8 @@ export function buildRecord(draft, planner, extraFields) {
   const { table } = planner;
   const fields = {
     ...draft.values,
+    breed: planner.unifySpelling(draft.values.breed),
+    pasture: planner.unifySpelling(draft.values.pasture),
     ...getSireFields(draft, planner),
     ...getStatusFields(draft, planner),
     ...extraFields,

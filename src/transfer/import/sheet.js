@@ -7,13 +7,16 @@ import {
   MAX_IMPORT_ROWS,
   REFUSAL_MESSAGES,
 } from './fileLimits.js';
+import { getHeaderKey } from './headerKeys.js';
 import { isKnownHeader } from './importFields.js';
 
+const GENERIC_HEADER_KEYS = ['date', 'weight', 'age'];
 const NUMBER_OR_DATE = /^\d[\d\s.,/:-]*$/;
 const UNIT =
   /^[([]?(lbs?\.?|pounds|kgs?|days|date|text|units?|1-5|-|[mdy]+([/.-][mdy]+){2})[)\]]?$/i;
 const TOTAL_LABEL =
   /^((grand |sub-? ?|herd |overall )?(totals?|averages?|avg|mean|sum|count)\b([\W\d]|of|head|cows|bulls|calves|animals|rows|records|weight|average|avg)*|\d+ (head|cows|bulls|calves|animals|rows|records)( total)?)$/i;
+const STATISTIC_LABEL = /^(min(imum)?|max(imum)?|median|std?\.? ?dev|high|low)\W*$/i;
 const TOTAL_FIGURE = /^(-|\$?[\d,. ]+(%|lbs?|kg)?)$/i;
 const FOOTNOTE = /^(\W+$|#\s|(page|printed|exported|generated|updated)\s|.*:(\s|$)|(\S+\s+){2})/i;
 
@@ -40,25 +43,28 @@ function findTableStart(rows) {
 }
 
 /** Turns `Date` and `Weight` below a merged `Weaning` cell into `Weaning Date` and `Weaning Weight`. */
-function addGroupNames(headers, groupRow) {
-  if (!groupRow || (countFilledCells(groupRow) === 1 && groupRow.cells[0])) return headers;
+function addGroupNames({ rowNumber, cells: headers }, groupRow) {
+  if (groupRow?.rowNumber !== rowNumber - 1) return headers;
+  if (countFilledCells(groupRow) === 1 && groupRow.cells[0]) return headers;
   let groupName = '';
   return headers.map((header, index) => {
     groupName = groupRow.cells[index] || groupName;
+    const isRepeated = header !== '' && headers.indexOf(header) !== headers.lastIndexOf(header);
+    const needsGroupName = isRepeated || GENERIC_HEADER_KEYS.includes(getHeaderKey(header));
     const combinedHeader = `${groupName} ${header}`.trim();
-    return header && isKnownHeader(combinedHeader) ? combinedHeader : header;
+    return needsGroupName && isKnownHeader(combinedHeader) ? combinedHeader : header;
   });
 }
 
 function isUnitsRow({ cells }) {
-  return cells.every((cell) => !cell || UNIT.test(cell)) && cells.some((cell) => cell.length > 1);
+  return cells.every((cell) => !cell || UNIT.test(cell));
 }
 
 function splitHeader(rows) {
   const { index, isHeader } = findTableStart(rows);
   if (!isHeader) return { headers: [], bodyRows: rows.slice(index) };
   const headerRow = rows[index];
-  const headers = addGroupNames(headerRow.cells, rows[index - 1]);
+  const headers = addGroupNames(headerRow, rows[index - 1]);
   const bodyRows = rows.slice(index + 1);
   if (bodyRows.length === 0 || !isUnitsRow(bodyRows[0])) return { headerRow, headers, bodyRows };
   const units = bodyRows[0].cells;
@@ -71,15 +77,20 @@ function splitHeader(rows) {
   };
 }
 
+/** A label alone is not enough where it could be an animal's name, such as Count. */
 function isTotalsRow({ cells }) {
+  const filledCells = cells.filter(Boolean);
+  if (!filledCells.some((cell) => TOTAL_LABEL.test(cell))) return false;
   return (
-    cells.every((cell) => !cell || TOTAL_FIGURE.test(cell) || TOTAL_LABEL.test(cell)) &&
-    cells.some((cell) => TOTAL_LABEL.test(cell))
+    (TOTAL_LABEL.test(filledCells[0]) && /total|average|avg/i.test(filledCells[0])) ||
+    filledCells.every((cell) => TOTAL_FIGURE.test(cell) || TOTAL_LABEL.test(cell))
   );
 }
 
-function isAnnotationRow(row, headerRow) {
+function isAnnotationRow(row, { headerRow, firstTotalsRow }) {
   if (isTotalsRow(row)) return true;
+  const isBelowTotals = row.rowNumber > firstTotalsRow?.rowNumber;
+  if (isBelowTotals && STATISTIC_LABEL.test(row.cells.find(Boolean))) return true;
   if (!headerRow) return false;
   const isRepeatedHeader = row.cells.every(
     (cell, index) => cell === (headerRow.cells[index] ?? ''),
@@ -111,7 +122,10 @@ export function readSheet(bytes) {
   const csvRows = readCsvRows(bytes);
   if (csvRows.length === 0) throw new ImportFileError(REFUSAL_MESSAGES.empty);
   const { headerRow, headers, bodyRows } = splitHeader(csvRows);
-  const [annotationRows, rows] = partition(bodyRows, (row) => isAnnotationRow(row, headerRow));
+  const firstTotalsRow = bodyRows.find(isTotalsRow);
+  const [annotationRows, rows] = partition(bodyRows, (row) =>
+    isAnnotationRow(row, { headerRow, firstTotalsRow }),
+  );
   if (rows.length === 0) throw new ImportFileError(REFUSAL_MESSAGES.noRows);
   if (rows.length > MAX_IMPORT_ROWS) throw new ImportFileError(REFUSAL_MESSAGES.tooManyRows);
   return {

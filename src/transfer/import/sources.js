@@ -17,8 +17,8 @@ function findDateQuestion(evidence, hasDayFirstColumn) {
 
 /**
  * Describes how each mapped column is read, in field order:
- * `{ table, field, column, isKilograms, dateOrder, dateQuestion? }`. `dateOrders` holds the user's
- * answers by field name.
+ * `{ table, field, column, isKilograms, dateOrder, isDateOrderAssumed, dateQuestion? }`.
+ * `dateOrders` holds the user's answers by field name.
  */
 export function listSources({ sheet, table, mapping, dateOrders = {} }) {
   const sources = IMPORT_TABLES[table].fields
@@ -28,6 +28,7 @@ export function listSources({ sheet, table, mapping, dateOrders = {} }) {
     field.type === 'day' ? inspectDateOrder(column.values) : {},
   );
   const hasDayFirstColumn = dateEvidence.some(isDayFirst);
+  const hasMonthFirstColumn = dateEvidence.some((evidence) => evidence.monthFirstExample);
   return sources.map((source, index) => {
     const { field, column } = source;
     const dateQuestion = findDateQuestion(dateEvidence[index], hasDayFirstColumn);
@@ -37,6 +38,9 @@ export function listSources({ sheet, table, mapping, dateOrders = {} }) {
       dateOrder:
         (dateQuestion && (dateOrders[field.name] ?? dateQuestion.suggestedOrder)) ?? 'monthFirst',
       dateQuestion,
+      isDateOrderAssumed: Boolean(
+        dateQuestion || (dateEvidence[index].ambiguousExample && !hasMonthFirstColumn),
+      ),
     };
   });
 }
