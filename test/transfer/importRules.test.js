@@ -137,7 +137,7 @@ test('a weaning before birth is left blank with its weight', async () => {
 test('a column in kilograms is converted, and says so', async () => {
   const { added, notes } = await importCalves({
     extraHeaders: 'BW (kg)',
-    rows: ['101,3/1/2025,H,40'],
+    rows: ['101,3/14/2025,H,40'],
   });
   assert.equal(added[0].birthWeight, 88.2);
   assert.deepEqual(notes, ['Changed from kilograms to pounds: BW (kg)']);
@@ -149,7 +149,7 @@ test('an undecidable date column beside a day-first one is asked about too', asy
     rows: ['101,25/03/2025,H,05/10/2025'],
   });
   assert.equal(added[0].weanDate, '2025-10-05');
-  assert.deepEqual(notes, ['Dates read day first: Born', 'Dates read day first: Wean date']);
+  assert.deepEqual(notes, ['Dates read day first: Born, Wean date']);
 });
 
 for (const [missingDamStatus, expectedStatuses] of [

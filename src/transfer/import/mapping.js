@@ -10,7 +10,7 @@ import { IMPORT_TABLES, isKnownHeader } from './importFields.js';
 const SAMPLE_SIZE = 200;
 const BREED_NAME =
   /angus|hereford|simmental|charolais|limousin|gelbvieh|brahman|shorthorn|wagyu|bald/i;
-const REPORT_HEADERS = ['Weaning ratio', 'Period'];
+const COMPUTED_REMARKS = /^((Twin|Embryo|Grafted|205-day estimated|\w+ at \d+ days)(, |$))+$/;
 const CALF_FIELD_NAMES = ['birthWeight', 'easeScore', 'weanWeight'];
 
 function listSample(column) {
@@ -74,13 +74,12 @@ function findColumnByValues(columns, field, table) {
   );
 }
 
-/** The app's own reports end with a Remarks column that is computed, so it holds no notes. */
+/** The app's own reports have a Remarks column that is computed, so it holds no notes. */
 function isComputedColumn(column, sheet) {
-  const headers = sheet.columns.map(({ header }) => header);
   return (
     column.header === 'Remarks' &&
-    headers[0] === 'Calf tag' &&
-    REPORT_HEADERS.some((header) => headers.includes(header))
+    sheet.columns[0].header === 'Calf tag' &&
+    column.values.every((text) => COMPUTED_REMARKS.test(text))
   );
 }
 
