@@ -2,6 +2,7 @@ import { getBirthCowId, getDamTag, getPasture, hasDeparted } from './animals.js'
 import { computeCalvingInterval, listCalfMarks, listCalvings } from './calvings.js';
 import { getCowStatus } from './cowStatus.js';
 import { getPendingAiDay, listDueSpans } from './due.js';
+import { isPossibleDuplicate } from './duplicates.js';
 import { getLatestWithdrawalEnd } from './health.js';
 import { listCountedWeanings } from './productivity.js';
 import { getTraitWeights } from './ratios.js';
@@ -48,6 +49,7 @@ function summarizeCalf(herd, calf) {
     weanWeight: calf.weanWeight,
     yearlingDate: calf.yearlingDate,
     yearlingWeight: calf.yearlingWeight,
+    isPossibleDuplicate: isPossibleDuplicate(herd, calf) || undefined,
     marks: listCalfMarks(herd, calf),
     groupKey: adjustedWeights.groupKey,
     traitWeights: getTraitWeights(adjustedWeights),

@@ -1,7 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { showToast } from './dialogs.js';
+import { recordOwnFile } from './savedFiles.js';
 import { useServices } from './services.js';
-import { useErrorDescriber } from './useCommand.js';
+import { useBusyAction } from './useBusyAction.js';
+import { useAccount } from './useSession.js';
 
 /**
  * Saves files and opens the share sheet. A failure is shown as a toast, and never thrown. A file
@@ -10,42 +12,27 @@ import { useErrorDescriber } from './useCommand.js';
  * - `exportFile(buildFile)`: `buildFile()` returns or resolves to `{ name, content }`.
  * - `exportPdf(buildDocument)`: `buildDocument()` likewise gives `{ name, html, isLandscape }`.
  * - `shareFile(file)` shares a file that is already saved.
- *
- * Each resolves to true when the share sheet opened.
  */
 export function useFileSharing() {
   const { files, printing, sharing } = useServices();
-  const describeError = useErrorDescriber();
-  const isBusyRef = useRef(false);
-  const [isBusy, setIsBusy] = useState(false);
+  const { store } = useAccount();
   const [unsharedFile, setUnsharedFile] = useState(null);
 
   async function shareFile(file) {
     try {
       await sharing.shareFile(file);
       setUnsharedFile(null);
-      return true;
     } catch {
       setUnsharedFile(file);
       showToast('Export could not be shared', { type: 'error' });
-      return false;
     }
   }
 
-  async function saveAndShare(saveFile) {
-    if (isBusyRef.current) return false;
-    isBusyRef.current = true;
-    setIsBusy(true);
-    try {
-      return await shareFile(await saveFile());
-    } catch (error) {
-      showToast(describeError(error), { type: 'error' });
-      return false;
-    } finally {
-      isBusyRef.current = false;
-      setIsBusy(false);
-    }
-  }
+  const { runAction: saveAndShare, isBusy } = useBusyAction(async (saveFile) => {
+    const file = await saveFile();
+    await recordOwnFile(store, file);
+    await shareFile(file);
+  });
 
   function exportFile(buildFile) {
     return saveAndShare(async () => {

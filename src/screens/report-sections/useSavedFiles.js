@@ -1,13 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { orderBy } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 import { confirmWithUser, showToast } from '../../state/dialogs.js';
+import { listOwnFiles } from '../../state/savedFiles.js';
 import { useServices } from '../../state/services.js';
 import { useErrorDescriber } from '../../state/useCommand.js';
+import { useAccount } from '../../state/useSession.js';
 
-/** The exported files that are kept on this phone, newest first. */
+/** The user's exported files that are kept on this phone, newest first. */
 export function useSavedFiles() {
   const { files } = useServices();
+  const { store } = useAccount();
   const describeError = useErrorDescriber();
   const [savedFiles, setSavedFiles] = useState([]);
 
@@ -17,10 +19,8 @@ export function useSavedFiles() {
   );
 
   const reloadFiles = useCallback(() => {
-    files
-      .listSavedFiles()
-      .then((listedFiles) => setSavedFiles(orderBy(listedFiles, ['savedAt'], ['desc'])), showError);
-  }, [files, showError]);
+    listOwnFiles(store, files).then(setSavedFiles, showError);
+  }, [store, files, showError]);
   useFocusEffect(reloadFiles);
 
   async function deleteFile({ name }) {
