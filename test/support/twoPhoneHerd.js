@@ -12,5 +12,5 @@ export async function openTwoPhoneHerd(testServer, records) {
     for (const phone of [ownerPhone, helperPhone, ownerPhone]) await phone.syncHerds();
   }
 
-  return { ownerPhone, helperPhone, syncPhones };
+  return { owner, herd, ownerPhone, helperPhone, syncPhones };
 }

@@ -10,6 +10,7 @@ import { useCommand } from '../../state/useCommand.js';
 import { useRecordForm } from '../../state/useRecordForm.js';
 import { deleteBull, saveBull } from '../../store/commands/bulls.js';
 import { getBullFormValues } from '../../store/queries/bulls.js';
+import { PastureField } from '../cow-sections/PastureField.js';
 
 function BullFields({ title, bull, sireName, navigation }) {
   const runCommand = useCommand();
@@ -37,7 +38,7 @@ function BullFields({ title, bull, sireName, navigation }) {
       <ChoiceField name="status" />
       {hasDeparted({ status }) ? <DateField name="statusDate" label="Date he left" /> : null}
       <TextField name="electronicId" />
-      <TextField name="pasture" />
+      <PastureField />
       <TextField name="notes" />
       {state.isNew ? null : (
         <DeleteButton

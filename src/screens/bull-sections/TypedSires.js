@@ -7,25 +7,23 @@ import { Screen } from '../../components/Screen.js';
 import { EmptyState } from '../../components/States.js';
 import { Text } from '../../components/Text.js';
 import { formatCount } from '../../herd/numbers.js';
-import { showToast } from '../../state/dialogs.js';
-import { useButtonCommand } from '../../state/useCommand.js';
+import { useUndoableCommand } from '../../state/useUndoableCommand.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { linkSireName } from '../../store/commands/bulls.js';
-import { undoCommand } from '../../store/commands/undo.js';
 import { listTypedSires } from '../../store/queries/bulls.js';
 
 export function TypedSires({ navigation }) {
   const query = useHerdQuery(listTypedSires);
-  const runCommand = useButtonCommand();
+  const runCommand = useUndoableCommand();
   const [sireName, setSireName] = useState(null);
 
-  async function linkToBull(bull) {
+  function linkToBull(bull) {
     setSireName(null);
-    const outcome = await runCommand(linkSireName, { sireName, bullId: bull.id });
-    if (!outcome) return;
-    showToast(`Linked ${formatCount(outcome.result, 'record')} to bull ${bull.tag}`, {
-      onUndo: () => runCommand(undoCommand, { undoChanges: outcome.undoChanges }),
-    });
+    runCommand(
+      linkSireName,
+      { sireName, bullId: bull.id },
+      `“${sireName}” is now bull ${bull.tag}`,
+    );
   }
 
   function addBull() {

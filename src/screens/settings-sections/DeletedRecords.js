@@ -8,12 +8,12 @@ import { EmptyState } from '../../components/States.js';
 import { Heading, Text } from '../../components/Text.js';
 import { getRecordType } from '../../herd/records.js';
 import { confirmWithUser, showToast } from '../../state/dialogs.js';
+import { useBusyAction } from '../../state/useBusyAction.js';
 import { useCommand } from '../../state/useCommand.js';
 import { usePagedQuery } from '../../state/usePagedQuery.js';
 import { useAccount } from '../../state/useSession.js';
 import { restoreRecord } from '../../store/commands/restoration.js';
 import { listDeletedRecords } from '../../store/queries/deletedRecords.js';
-import { useButtonAction } from '../account-sections/useButtonAction.js';
 import { describeAuthorship } from './LastChange.js';
 
 function DeletedRecord({ record: { id, table, title, facts, lastChange } }) {
@@ -34,7 +34,7 @@ function DeletedRecord({ record: { id, table, title, facts, lastChange } }) {
     if (isConfirmed) await restoreWithValues({ lotId: null });
   }
 
-  const buttonProps = useButtonAction(async () => {
+  const { runAction, isBusy } = useBusyAction(async () => {
     try {
       await restoreWithValues({});
     } catch (error) {
@@ -58,7 +58,8 @@ function DeletedRecord({ record: { id, table, title, facts, lastChange } }) {
         icon="delete-restore"
         variant="outline"
         feature={getRecordType(table).feature}
-        {...buttonProps}
+        isBusy={isBusy}
+        onPress={runAction}
       />
     </Card>
   );

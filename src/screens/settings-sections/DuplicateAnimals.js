@@ -5,10 +5,9 @@ import { Button } from '../../components/Button.js';
 import { Facts } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
 import { formatWeight } from '../../herd/numbers.js';
-import { askUser, showToast } from '../../state/dialogs.js';
-import { useButtonCommand } from '../../state/useCommand.js';
+import { askUser } from '../../state/dialogs.js';
+import { useUndoableCommand } from '../../state/useUndoableCommand.js';
 import { confirmTwins, mergeAnimals } from '../../store/commands/conflicts.js';
-import { undoCommand } from '../../store/commands/undo.js';
 import { openAnimal } from '../animalRoutes.js';
 import { ConflictPanel } from './ConflictPanel.js';
 import { describeAuthorship } from './LastChange.js';
@@ -24,17 +23,6 @@ function listMergeOptions(animals) {
         label: `Merge records ${firstIndex + 1} and ${animals.indexOf(second) + 1}`,
       })),
   );
-}
-
-/** Returns a function that runs a command, then shows `message` with Undo. */
-function useUndoableCommand() {
-  const runCommand = useButtonCommand();
-  return async (command, input, message) => {
-    const outcome = await runCommand(command, input);
-    if (!outcome) return;
-    const { undoChanges } = outcome;
-    showToast(message, { onUndo: () => runCommand(undoCommand, { undoChanges }) });
-  };
 }
 
 function MergeButton({ label, animals }) {

@@ -9,8 +9,8 @@ import { ScrollBody } from '../../components/ScrollBody.js';
 import { Text } from '../../components/Text.js';
 import { FEATURES, PLAN_LABELS, PLANS } from '../../herd/plans.js';
 import { confirmWithUser } from '../../state/dialogs.js';
+import { useBusyAction } from '../../state/useBusyAction.js';
 import { useHerd } from '../../state/useSession.js';
-import { useButtonAction } from '../account-sections/useButtonAction.js';
 import { usePurchases } from './usePurchases.js';
 
 function isHigherPlan(plan, otherPlan) {
@@ -28,14 +28,15 @@ function confirmDowngrade(plan) {
 
 function PurchaseButton({ plan, onPurchase }) {
   const isUpgrade = isHigherPlan(plan, useHerd().plan);
-  const buttonProps = useButtonAction(async () => {
+  const { runAction, isBusy } = useBusyAction(async () => {
     if (isUpgrade || (await confirmDowngrade(plan))) await onPurchase(plan);
   });
   return (
     <Button
       label={`${isUpgrade ? 'Upgrade' : 'Switch'} to ${PLAN_LABELS[plan]}`}
       variant={isUpgrade ? 'primary' : 'outline'}
-      {...buttonProps}
+      isBusy={isBusy}
+      onPress={runAction}
     />
   );
 }
@@ -71,7 +72,7 @@ function getPurchaseNotice(herd, { isAvailable, storePlan }) {
 export function Plans() {
   const herd = useHerd();
   const purchases = usePurchases();
-  const restoreProps = useButtonAction(purchases.restorePurchase);
+  const restoration = useBusyAction(purchases.restorePurchase);
   const notice = getPurchaseNotice(herd, purchases);
   const canPurchase = herd.isOwner && purchases.isAvailable;
   return (
@@ -95,7 +96,12 @@ export function Plans() {
               A plan covers this herd and its whole crew. Your app store shows the price before you
               pay, and is where you cancel.
             </Text>
-            <Button label="Restore purchase" variant="outline" {...restoreProps} />
+            <Button
+              label="Restore purchase"
+              variant="outline"
+              isBusy={restoration.isBusy}
+              onPress={restoration.runAction}
+            />
           </>
         ) : null}
       </ScrollBody>

@@ -7,11 +7,11 @@ import { QueryContent } from '../../components/States.js';
 import { Heading, Text } from '../../components/Text.js';
 import { formatNumber } from '../../herd/numbers.js';
 import { confirmWithUser } from '../../state/dialogs.js';
+import { useBusyAction } from '../../state/useBusyAction.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { useAccount, useHerd, useSession } from '../../state/useSession.js';
 import { listRefusedChanges } from '../../store/queries/refusedChanges.js';
 import { discardAction, retryAction, retryAllActions } from '../../store/refusals.js';
-import { useButtonAction } from '../account-sections/useButtonAction.js';
 
 const MAX_VISIBLE_COUNT = 10;
 
@@ -19,8 +19,8 @@ function RefusedChange({ action: { actionId, label, message, facts, needsUpgrade
   const navigation = useNavigation();
   const { store } = useAccount();
   const herdId = useHerd().id;
-  const retryProps = useButtonAction(() => retryAction(store, { herdId, actionId }));
-  const discardProps = useButtonAction(async () => {
+  const { runAction: retryChange } = useBusyAction(() => retryAction(store, { herdId, actionId }));
+  const { runAction: discardChange } = useBusyAction(async () => {
     const isConfirmed = await confirmWithUser({
       title: `Discard “${label}”?`,
       message: 'This phone has the only copy. It cannot be brought back.',
@@ -53,14 +53,14 @@ function RefusedChange({ action: { actionId, label, message, facts, needsUpgrade
           accessibilityLabel={`Retry: ${label}`}
           variant="outline"
           style={layoutStyles.grow}
-          {...retryProps}
+          onPress={retryChange}
         />
         <Button
           label="Discard"
           accessibilityLabel={`Discard: ${label}`}
           variant="plainDanger"
           style={layoutStyles.grow}
-          {...discardProps}
+          onPress={discardChange}
         />
       </Row>
     </Card>
@@ -73,7 +73,7 @@ export function RefusedChanges() {
   const herdId = useHerd().id;
   const refusedCount = useSession((session) => session.outboxes[herdId]?.refusedCount);
   const query = useHerdQuery(listRefusedChanges, { limit: MAX_VISIBLE_COUNT });
-  const retryAllProps = useButtonAction(() => retryAllActions(store, { herdId }));
+  const { runAction: retryAllChanges } = useBusyAction(() => retryAllActions(store, { herdId }));
   if (!refusedCount) return null;
   return (
     <>
@@ -83,7 +83,7 @@ export function RefusedChanges() {
         {refusedCount > MAX_VISIBLE_COUNT ? ` The oldest ${MAX_VISIBLE_COUNT} are shown.` : null}
       </Text>
       {refusedCount > 1 ? (
-        <Button label={`Retry all ${formatNumber(refusedCount)}`} {...retryAllProps} />
+        <Button label={`Retry all ${formatNumber(refusedCount)}`} onPress={retryAllChanges} />
       ) : null}
       <QueryContent query={query}>
         {(actions) =>

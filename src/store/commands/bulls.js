@@ -4,7 +4,7 @@ import { countBullCalves, loadRecordsWithTypedSire } from '../queries/bulls.js';
 import { checkAdultTag, checkWithdrawal, needsTagCheck } from './animalChecks.js';
 
 /**
- * Links every record whose typed sire is `sireName` to a bull, and returns how many there were.
+ * Links every record whose typed sire is `sireName` to a bull.
  * The typed name stays on each record, so that it is not lost if the server refuses a new bull.
  */
 export async function linkSireName(context, { sireName, bullId }) {
@@ -15,7 +15,6 @@ export async function linkSireName(context, { sireName, bullId }) {
   for (const { table, id } of records) {
     context.writeFields(table, id, table === 'semenLots' ? { bullId } : { sireId: bullId });
   }
-  return records.length;
 }
 
 /** Creates or edits a bull. `sireName` is a typed name to link to him in the same save. */

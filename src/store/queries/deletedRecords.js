@@ -18,7 +18,7 @@ const SUMMARY_FIELD_NAMES = {
 // A straw is restored with its breeding, and a breeding with its deleted group. A cow that has a row
 // in `animals` is kept by a calf, whatever her flag says.
 const DELETED_IDS_QUERY = `
-  SELECT json_quote(id) AS json FROM records AS record
+  SELECT json_quote(id) AS json FROM records AS record INDEXED BY records_by_deletion
   WHERE herd_key = ? AND fields ->> '$.deleted' AND table_name IN ${JSON_LIST}
     AND fields ->> '$.breedingId' IS NULL
     AND NOT EXISTS (SELECT 1 FROM animals WHERE herd_key = record.herd_key AND id = record.id)
