@@ -6,15 +6,16 @@ import { App } from './src/App.js';
 import { registerBackgroundSync } from './src/device/backgroundSync.js';
 import { createCrashReports } from './src/device/crashReports.js';
 import { DatePicker } from './src/device/DatePicker.js';
-import { files } from './src/device/files.js';
+import { createFiles } from './src/device/files.js';
 import { createNetwork } from './src/device/network.js';
-import { printing } from './src/device/printing.js';
+import { createPrinting } from './src/device/printing.js';
 import { secureStorage } from './src/device/secureStorage.js';
 import { sharing } from './src/device/sharing.js';
 import { createSession } from './src/state/session.js';
 import { createHttpApi } from './src/sync/httpApi.js';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const files = createFiles();
 
 // To sell plans, add `billing` here. src/device/billing.js describes it.
 const services = {
@@ -26,7 +27,7 @@ const services = {
   secureStorage,
   files,
   sharing,
-  printing,
+  printing: createPrinting(files),
   DatePicker,
 };
 const session = createSession(services);

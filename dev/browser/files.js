@@ -1,4 +1,10 @@
-const savedFiles = new Map();
+const savedFilesByUserId = {};
+let savedFiles;
+
+function setUserId(userId) {
+  savedFilesByUserId[userId] ??= new Map();
+  savedFiles = savedFilesByUserId[userId];
+}
 
 function pickFile() {
   const input = Object.assign(document.createElement('input'), { type: 'file' });
@@ -20,10 +26,12 @@ async function saveFile(name, content) {
 }
 
 export const browserFiles = {
+  setUserId,
   pickFile,
   saveFile,
   listSavedFiles: async () => [...savedFiles.values()],
   deleteSavedFile: async (name) => savedFiles.delete(name),
+  deleteAllSavedFiles: async () => savedFiles.clear(),
 };
 
 /** A download stands in for the share sheet. */

@@ -1,14 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
-/** Under the document directory, because the system may purge the cache before a file is shared. */
-export function getExportDirectory() {
-  const directory = new Directory(Paths.document, 'exports');
-  directory.create({ idempotent: true });
-  return directory;
-}
-
-export function describeFile(file) {
+function describeFile(file) {
   return { name: file.name, uri: file.uri, savedAt: file.lastModified };
 }
 
@@ -21,20 +14,42 @@ async function pickFile() {
   return { name: assets[0].name, size: file.size, readBytes: () => file.bytes() };
 }
 
-/** `content` is a string or a Uint8Array. A file of the same name is replaced. */
-async function saveFile(name, content) {
-  const file = new File(getExportDirectory(), name);
-  file.create({ overwrite: true });
-  file.write(content);
-  return describeFile(file);
-}
+/** Saved files belong to the user given to `setUserId`, since several people may share a phone. */
+export function createFiles() {
+  let userId;
 
-async function listSavedFiles() {
-  return getExportDirectory().list().map(describeFile);
-}
+  function setUserId(signedInUserId) {
+    userId = signedInUserId;
+  }
 
-async function deleteSavedFile(name) {
-  new File(getExportDirectory(), name).delete();
-}
+  /** Under the document directory, because the system may purge the cache before a file is shared. */
+  function getUserDirectory() {
+    const directory = new Directory(Paths.document, 'exports', userId);
+    directory.create({ idempotent: true, intermediates: true });
+    return directory;
+  }
 
-export const files = { pickFile, saveFile, listSavedFiles, deleteSavedFile };
+  /** `content` is a string or a Uint8Array. A file of the same name is replaced. */
+  async function saveFile(name, content) {
+    const file = new File(getUserDirectory(), name);
+    file.create({ overwrite: true });
+    file.write(content);
+    return describeFile(file);
+  }
+
+  async function moveToSavedFiles(name, sourceUri) {
+    const file = new File(getUserDirectory(), name);
+    await new File(sourceUri).move(file, { overwrite: true });
+    return describeFile(file);
+  }
+
+  return {
+    setUserId,
+    pickFile,
+    saveFile,
+    moveToSavedFiles,
+    listSavedFiles: async () => getUserDirectory().list().map(describeFile),
+    deleteSavedFile: async (name) => new File(getUserDirectory(), name).delete(),
+    deleteAllSavedFiles: async () => getUserDirectory().delete(),
+  };
+}
