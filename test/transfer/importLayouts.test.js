@@ -29,6 +29,7 @@ const EQUIVALENT_FILES = {
   'upper case': CLEAN_CSV.toUpperCase(),
   'export details above': `Ranch:,Willow Creek\nDate:,1/2/2026\n\n${CLEAN_CSV}`,
   'totals below': `${CLEAN_CSV}Total,2,,,171,,"1,164"\n,Average:,,,85.5,,582\nMax,,,3/14/2025,91,,604\n2 head\n`,
+  'a group heading': `${HEADER}\nFirst-calf heifers\n${BODY}`,
   'a footnote': `${CLEAN_CSV}\nPrinted 1/2/2026\n`,
   'a repeated header': `${HEADER}\n${BODY.replace('\n', `\n${HEADER}\n`)}`,
   'a row of units': `${HEADER}\n,,,m/d/y,(lb),m/d/y,(lb)\n${BODY}`,
@@ -95,6 +96,8 @@ for (const header of [
   'ear_tag,dam_ear_tag,gender,date_of_birth,birth_weight,weaning_date,weaning_weight',
   'Calf No.,Mother’s Tag #,B/H,D.O.B.,B.W. (lbs),Date Weaned,Actual Wean Wt.',
   'VID,Dam VID,M/F,Calving Date,BWT,Wn Date,WWT',
+  'Calf,Dam,Calf Sex (B/H/S),Birth Date (m/d/y),ActBW,W. Date,Wt. @ Weaning',
+  'Calf,Dam,Sex M/F,BirthDt,B Wt,WnDate,ActWW',
   'ID,Cow,Type,Born,Birth,Weaned,Weaning',
 ]) {
   test(`the headers ${header} map without help`, () => {
@@ -104,7 +107,7 @@ for (const header of [
 
 test('adjusted weights, EPDs and the dam’s own data are not mapped', () => {
   const sheet = readText(
-    'Tag,Adj WW,205 Wt,BW EPD,CE,Dam DOB,Dam Breed\n1,572,572,1.2,11,2019-03-01,Angus',
+    'Tag,WW (adj),205 Wt,BW EPD,CE,Dam DOB,Dam Breed\n1,572,572,1.2,11,2019-03-01,Angus',
   );
   assert.deepEqual(suggestMapping(sheet, 'calves').filter(Boolean), ['tag']);
 });

@@ -45,6 +45,7 @@ test('placeholders read as blank', () => {
 
 const WARNINGS = [
   ['yearlingWeight', '1.010', { value: 1010, warning: 'is read as 1,010' }],
+  ['sex', 'H (twin)', { value: 'heifer', warning: 'is read as a heifer' }],
   ['tag', '6.01E+02', { value: '601', warning: 'is read as 601' }],
 ];
 
@@ -61,6 +62,7 @@ const ERRORS = [
   ['birthDate', 'Mar-21', /not a date/],
   ['birthDate', '25/3/2021', /no month 25/],
   ['weanDate', 'Oct 2025', /no day/],
+  ['sex', 'B/H', /not one of/],
   ['sex', '2', /not one of: Bull, Heifer, Steer/],
   ['tag', '1.20E+04', /damaged/],
   ['sire', '#REF!', /spreadsheet error/],

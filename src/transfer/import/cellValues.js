@@ -74,9 +74,20 @@ function parseDayCell(text, { field, dateOrder }) {
   return result.isPartial && isWeighingDate ? { error: 'has no day' } : result;
 }
 
+/** Reads a sex that is followed by a remark, such as `H twin`. Undefined if the text has no one sex. */
+function parseAnnotatedSex(text) {
+  const [value, ...otherSexes] = text.split(/\W+/).map(findSex);
+  return value && !otherSexes.some(Boolean)
+    ? { value, warning: `is read as a ${value}` }
+    : undefined;
+}
+
 function parseChoice(text, { field, table }) {
-  const value = field.name === 'sex' ? findSex(text) : STATUS_LOOKUPS[table](text);
-  return value ? { value } : { error: `is not one of: ${Object.values(field.choices).join(', ')}` };
+  const isSex = field.name === 'sex';
+  const value = isSex ? findSex(text) : STATUS_LOOKUPS[table](text);
+  if (value) return { value };
+  const error = `is not one of: ${Object.values(field.choices).join(', ')}`;
+  return (isSex && parseAnnotatedSex(text)) || { error };
 }
 
 function parseAnimalKind(text) {

@@ -1,6 +1,8 @@
 import { deburr, uniq } from 'es-toolkit';
 
-const MAX_HEADER_LENGTH = 60;
+const MAX_HEADER_LENGTH = 80;
+// A format or a list of values after the header's name: `(B, H, S)`, `(1=easy)`, `M/F`, `1-5`.
+const LEGEND = /(\w{2}\W*?)([([][^)\]]*[/,=][^)\]]*[)\]]?|\b[a-z](\/[a-z])+\b|\b1 ?(-|to) ?5\b)/;
 
 /** Maps canonical words to the other spellings that herd spreadsheets use for them. */
 const SPELLINGS = {
@@ -24,7 +26,7 @@ const SPELLINGS = {
   notes: 'note comment comments memo',
   recipient: 'recip surrogate',
   registration: 'reg regn rego registry',
-  sex: 'gender',
+  sex: 'gender sx',
   sire: 'father',
   sold: 'sale',
   status: '',
@@ -51,7 +53,7 @@ const CANONICAL_WORDS = new Map(
 /** Also splits run-together words such as `weanwt`. Returns undefined for an unknown word. */
 function findCanonicalWords(word) {
   if (CANONICAL_WORDS.has(word)) return CANONICAL_WORDS.get(word);
-  for (let length = word.length - 2; length >= 3; length -= 1) {
+  for (let length = word.length - 2; length >= 2; length -= 1) {
     const prefix = CANONICAL_WORDS.get(word.slice(0, length));
     const suffix = prefix === undefined ? undefined : findCanonicalWords(word.slice(length));
     if (suffix !== undefined) return `${prefix} ${suffix}`;
@@ -60,7 +62,7 @@ function findCanonicalWords(word) {
 }
 
 function splitWords(header) {
-  const text = deburr(header.slice(0, MAX_HEADER_LENGTH)).toLowerCase();
+  const text = deburr(header.slice(0, MAX_HEADER_LENGTH)).toLowerCase().replace(LEGEND, '$1');
   // Joins dotted initials such as D.O.B.
   return text.replace(/\b([a-z])\. ?/g, '$1').match(/[a-z]+|\d+/g) ?? [];
 }

@@ -16,7 +16,10 @@ const SHARED_FIELDS = {
     description: defineText('Sire'),
     headers: 'sire, sire name, sire tag, sire id, sired by, sire registration, sire tattoo',
   },
-  breed: { headers: 'breed, breed name, primary breed, breed type, breed composition, breed 1' },
+  breed: {
+    headers:
+      'breed, breed name, primary breed, breed type, breed composition, breed color, breed colour, breed 1',
+  },
   status: {
     headers: 'status, animal status, herd status',
     weakHeaders:
@@ -34,7 +37,7 @@ const SHARED_FIELDS = {
 const TAG_HEADERS =
   'tag, tag id, visual id, visual tag, vid, animal tag, ranch tag, farm tag, herd tag, management tag';
 const WEAK_TAG_HEADERS =
-  'animal, id, management id, number, tattoo, brand, herd id, ranch id, farm id';
+  'animal, id, management id, tag name, tag tattoo, number, tattoo, brand, herd id, ranch id, farm id';
 
 function defineAdultFields(kind, otherTagHeaders) {
   const description = { label: 'Sex', type: 'animalKind' };
@@ -62,11 +65,11 @@ function defineAdultFields(kind, otherTagHeaders) {
 }
 
 /** A bare `Age` or `Weight` goes to the first weighing whose likely range fits its values. */
-function defineWeighingFields(prefix, word, ageLabel, likelyAgeRange) {
+function defineWeighingFields({ prefix, word, abbreviation, ageLabel, likelyAgeRange }) {
   return {
     [`${prefix}Date`]: {
       headers: `${word} date, ${word} weight date, calf ${word} date`,
-      weakHeaders: `${word}, date weighed`,
+      weakHeaders: `${word}, ${abbreviation} date, date weighed`,
     },
     [`${prefix}Age`]: {
       description: defineInteger(ageLabel, { min: 1, max: 730, likelyRange: likelyAgeRange }),
@@ -75,7 +78,7 @@ function defineWeighingFields(prefix, word, ageLabel, likelyAgeRange) {
     },
     [`${prefix}Weight`]: {
       headers: `${word} weight, calf ${word} weight`,
-      weakHeaders: `${word}, ${word[0]} weight, calf weight, weight`,
+      weakHeaders: `${word}, ${abbreviation} weight, calf weight, weight`,
     },
   };
 }
@@ -121,8 +124,20 @@ const FIELD_DEFINITIONS = {
       headers: 'calving ease, ease, birth ease',
       weakHeaders: 'ce, cd, calving, assist, assistance, calving assistance',
     },
-    ...defineWeighingFields('wean', 'weaning', 'Age at weaning in days', [100, 300]),
-    ...defineWeighingFields('yearling', 'yearling', 'Yearling age in days', [301, 550]),
+    ...defineWeighingFields({
+      prefix: 'wean',
+      word: 'weaning',
+      abbreviation: 'w',
+      ageLabel: 'Age at weaning in days',
+      likelyAgeRange: [100, 300],
+    }),
+    ...defineWeighingFields({
+      prefix: 'yearling',
+      word: 'yearling',
+      abbreviation: 'yr',
+      ageLabel: 'Yearling age in days',
+      likelyAgeRange: [301, 550],
+    }),
     ...SHARED_FIELDS,
     sire: {
       ...SHARED_FIELDS.sire,

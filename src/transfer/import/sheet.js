@@ -18,6 +18,8 @@ const TOTAL_LABEL =
   /^((grand |sub-? ?|herd |overall )?(totals?|averages?|avg|mean|sum|count)\b([\W\d]|of|head|cows|bulls|calves|animals|rows|records|weight|average|avg)*|\d+ (head|cows|bulls|calves|animals|rows|records)( total)?)$/i;
 const STATISTIC_LABEL = /^(min(imum)?|max(imum)?|median|std?\.? ?dev|high|low)\W*$/i;
 const TOTAL_FIGURE = /^(-|\$?[\d,. ]+(%|lbs?|kg)?)$/i;
+const GROUP_HEADING =
+  /\b(cows|heifers|bulls|calves|steers|pairs|replacements|herd|pasture|group|sold|spring|fall)\b/i;
 const FOOTNOTE = /^(\W+$|#\s|(page|printed|exported|generated|updated)\s|.*:(\s|$)|(\S+\s+){2})/i;
 
 function countFilledCells({ cells }) {
@@ -96,7 +98,8 @@ function isAnnotationRow(row, { headerRow, firstTotalsRow }) {
     (cell, index) => cell === (headerRow.cells[index] ?? ''),
   );
   const isLoneCell = countFilledCells(row) === 1 && countFilledCells(headerRow) > 1;
-  return isRepeatedHeader || (isLoneCell && FOOTNOTE.test(row.cells[0]));
+  const isCaption = [FOOTNOTE, GROUP_HEADING].some((pattern) => pattern.test(row.cells[0]));
+  return isRepeatedHeader || (isLoneCell && isCaption);
 }
 
 function getColumnLetters(index) {
