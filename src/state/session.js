@@ -50,6 +50,7 @@ export function createSession(services) {
     const { store } = account;
     store.subscribe(ignoreAfterSignOut(() => refreshHerds(store).catch(recordError)));
     services.crashReports.setUserId(credentials.user.id);
+    services.files.setUserId(credentials.user.id);
     setState({
       ...(await loadHerdOverview(store)),
       herdId: (await store.preferences.getValue(OPEN_HERD_PREFERENCE)) ?? null,
@@ -106,6 +107,7 @@ export function createSession(services) {
     await account.client.callApi('deleteAccount', { password });
     await signOut();
     await services.deleteDatabase(getDatabaseName(user.id));
+    await services.files.deleteAllSavedFiles();
   }
 
   /** Pass null to return to the herd picker. */

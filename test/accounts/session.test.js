@@ -3,6 +3,7 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { browserFiles } from '../../dev/browser/files.js';
 import { openNodeDatabase } from '../../dev/nodeSqlite.js';
 import { createId } from '../../src/herd/ids.js';
 import { createSession } from '../../src/state/session.js';
@@ -28,6 +29,7 @@ async function openSession(context) {
     api,
     openDatabase: (name) => openNodeDatabase(join(directory, name)),
     deleteDatabase: (name) => rm(join(directory, name)),
+    files: browserFiles,
     secureStorage: {
       getItem: (key) => secrets.get(key),
       setItem: (key, value) => secrets.set(key, value),
@@ -115,4 +117,11 @@ test('a herd with unsent work cannot be erased', async (context) => {
   await addUnsentCow();
   await assert.rejects(eraseHerd(store, herd.id), { message: /never sent/ });
   assert.deepEqual(await listCowTags(store, herd), ['7', '101']);
+});
+
+test('another user of the phone sees none of the first user’s exported files', async (context) => {
+  const { actions } = await openSession(context);
+  await browserFiles.saveFile('calves.csv', 'Calf tag');
+  await actions.signIn(await backend.signIn(await backend.addUser()));
+  assert.deepEqual(await browserFiles.listSavedFiles(), []);
 });
