@@ -2,9 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PLANS } from '../../src/herd/plans.js';
 import { getCalfDetail } from '../../src/store/queries/animalDetails.js';
-import { getCalvingFormValues } from '../../src/store/queries/calvingSuggestions.js';
+import {
+  getCalvingFormValues,
+  getCalvingSuggestions,
+} from '../../src/store/queries/calvingSuggestions.js';
 import { buildBreeding, buildCalf, buildCow } from '../support/records.js';
-import { createCalvingHerd, dam as recipient } from './calvingHerd.js';
+import { createCalvingHerd, dam as recipient, TODAY } from './calvingHerd.js';
 import { assertFeatureLocked, assertFieldErrors } from './commandAssertions.js';
 
 const donor = buildCow('D7', { breed: 'Wagyu' });
@@ -40,6 +43,19 @@ for (const plan of PLANS) {
 test('on plus, a donor in the herd becomes the dam and gives the breed', async () => {
   const { calf } = await saveSuggestedCalving('plus', 'd7');
   assert.deepEqual([calf.damId, calf.recipId, calf.breed], [donor.id, recipient.id, 'Wagyu']);
+});
+
+test('a chosen recipient gives neither her breed nor the sire of her own service', async () => {
+  const { runQuery } = await createCalvingHerd([
+    donor,
+    buildBreeding(recipient, { sireName: 'Ridge Line' }),
+  ]);
+  const { values } = await runQuery(getCalvingSuggestions, {
+    damId: donor.id,
+    recipId: recipient.id,
+    birthDate: TODAY,
+  });
+  assert.deepEqual([values.breed, values.sireName], ['Wagyu', null]);
 });
 
 test('setting a recipient is locked on basic', async () => {

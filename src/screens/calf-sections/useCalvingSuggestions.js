@@ -1,7 +1,6 @@
 import { union } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { getBirthCowId } from '../../herd/animals.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { getCalvingSuggestions } from '../../store/queries/calvingSuggestions.js';
 
@@ -29,7 +28,8 @@ export function useCalvingSuggestions({ form, isNew }, breedingId) {
     name: ['damId', 'recipId', 'birthDate', 'isStillborn'],
   });
   const { data: suggestions, isCurrent } = useHerdQuery(getCalvingSuggestions, {
-    cowId: getBirthCowId({ damId, recipId }),
+    damId,
+    recipId,
     birthDate,
     breedingId,
   });

@@ -59,16 +59,24 @@ function findBreeding(herd, { cowId, birthDate, breedingId }) {
   return findMatchingBreeding(herd, cowId, birthDate, twinIds);
 }
 
+function findGeneticDam(reader, { damId, recipId, donorTag }) {
+  const isDamIdGenetic = !donorTag || (damId && recipId);
+  return isDamIdGenetic ? reader.loadRecord(damId) : findCowByTag(reader, donorTag);
+}
+
 /**
- * What the Calving form fills in for a calf that `cowId` bore on `birthDate`. Returns `{ values,
+ * What the Calving form fills in for a calf of these cows born on `birthDate`. Returns `{ values,
  * breeding, weighsAtBirth }`, where `breeding` is the source of the sire and the donor.
  */
-export async function getCalvingSuggestions(reader, { cowId, birthDate, breedingId }) {
+export async function getCalvingSuggestions(reader, { damId, recipId, birthDate, breedingId }) {
   const { herd, settings } = reader;
+  const cowId = getBirthCowId({ damId, recipId });
   const cow = await reader.loadFamily(cowId);
-  const breeding = findBreeding(herd, { cowId, birthDate, breedingId });
+  const match = findBreeding(herd, { cowId, birthDate, breedingId });
+  // A recipient's own services say nothing about the sire of an embryo.
+  const breeding = recipId && match?.method !== 'embryo' ? undefined : match;
   const donorTag = breeding?.method === 'embryo' ? (breeding.donorTag ?? UNKNOWN_DONOR_TAG) : null;
-  const geneticDam = donorTag ? await findCowByTag(reader, donorTag) : cow;
+  const geneticDam = await findGeneticDam(reader, { damId, recipId, donorTag });
   const bull = await reader.loadRecord(breeding?.sireId);
   const season = getSeason(birthDate, settings);
   const reference = await loadTagReference(reader, season);
@@ -109,10 +117,6 @@ export async function getCalvingFormValues(reader, { id, damId, breedingId, twin
       enteredFieldNames: TWIN_FIELD_NAMES,
     }),
   };
-  const suggestions = await getCalvingSuggestions(reader, {
-    cowId: getBirthCowId(values),
-    birthDate: values.birthDate,
-    breedingId,
-  });
+  const suggestions = await getCalvingSuggestions(reader, { ...values, breedingId });
   return { ...suggestions.values, ...values, weighsAtBirth: suggestions.weighsAtBirth };
 }
