@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES } from './theme.js';
 
 export const layoutStyles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SIZES.gap },

@@ -66,6 +66,8 @@ function ScreenTitle({ variant, children }) {
       aria-level={1}
       variant={variant}
       numberOfLines={2}
+      adjustsFontSizeToFit
+      minimumFontScale={0.6}
       maxFontSizeMultiplier={1.4}
       style={layoutStyles.fill}
     >
