@@ -48,14 +48,19 @@ function CalvingFields({ title, calf, breedingId, navigation }) {
     table: 'calves',
     recordId: calf.id,
     initialValues: calf,
-    onSave: (input) => runCommand(saveCalving, { ...input, breedingId }),
+    onSave: async ({ id, values }) =>
+      runCommand(saveCalving, {
+        id,
+        breedingId,
+        values: calf.id ? values : await getSettledValues(),
+      }),
     onSaved: ({ result }, { addsTwin } = {}) => {
       if (calf.id) navigation.goBack();
       else if (addsTwin) navigation.replace('CalvingForm', { twinOfId: result.id });
       else navigation.replace('CalfDetail', { id: result.id });
     },
   });
-  const suggestions = useCalvingSuggestions(state, breedingId);
+  const { breeding, getSettledValues } = useCalvingSuggestions(state, breedingId);
   const twinButton = (
     <Button
       label="Twin"
@@ -74,7 +79,7 @@ function CalvingFields({ title, calf, breedingId, navigation }) {
       <BirthWeightField form={state.form} focusesAfterSex={calf.weighsAtBirth} />
       <EaseField />
       <CheckboxField name="isStillborn" label="Stillborn" />
-      <CalfSireField breeding={suggestions?.breeding} />
+      <CalfSireField breeding={breeding} />
       <RecipientField />
       <BreedField />
       <PromotionFields />

@@ -2,6 +2,7 @@ import { union } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
+import { useAccount, useHerd } from '../../state/useSession.js';
 import { getCalvingSuggestions } from '../../store/queries/calvingSuggestions.js';
 
 /** Keeps the names of the fields that the user has set in a form value, so that a draft has them. */
@@ -18,22 +19,36 @@ function useEnteredFieldTracking(form, isEnabled) {
   }, [form, isEnabled]);
 }
 
+/** Identifies the form values on which the suggestions depend. */
+function getInputKey({ damId, recipId, birthDate, isStillborn }) {
+  return JSON.stringify([damId, recipId, birthDate, isStillborn]);
+}
+
+function applySuggestions(form, suggestions) {
+  const { damId, recipId, isStillborn, enteredFieldNames = [] } = form.getValues();
+  const values = { ...suggestions.values };
+  if (isStillborn) values.tag = null;
+  if (damId && recipId) values.donorTag = null;
+  for (const [name, value] of Object.entries(values)) {
+    if (!enteredFieldNames.includes(name)) form.setValue(name, value);
+  }
+}
+
 /**
  * On a new calving, fills the fields that the user has not set whenever the cow or the date changes.
- * Returns the result of `getCalvingSuggestions`, or undefined while it loads.
+ * Returns the `breeding` behind the suggestions, and `getSettledValues`, which resolves to the
+ * form's values once any suggestions that are still loading have been applied.
  */
 export function useCalvingSuggestions({ form, isNew }, breedingId) {
+  const { store } = useAccount();
+  const herdId = useHerd().id;
   const [damId, recipId, birthDate, isStillborn] = useWatch({
     control: form.control,
     name: ['damId', 'recipId', 'birthDate', 'isStillborn'],
   });
-  const { data: suggestions, isCurrent } = useHerdQuery(getCalvingSuggestions, {
-    damId,
-    recipId,
-    birthDate,
-    breedingId,
-  });
-  const inputKey = JSON.stringify([damId, recipId, birthDate, isStillborn]);
+  const parameters = { damId, recipId, birthDate, breedingId };
+  const { data: suggestions, isCurrent } = useHerdQuery(getCalvingSuggestions, parameters);
+  const inputKey = getInputKey({ ...parameters, isStillborn });
   const appliedInputKey = useRef(inputKey);
   useEnteredFieldTracking(form, isNew);
 
@@ -41,14 +56,20 @@ export function useCalvingSuggestions({ form, isNew }, breedingId) {
     // A sync also reloads the query, and must not change a tag that the user has already read.
     if (!isNew || !isCurrent || appliedInputKey.current === inputKey) return;
     appliedInputKey.current = inputKey;
-    const values = { ...suggestions.values };
-    if (isStillborn) values.tag = null;
-    if (damId && recipId) values.donorTag = null;
-    const enteredFieldNames = form.getValues('enteredFieldNames') ?? [];
-    for (const [name, value] of Object.entries(values)) {
-      if (!enteredFieldNames.includes(name)) form.setValue(name, value);
-    }
-  }, [form, isNew, isCurrent, inputKey, suggestions, isStillborn, damId, recipId]);
+    applySuggestions(form, suggestions);
+  }, [form, isNew, isCurrent, inputKey, suggestions]);
 
-  return suggestions;
+  async function getSettledValues() {
+    const values = form.getValues();
+    if (getInputKey(values) !== appliedInputKey.current) {
+      const currentSuggestions = await store.runQuery(herdId, getCalvingSuggestions, {
+        ...values,
+        breedingId,
+      });
+      applySuggestions(form, currentSuggestions);
+    }
+    return form.getValues();
+  }
+
+  return { breeding: suggestions?.breeding, getSettledValues };
 }
