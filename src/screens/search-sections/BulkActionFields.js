@@ -1,14 +1,12 @@
 import { DateField } from '../../components/fields/DateField.js';
-import { useField } from '../../components/fields/Field.js';
 import { TextField } from '../../components/fields/TextField.js';
 import { Notice } from '../../components/Notice.js';
-import { Segments } from '../../components/Segments.js';
 import { QueryContent } from '../../components/States.js';
 import { Text } from '../../components/Text.js';
 import { formatCount } from '../../herd/numbers.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { previewPromotions } from '../../store/commands/bulkPromotion.js';
-import { listPastures } from '../../store/queries/animals.js';
+import { PastureField } from '../cow-sections/PastureField.js';
 import { TreatmentFields } from '../health-sections/TreatmentFields.js';
 
 // A form is not virtualized. Heifers past this limit stay calves, and can be added in another pass.
@@ -35,24 +33,12 @@ export function DepartureFields({ kind }) {
 }
 
 export function MoveFields() {
-  const field = useField({ name: 'pasture' });
-  const { data: pastures = [] } = useHerdQuery(listPastures);
-  const options = [...pastures, ''].map((name) => ({ value: name, label: name || 'No pasture' }));
   return (
     <>
-      <TextField
-        name="pasture"
-        placeholder="Type a name"
-        hint="Unweaned calves go with their dams."
-      />
-      {pastures.length > 0 ? (
-        <Segments
-          label="Pastures in use"
-          options={options}
-          value={field.value}
-          onChange={field.setValue}
-        />
-      ) : null}
+      <PastureField />
+      <Text variant="caption">
+        Unweaned calves go with their dams. Leave it blank for no pasture.
+      </Text>
     </>
   );
 }
