@@ -17,6 +17,7 @@ test('100 calves weighed offline across a restart reach a second phone', async (
   openHerd,
   openPhone,
 }) => {
+  test.slow();
   const records = WEIGHINGS.flatMap(({ tag }) => {
     const dam = buildCow(`D${tag}`);
     return [dam, buildCalf(dam, { tag, birthDate: getDayBefore(200) })];

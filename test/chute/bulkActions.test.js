@@ -128,3 +128,10 @@ test('a promotion can be repeated after its undo', async () => {
   await herd.runAction(promoteHeifers, calves, { [conflictingHeifer.id]: '502' });
   assert.deepEqual(await herd.listCowTags(), ['2', '3', '10', '501', '502']);
 });
+
+test('the promotion preview is empty once the selection has been promoted', async () => {
+  const herd = await createHerd();
+  await herd.runAction(promoteHeifers, [heifer], {});
+  const preview = await herd.runQuery(previewPromotions, { ids: [heifer.id] });
+  assert.deepEqual(preview, { readyCount: 0, maleCount: 0, conflicts: [] });
+});

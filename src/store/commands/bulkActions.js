@@ -17,7 +17,7 @@ import { stageHealthEvent } from './healthEvents.js';
  * Loads the selected animals that are still here, with their dams. Whole families are not loaded:
  * for thousands of cows they would be most of the database.
  */
-export async function loadSelectedAnimals(context, ids) {
+export async function loadPresentAnimals(context, ids) {
   const presentIds = await selectJson(
     context.sql,
     `SELECT json_quote(id) AS json FROM animals WHERE herd_key = ? AND id IN ${JSON_LIST} AND is_present`,
@@ -27,6 +27,11 @@ export async function loadSelectedAnimals(context, ids) {
   await context.loadRecords(
     animals.flatMap(({ damId, recipId, fosterId }) => [damId, recipId, fosterId]),
   );
+  return animals;
+}
+
+export async function loadSelectedAnimals(context, ids) {
+  const animals = await loadPresentAnimals(context, ids);
   if (animals.length === 0)
     throw new ValidationError({ form: 'None of these animals is still here' });
   return animals;

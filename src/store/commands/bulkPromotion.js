@@ -7,7 +7,7 @@ import { getTagSortKey, normalizeTag } from '../../herd/tags.js';
 import { findFieldErrors } from '../../herd/validation.js';
 import { selectJson } from '../database.js';
 import { throwIfInvalid, ValidationError } from '../errors.js';
-import { loadSelectedAnimals } from './bulkActions.js';
+import { loadPresentAnimals, loadSelectedAnimals } from './bulkActions.js';
 import { stagePromotion } from './promotions.js';
 
 function listAdultTagKeys({ sql, herdKey }) {
@@ -46,7 +46,7 @@ function isHeifer(calf) {
 
 /** A query for the form: which of the calves with `ids` can join the cows as they are. */
 export async function previewPromotions(reader, { ids }) {
-  const [heifers, males] = partition(await loadSelectedAnimals(reader, ids), isHeifer);
+  const [heifers, males] = partition(await loadPresentAnimals(reader, ids), isHeifer);
   const [blocked, ready] = partition(
     planPromotions(heifers, await listAdultTagKeys(reader), {}),
     ({ conflict }) => conflict,
