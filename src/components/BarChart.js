@@ -14,7 +14,7 @@ const useStyles = createStylesHook((colors) => ({
   columns: { flexDirection: 'row' },
   column: { flex: 1, gap: 2 },
   columnTrack: { height: 96, marginTop: 24 },
-  columnBar: { left: '14%', right: '14%', minHeight: 2 },
+  columnBar: { alignSelf: 'center', width: '72%', maxWidth: 72, minHeight: 2 },
   columnValue: { position: 'absolute', left: 0, right: 0, marginBottom: 3, textAlign: 'center' },
   columnBaseline: { left: 0, right: 0, height: 1 },
   rowTrack: { height: 14, marginTop: 2 },

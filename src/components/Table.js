@@ -5,6 +5,7 @@ import { sortRows } from '../herd/reports/cells.js';
 import { layoutStyles } from './Layout.js';
 import { TableFrame, useTableLayout } from './table/TableFrame.js';
 import { BodyRow, HeaderRow, TotalsRow } from './table/TableRows.js';
+import { Text } from './Text.js';
 import { SIZES } from './theme.js';
 import { useBottomClearance } from './useBottomClearance.js';
 
@@ -19,7 +20,7 @@ const styles = StyleSheet.create({
 });
 
 function VirtualizedRows({ rows, header, headerRow, totalsRow, renderRow }) {
-  const { rowHeight, viewportWidth, pinnedStyle } = useTableLayout();
+  const { rowHeight, viewportWidth, isScrollable, pinnedStyle } = useTableLayout();
   const [headerHeight, setHeaderHeight] = useState(0);
   const paddingBottom = useBottomClearance() + SIZES.gap;
   const items = useMemo(() => (rows.length === 0 ? [] : [HEADER_ITEM, ...rows]), [rows]);
@@ -44,6 +45,9 @@ function VirtualizedRows({ rows, header, headerRow, totalsRow, renderRow }) {
           style={[styles.listHeader, { width: viewportWidth }, pinnedStyle]}
         >
           {header}
+          {isScrollable && rows.length > 0 ? (
+            <Text variant="caption">Swipe the table for more columns.</Text>
+          ) : null}
         </Animated.View>
       }
       ListFooterComponent={totalsRow}
