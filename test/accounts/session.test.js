@@ -11,7 +11,9 @@ import { saveCow } from '../../src/store/commands/cows.js';
 import { eraseHerd } from '../../src/store/herdErasure.js';
 import { listAnimals } from '../../src/store/queries/animals.js';
 import { createUnreachableError } from '../../src/sync/apiError.js';
+import { loadCredentials } from '../../src/sync/credentials.js';
 import { createHttpApi } from '../../src/sync/httpApi.js';
+import { createMemorySecureStorage } from '../support/nodePhone.js';
 import { buildCow } from '../support/records.js';
 import { PASSWORD, startTestServer } from '../support/testServer.js';
 
@@ -22,7 +24,7 @@ after(backend.stop);
 async function openSession(context) {
   const directory = await mkdtemp(join(tmpdir(), 'calfside-'));
   context.after(() => rm(directory, { recursive: true }));
-  const secrets = new Map();
+  const secureStorage = createMemorySecureStorage();
   const crashErrors = [];
   const api = createHttpApi(backend.url);
   const session = createSession({
@@ -30,11 +32,7 @@ async function openSession(context) {
     openDatabase: (name) => openNodeDatabase(join(directory, name)),
     deleteDatabase: (name) => rm(join(directory, name)),
     files: browserFiles,
-    secureStorage: {
-      getItem: (key) => secrets.get(key),
-      setItem: (key, value) => secrets.set(key, value),
-      removeItem: (key) => secrets.delete(key),
-    },
+    secureStorage,
     crashReports: { recordError: (error) => crashErrors.push(error), setUserId() {} },
   });
   const { owner, herd } = await backend.addHerd({ records: [buildCow('101')] });
@@ -55,7 +53,7 @@ async function openSession(context) {
   return {
     ...session,
     directory,
-    secrets,
+    secureStorage,
     crashErrors,
     owner,
     herd,
@@ -91,9 +89,9 @@ test('signing out during a sync reports no crash', async (context) => {
 });
 
 test('deleting the account erases its database and tokens from the phone', async (context) => {
-  const { actions, directory, secrets } = await openSession(context);
+  const { actions, directory, secureStorage } = await openSession(context);
   await actions.deleteAccount({ password: PASSWORD });
-  assert.deepEqual([await readdir(directory), secrets.size], [[], 0]);
+  assert.deepEqual([await readdir(directory), await loadCredentials(secureStorage)], [[], null]);
 });
 
 test('a refused account deletion erases nothing from the phone', async (context) => {

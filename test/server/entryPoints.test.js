@@ -1,14 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { execFile, spawn } from 'node:child_process';
-import { on, once } from 'node:events';
-import { createInterface } from 'node:readline';
+import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { omit, pick } from 'es-toolkit';
+import { SERVER_PATH, startServerProcess } from '../support/serverProcess.js';
 import { startTestServer } from '../support/testServer.js';
 
-const SERVER_PATH = fileURLToPath(new URL('../../server/index.js', import.meta.url));
 const SET_PLAN_PATH = fileURLToPath(new URL('../../server/setPlan.js', import.meta.url));
 
 const backend = await startTestServer();
@@ -27,25 +25,6 @@ async function listPlans(user) {
   return (await sendRequest('GET /herds', { user })).body.herds.map(({ plan }) => plan);
 }
 
-function spawnServer() {
-  const child = spawn(process.execPath, [SERVER_PATH], {
-    env: { ...backend.environment, PORT: '0' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const lines = on(createInterface(child.stdout), 'line', { close: ['close'] });
-
-  async function waitForLog(pattern) {
-    for (;;) {
-      const { value, done } = await lines.next();
-      assert.ok(!done, `The server exited without logging ${pattern}`);
-      const match = value[0].match(pattern);
-      if (match) return match[0];
-    }
-  }
-
-  return { child, waitForLog };
-}
-
 for (const name of ['DATABASE_URL', 'SMTP_URL', 'TOKEN_SECRET']) {
   test(`the server says that ${name} is missing, and stops`, async () => {
     await assert.rejects(runNode([SERVER_PATH], omit(backend.environment, [name])), {
@@ -56,9 +35,8 @@ for (const name of ['DATABASE_URL', 'SMTP_URL', 'TOKEN_SECRET']) {
 }
 
 test('on SIGTERM the server answers an open long poll and exits with code 0', async (context) => {
-  const { child, waitForLog } = spawnServer();
-  context.after(() => child.kill('SIGKILL'));
-  const url = await waitForLog(/http:\/\/127\.0\.0\.1:\d+/);
+  const { url, waitForLog, killProcess } = await startServerProcess(backend.environment);
+  context.after(() => killProcess());
   const { owner, herd } = await backend.addHerd();
   const { accessToken } = await backend.signIn(owner);
   const { since } = (await sendRequest('GET /sync/pull', { accessToken })).body;
@@ -69,10 +47,9 @@ test('on SIGTERM the server answers an open long poll and exits with code 0', as
   });
   await waitForLog(/sync\/wait/);
 
-  const exit = once(child, 'exit');
-  child.kill('SIGTERM');
+  const exitCode = await killProcess('SIGTERM');
   assert.deepEqual(await (await longPoll).json(), { changedHerdIds: [] });
-  assert.deepEqual(await exit, [0, null]);
+  assert.equal(exitCode, 0);
 });
 
 test('set-plan changes the plan of an owner’s only herd', async () => {
