@@ -1,3 +1,4 @@
+import { finishChuteJob } from './chute/jobCommands.js';
 import { ValidationError } from './errors.js';
 import { getHerdState } from './herds.js';
 import { countActions } from './outbox.js';
@@ -17,6 +18,7 @@ export async function eraseHerd(store, herdId) {
         form: 'This herd has work that was never sent, so it stays on this phone. It is sent if the owner invites you again.',
       });
     }
+    await finishChuteJob({ sql, herdKey: key });
     for (const { name } of await sql.getAllAsync(HERD_TABLES_QUERY)) {
       await sql.runAsync(`DELETE FROM ${name} WHERE herd_key = ?`, [key]);
     }

@@ -83,8 +83,9 @@ function DeletionForm({ herds }) {
       state={state}
     >
       <Text>
-        Your account is erased from Calfside and from this phone. Files you saved, and records
-        already on other phones, stay where they are.
+        Your account is erased from Calfside and from this phone, along with the files kept in the
+        app. To keep a herd, save a full copy to your e-mail or drive first. Records already on
+        other phones stay there.
       </Text>
       {herds.map((herd) => (
         <AffectedHerdCard key={herd.id} herd={herd} />
