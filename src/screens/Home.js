@@ -49,8 +49,9 @@ export function Home({ navigation }) {
           <ScrollBody isRefreshable>
             <AttentionNotice />
             <CountTiles summary={summary} />
+            {summary.cowCount === 0 ? <GettingStarted /> : null}
             <MainActions navigation={navigation} />
-            {summary.cowCount === 0 ? <GettingStarted /> : <WatchLists summary={summary} />}
+            {summary.cowCount > 0 ? <WatchLists summary={summary} /> : null}
           </ScrollBody>
         )}
       </QueryContent>
