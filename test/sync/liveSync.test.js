@@ -30,6 +30,7 @@ async function startApp(context, user) {
     openDatabase: (name) => (databases[name] ??= { ...openNodeDatabase(), closeAsync() {} }),
     secureStorage: createMemorySecureStorage(),
     crashReports: { recordError: assert.ifError, setUserId() {} },
+    files: { setUserId() {} },
   });
   const getAccount = () => session.getState().account;
 
