@@ -1,0 +1,56 @@
+/** Trigger statements that mark the animals to which `row` (OLD or NEW) belongs. */
+function buildStaleMarkStatements(row) {
+  return `
+    INSERT INTO stale_animals
+    SELECT ${row}.herd_key,
+      ${row}.table_name <> 'healthEvents' OR ${row}.fields ->> '$.animalKind' IS NOT 'calf',
+      coalesce(${row}.parent_id, ${row}.id)
+    WHERE ${row}.table_name IN ('cows', 'bulls', 'calves', 'breedings', 'healthEvents')
+    ON CONFLICT DO NOTHING;
+    INSERT INTO stale_animals SELECT ${row}.herd_key, 1, ${row}.recipient_id
+    WHERE ${row}.recipient_id IS NOT NULL ON CONFLICT DO NOTHING;
+    INSERT INTO stale_animals SELECT ${row}.herd_key, 1, ${row}.foster_id
+    WHERE ${row}.foster_id IS NOT NULL ON CONFLICT DO NOTHING;`;
+}
+
+export const CACHE_INVALIDATION = `
+  -- Animals whose cached rows are out of date. A cow's mark also covers her calves.
+  CREATE TABLE stale_animals (
+    herd_key INTEGER NOT NULL,
+    is_adult INTEGER NOT NULL,
+    id TEXT NOT NULL,
+    PRIMARY KEY (herd_key, is_adult, id)
+  ) WITHOUT ROWID;
+
+  CREATE TRIGGER records_inserted AFTER INSERT ON records BEGIN
+    ${buildStaleMarkStatements('NEW')}
+    -- A heifer's health events can arrive before the calf record that links them to her cow.
+    INSERT INTO stale_animals SELECT NEW.herd_key, 0, NEW.id
+    WHERE NEW.table_name = 'calves' AND NEW.fields ->> '$.promotedCowId' IS NOT NULL
+    ON CONFLICT DO NOTHING;
+  END;
+
+  CREATE TRIGGER records_updated AFTER UPDATE OF fields ON records WHEN NEW.fields <> OLD.fields BEGIN
+    ${buildStaleMarkStatements('OLD')}
+    ${buildStaleMarkStatements('NEW')}
+    -- A deleted calf is no longer among its dam's calves.
+    INSERT INTO stale_animals SELECT NEW.herd_key, 0, NEW.id
+    WHERE NEW.table_name = 'calves' ON CONFLICT DO NOTHING;
+  END;
+
+  CREATE TRIGGER records_deleted AFTER DELETE ON records BEGIN
+    ${buildStaleMarkStatements('OLD')}
+    INSERT INTO stale_animals
+    VALUES (OLD.herd_key, 0, coalesce(OLD.fields ->> '$.sourceCalfId', OLD.id))
+    ON CONFLICT DO NOTHING;
+  END;
+
+  CREATE TRIGGER herd_settings_updated AFTER UPDATE OF fields ON records
+  WHEN NEW.table_name = 'herds'
+    AND json_extract(NEW.fields, '$.gestationDays', '$.seasonStartMonth')
+      <> json_extract(OLD.fields, '$.gestationDays', '$.seasonStartMonth') BEGIN
+    INSERT INTO stale_animals
+    SELECT herd_key, kind <> 'calf', id FROM animals WHERE herd_key = NEW.herd_key
+    ON CONFLICT DO NOTHING;
+  END;
+`;

@@ -1,0 +1,66 @@
+/** These tables cache what src/herd derives from `records`. */
+export const CACHE_TABLES = `
+  CREATE TABLE animals (
+    herd_key INTEGER NOT NULL,
+    id TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    tag_key TEXT NOT NULL,
+    sort_key TEXT NOT NULL,
+    search_text TEXT NOT NULL,
+    electronic_id TEXT,
+    is_present INTEGER NOT NULL,
+    status TEXT NOT NULL,
+    pasture TEXT,
+    breed TEXT,
+    sire_key TEXT,
+    birth_date TEXT,
+    season INTEGER,
+    pending_ai_day TEXT,
+    group_key TEXT,
+    weaning_weight REAL,
+    dam_adjusted_weight REAL,
+    yearling_weight REAL,
+    is_possible_duplicate INTEGER,
+    summary TEXT NOT NULL,
+    UNIQUE (herd_key, id)
+  );
+  CREATE INDEX animals_by_kind
+    ON animals (herd_key, kind, season DESC, sort_key, is_present, status, pasture, search_text,
+      electronic_id, breed);
+  CREATE INDEX animals_by_status ON animals (herd_key, kind, status, season);
+  CREATE INDEX animals_by_tag ON animals (herd_key, tag_key, kind, is_present);
+  CREATE INDEX animals_by_sire ON animals (herd_key, sire_key, kind, season DESC, sort_key, is_present)
+    WHERE sire_key IS NOT NULL;
+  CREATE INDEX animals_by_pasture ON animals (herd_key, pasture) WHERE pasture IS NOT NULL AND is_present = 1;
+  CREATE INDEX animals_by_electronic_id ON animals (herd_key, electronic_id) WHERE electronic_id IS NOT NULL;
+  CREATE INDEX animals_by_ai_day ON animals (herd_key, pending_ai_day) WHERE pending_ai_day IS NOT NULL;
+  CREATE INDEX animals_by_possible_duplicate
+    ON animals (herd_key, is_possible_duplicate) WHERE is_possible_duplicate = 1;
+  CREATE INDEX animals_by_adult_tag
+    ON animals (herd_key, is_present, tag_key, kind) WHERE kind <> 'calf' AND is_present = 1;
+  CREATE INDEX animals_by_group
+    ON animals (herd_key, group_key, weaning_weight, dam_adjusted_weight, yearling_weight)
+    WHERE group_key IS NOT NULL;
+
+  CREATE TABLE breeding_summaries (
+    herd_key INTEGER NOT NULL,
+    cow_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    status TEXT NOT NULL,
+    date TEXT NOT NULL,
+    season INTEGER NOT NULL,
+    PRIMARY KEY (herd_key, cow_id, id)
+  ) WITHOUT ROWID;
+  CREATE INDEX breeding_summaries_by_season ON breeding_summaries (herd_key, season, date, status);
+
+  CREATE TABLE due_spans (
+    herd_key INTEGER NOT NULL,
+    cow_id TEXT NOT NULL,
+    current_from TEXT NOT NULL,
+    current_until TEXT NOT NULL,
+    first_day TEXT NOT NULL,
+    last_day TEXT NOT NULL,
+    sort_key TEXT NOT NULL,
+    PRIMARY KEY (herd_key, cow_id, current_from)
+  ) WITHOUT ROWID;
+`;
