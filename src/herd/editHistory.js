@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { formatFieldValue } from './recordLabels.js';
+import { formatFieldValue, isVisibleField } from './recordLabels.js';
 import { getField } from './records.js';
 
 // A link and its typed alternative, which users see as one value.
@@ -16,8 +16,6 @@ const DEPENDENT_NAMES = {
   method: ['lotId', 'exposureEnd', 'donorTag'],
   delta: ['reason'],
 };
-
-const INTERNAL_NAMES = ['pregnancyStatusDate', 'overriddenEventId', 'animalKind', 'sourceCalfId'];
 
 // Other commands maintain these, so they are shown but cannot be put back.
 const READ_ONLY_NAMES = ['deleted', 'calfId', 'groupId', 'promotedCowId', 'isConfirmedTwin'];
@@ -62,7 +60,7 @@ export function describeEdit(herd, record, { fields, before, after, lostFieldNam
     changedNames.filter((name) => DEPENDENT_NAMES[fieldName]?.includes(name));
   const readOnlyNames = [...READ_ONLY_NAMES, ...changedNames.flatMap(listDependentNames)];
   const visibleNames = changedNames
-    .filter((name) => !INTERNAL_NAMES.includes(name))
+    .filter((name) => isVisibleField(table, name))
     .map((name) => LINKS_BY_ALTERNATIVE[name] ?? name);
 
   return uniq(visibleNames).map((fieldName) => {

@@ -1,7 +1,7 @@
 import { getBullLabel, getTagLabel } from './animals.js';
 import { formatDay, toLocalDay } from './dates.js';
 import { formatMonthName } from './instants.js';
-import { formatNumber, NOT_RECORDED } from './numbers.js';
+import { formatNumber } from './numbers.js';
 import { EASE_LABELS, getChoiceLabel, getField, getRecordType } from './records.js';
 import { getLotLabel } from './tank.js';
 
@@ -13,6 +13,19 @@ const VALUE_FORMATTERS = {
   money: (value) => `$${formatNumber(value, 2)}`,
   flag: (value) => (value ? 'Yes' : 'No'),
 };
+
+const INTERNAL_FIELD_NAMES = [
+  'pregnancyStatusDate',
+  'overriddenEventId',
+  'animalKind',
+  'sourceCalfId',
+  'breedingId',
+];
+
+/** False for a field that only code reads, and for one from a newer app version. */
+export function isVisibleField(table, fieldName) {
+  return Boolean(getField(table, fieldName)) && !INTERNAL_FIELD_NAMES.includes(fieldName);
+}
 
 /** The short name by which another record refers to the one with `id`. */
 function getLinkLabel(herd, id) {
@@ -32,7 +45,7 @@ export function listLinkedIds(table, fields) {
 
 /** A stored value in the user's words. */
 export function formatFieldValue(herd, table, fieldName, value) {
-  if (value == null) return NOT_RECORDED;
+  if (value == null) return 'blank';
   if (fieldName === 'easeScore') return `${value}, ${EASE_LABELS[value]}`;
   if (fieldName === 'seasonStartMonth') return formatMonthName(value);
   const { type, choices } = getField(table, fieldName);
@@ -45,7 +58,7 @@ export function formatFieldValue(herd, table, fieldName, value) {
 export function describeFields(herd, table, fields) {
   return Object.fromEntries(
     Object.entries(fields)
-      .filter(([fieldName, value]) => value != null && getField(table, fieldName))
+      .filter(([fieldName, value]) => value != null && isVisibleField(table, fieldName))
       .map(([fieldName, value]) => [
         getField(table, fieldName).label,
         formatFieldValue(herd, table, fieldName, value),
@@ -62,7 +75,7 @@ export function getRecordTitle(herd, record) {
       return `Breeding of cow ${getLinkLabel(herd, record.cowId)}`;
     case 'healthEvents': {
       const typeLabel = getChoiceLabel('healthEvents', 'type', record.type);
-      return `${typeLabel} of ${record.animalKind} ${getLinkLabel(herd, record.animalId)}`;
+      return `${typeLabel} of ${record.animalKind ?? 'animal'} ${getLinkLabel(herd, record.animalId)}`;
     }
     case 'tankMovements':
       return `Tank movement of ${getLinkLabel(herd, record.lotId)}`;

@@ -64,7 +64,7 @@ describe('getRecordHistory', () => {
     assert.deepEqual((await listChanges(herd)).map(formatChange), [
       'Sire: Ridge Line > North Fork',
       'Status: Active > Sold',
-      'Date left: — > Feb 8, 2026',
+      'Date left: blank > Feb 8, 2026',
     ]);
   });
 

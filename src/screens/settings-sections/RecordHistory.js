@@ -8,7 +8,6 @@ import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { EmptyState, LoadingState } from '../../components/States.js';
 import { Heading, Text } from '../../components/Text.js';
-import { NOT_RECORDED } from '../../herd/numbers.js';
 import { getRecordType } from '../../herd/records.js';
 import { showToast } from '../../state/dialogs.js';
 import { useButtonCommand } from '../../state/useCommand.js';
@@ -45,7 +44,7 @@ function FieldChange({ change, recordId, table }) {
   const { label, beforeText, afterText, isLost, earlierText, earlierValues } = change;
   const runCommand = useButtonCommand();
   const canEdit = useHerd().isOwner || table !== 'herds';
-  const buttonLabel = `Put back ${earlierText === NOT_RECORDED ? 'blank' : truncate(earlierText, { length: MAX_BUTTON_VALUE_LENGTH })}`;
+  const buttonLabel = `Put back ${truncate(earlierText, { length: MAX_BUTTON_VALUE_LENGTH })}`;
 
   async function restoreValue() {
     const outcome = await runCommand(restoreRecord, { id: recordId, values: earlierValues });
@@ -55,7 +54,8 @@ function FieldChange({ change, recordId, table }) {
   return (
     <>
       <Text>
-        <Text variant="strong">{label}:</Text> {isLost ? afterText : `${beforeText} → ${afterText}`}
+        <Text variant="strong">{label}:</Text>{' '}
+        {isLost ? afterText : `${afterText} (was ${beforeText})`}
       </Text>
       {isLost ? <Notice>Not kept: a later change had already set it to {beforeText}</Notice> : null}
       {earlierValues && canEdit ? (

@@ -1,4 +1,5 @@
 import { groupBy, maxBy, sortBy, sumBy } from 'es-toolkit';
+import { hasDeparted } from '../../herd/animals.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { JSON_LIST } from '../database.js';
 import { countAnimals, getAnimal, listAnimals } from './animals.js';
@@ -67,6 +68,6 @@ export async function getBullFormValues(reader, { id, sireName }) {
   return {
     ...values,
     status: bull?.status ?? 'active',
-    statusDate: bull?.statusDate ?? reader.today,
+    statusDate: hasDeparted(values) ? values.statusDate : reader.today,
   };
 }
