@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { localReceiptChecker } from '../../dev/localBilling.js';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres.js';
@@ -26,14 +27,20 @@ export function findCode(mail) {
   return mail.text.match(/code is (\d{6})/)?.[1];
 }
 
-/** Starts the real server on loopback, on a database of its own. Mail is collected in `mails`. */
-export async function startTestServer(serverOptions = {}) {
+/**
+ * Starts the real server on loopback, on a database of its own, which begins empty or as the SQL
+ * dump at `dumpPath`. Mail is collected in `mails`.
+ */
+export async function startTestServer({ dumpPath, ...serverOptions } = {}) {
   const databaseName = `calfside_test_${createSuffix()}`;
   const environment = {
     DATABASE_URL: await ensureDatabase(databaseName),
     SMTP_URL: 'smtp://127.0.0.1',
     TOKEN_SECRET: randomBytes(32).toString('hex'),
   };
+  if (dumpPath) {
+    execFileSync('psql', ['--set=ON_ERROR_STOP=1', `--file=${dumpPath}`, environment.DATABASE_URL]);
+  }
   const mails = [];
   const server = await createServer({
     mailer: { sendMail: async (mail) => void mails.push(mail) },
