@@ -56,3 +56,9 @@ test('a screen that throws is reported and offers a way back', async ({ openHerd
   await expect(phone.getByRole('heading', 'Bulls')).toBeVisible();
   expect(appErrors.splice(0)).toEqual([expect.stringMatching(/^Crash report:.*Invalid time/)]);
 });
+
+test('Switch herd returns to the herd picker', async ({ openHerd }) => {
+  const phone = await openHerd();
+  await openSettingsLink(phone, 'Switch herd');
+  await expect(phone.getButton(/^Willow Creek/)).toBeVisible();
+});
