@@ -30,7 +30,7 @@ export function Calves({ navigation }) {
   const hasNoCalves = choices?.seasons.length === 0;
   const hasCalves = choices?.seasons.length > 0;
   const seasonOptions = [
-    { value: undefined, label: 'All seasons' },
+    { value: null, label: 'All seasons' },
     ...(choices?.seasons ?? []).map((season) => ({
       value: season,
       label: formatSeason(season, herd),
@@ -82,9 +82,10 @@ export function Calves({ navigation }) {
           <Dropdown
             isFilter
             label="Season"
+            placeholder="Season"
             options={seasonOptions}
             value={selection.season}
-            onChange={(season) => setSelection({ ...selection, season })}
+            onChange={(season) => setSelection({ ...selection, season: season ?? undefined })}
           />
         </FilterBar>
       )}
