@@ -14,7 +14,7 @@ const DEPENDENT_NAMES = {
   yearlingWeight: ['yearlingDate'],
   damId: ['donorTag', 'recipId'],
   method: ['lotId', 'exposureEnd', 'donorTag'],
-  delta: ['reason'],
+  delta: ['reason', 'correctionTotal'],
 };
 
 // Other commands maintain these, so they are shown but cannot be put back.

@@ -20,6 +20,7 @@ const INTERNAL_FIELD_NAMES = [
   'animalKind',
   'sourceCalfId',
   'breedingId',
+  'correctionTotal',
 ];
 
 /** False for a field that only code reads, and for one from a newer app version. */

@@ -202,6 +202,8 @@ export const RECORD_TYPES = {
       REQUIRED,
     ),
     breedingId: defineLink('Breeding'),
+    // On a recount: the sum of the lot's corrections, this one included. See `reconcileCorrections`.
+    correctionTotal: defineInteger('Total of corrections', { min: -1_000_000, max: 1_000_000 }),
   }),
 };
 

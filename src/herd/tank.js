@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { partition, sortBy, sumBy } from 'es-toolkit';
 import { getSireLabel } from './animals.js';
 import { defineInteger } from './fields.js';
 import { formatCount, formatNumber, NOT_RECORDED } from './numbers.js';
@@ -8,9 +8,33 @@ export const LOT_KINDS_BY_METHOD = { ai: 'semen', embryo: 'embryo' };
 /** The count that a user enters. It is stored as the `delta` of a movement. */
 export const COUNT_FIELD = defineInteger('Count', { min: 0, max: 10_000, isRequired: true });
 
+function isCorrection(movement) {
+  return movement.reason === 'correction';
+}
+
+export function sumDeltas(movements) {
+  return sumBy(movements, (movement) => movement.delta);
+}
+
+/**
+ * Returns one lot's `movements` with each correction's `delta` measured from the correction before
+ * it. Two offline phones that recount both store the whole difference, which must count only once.
+ */
+export function reconcileCorrections(movements) {
+  const [corrections, otherMovements] = partition(movements, isCorrection);
+  const reconciledCorrections = [];
+  let runningTotal = 0;
+  for (const correction of sortBy(corrections, [({ date }) => Date.parse(date), 'id'])) {
+    const total = correction.correctionTotal ?? runningTotal + correction.delta;
+    reconciledCorrections.push({ ...correction, delta: total - runningTotal });
+    runningTotal = total;
+  }
+  return [...otherMovements, ...reconciledCorrections];
+}
+
 /** Negative when two offline phones used the same last straw. */
 export function getLotBalance(herd, lotId) {
-  return sumBy(herd.listLinked('tankMovements', 'lotId', lotId), (movement) => movement.delta);
+  return sumDeltas(reconcileCorrections(herd.listLinked('tankMovements', 'lotId', lotId)));
 }
 
 export function getOnHand(balance) {
@@ -43,10 +67,17 @@ export function formatLotCount({ kind }, count) {
   return formatCount(count, kind === 'embryo' ? 'embryo' : 'straw');
 }
 
-/** A correction's `count` is what the lot now holds. For other reasons it is what went in or out. */
-export function getMovementDelta({ reason, count }, balance) {
-  if (reason === 'correction') return count - balance;
-  return reason === 'received' ? count : -count;
+/** The fields of a correction that brings a lot with `movements` to `count`, at `time` (epoch ms). */
+export function getRecountFields(movements, count, time) {
+  const [corrections, otherMovements] = partition(reconcileCorrections(movements), isCorrection);
+  const correctionTotal = count - sumDeltas(otherMovements);
+  // It must sort after every known correction, even one dated by a phone with a fast clock.
+  const recountTime = Math.max(time, ...corrections.map(({ date }) => Date.parse(date) + 1));
+  return {
+    date: new Date(recountTime).toISOString(),
+    delta: correctionTotal - sumDeltas(corrections),
+    correctionTotal,
+  };
 }
 
 /** Totals of lot summaries. `unpricedLotCount` is the stocked lots that `value` leaves out. */

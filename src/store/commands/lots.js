@@ -4,8 +4,8 @@ import {
   COUNT_FIELD,
   formatLotCount,
   getLotBalance,
-  getMovementDelta,
   getOnHand,
+  getRecountFields,
 } from '../../herd/tank.js';
 import {
   findFieldErrors,
@@ -62,35 +62,57 @@ function parseMovementCount({ reason, count: enteredCount }) {
   return count;
 }
 
+/** A correction's `count` is what the lot now holds. For other reasons it is what went in or out. */
+function getMovementFields({ herd, time }, { id, lotId, reason, count }) {
+  if (reason === 'correction') {
+    const otherMovements = herd
+      .listLinked('tankMovements', 'lotId', lotId)
+      .filter((movement) => movement.id !== id);
+    return getRecountFields(otherMovements, count, time);
+  }
+  return {
+    date: herd.getLiveRecord(id)?.date ?? new Date(time).toISOString(),
+    delta: reason === 'received' ? count : -count,
+    correctionTotal: null,
+  };
+}
+
+/** True when staged changes took a lot below 0, or lowered a `previousBalance` that already was. */
+export function hasNewOverdraft(herd, lotId, previousBalance) {
+  return getLotBalance(herd, lotId) < Math.min(previousBalance, 0);
+}
+
 /** Creates or edits the movement `id` of lot `lotId`. `values` is `{ reason, count }`. */
 export async function adjustLot(context, { id, lotId, values }) {
   const { reason } = values;
   const count = parseMovementCount(values);
   const lot = await context.loadRecord(lotId);
   await context.loadChildren([lotId]);
-  const previousMovement = context.herd.getLiveRecord(id);
-  const previousDelta = previousMovement?.delta ?? 0;
-  const balance = getLotBalance(context.herd, lotId);
-  const delta = getMovementDelta({ reason, count }, balance - previousDelta);
-  if (previousDelta - delta > getOnHand(balance)) {
+  const previousBalance = getLotBalance(context.herd, lotId);
+  context.startAction(`Adjust lot ${lot.bullLabel}`);
+  const { record: movement } = context.saveRecord('tankMovements', id, {
+    lotId,
+    reason,
+    ...getMovementFields(context, { id, lotId, reason, count }),
+  });
+  if (hasNewOverdraft(context.herd, lotId, previousBalance)) {
     throw new ValidationError({
-      count: `This lot has ${formatLotCount(lot, getOnHand(balance))} left, and cannot go below 0`,
+      count: `This lot has ${formatLotCount(lot, getOnHand(previousBalance))} left, and cannot go below 0`,
     });
   }
-  context.startAction(`Adjust lot ${lot.bullLabel}`);
-  const date = previousMovement?.date ?? new Date(context.time).toISOString();
-  return context.saveRecord('tankMovements', id, { lotId, date, delta, reason }).record;
+  return movement;
 }
 
 export async function deleteMovement(context, { id }) {
   const movement = await context.loadRecord(id);
   const lot = await context.loadRecord(movement.lotId);
   await context.loadChildren([lot.id]);
-  if (movement.delta > getOnHand(getLotBalance(context.herd, lot.id))) {
+  const previousBalance = getLotBalance(context.herd, lot.id);
+  context.startAction(`Delete an entry of lot ${lot.bullLabel}`);
+  context.deleteRecord(movement);
+  if (hasNewOverdraft(context.herd, lot.id, previousBalance)) {
     throw new ValidationError({
       form: 'Without this entry the lot would go below 0. Correct the count instead.',
     });
   }
-  context.startAction(`Delete an entry of lot ${lot.bullLabel}`);
-  context.deleteRecord(movement);
 }

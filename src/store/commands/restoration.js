@@ -10,7 +10,7 @@ import { saveCalf } from './calvings.js';
 import { saveCow } from './cows.js';
 import { saveHealthEvent } from './healthEvents.js';
 import { saveHerdSettings } from './herdSettings.js';
-import { saveLot } from './lots.js';
+import { hasNewOverdraft, saveLot } from './lots.js';
 
 /** A stored `status` of active means only "still here"; `saveCow` would read it as "not pregnant". */
 async function restoreCow(context, { id, values }) {
@@ -30,10 +30,10 @@ async function restoreMovement(context, { id, values }) {
   const { herd } = context;
   const lot = herd.getRecord(herd.getRecord(id).lotId);
   await context.loadChildren([lot.id]);
-  const lowestBalance = Math.min(getLotBalance(herd, lot.id), 0);
+  const previousBalance = getLotBalance(herd, lot.id);
   context.startAction(`Restore an entry of lot ${lot.bullLabel}`);
   const { record } = context.saveRecord('tankMovements', id, values);
-  if (getLotBalance(herd, lot.id) < lowestBalance) {
+  if (hasNewOverdraft(herd, lot.id, previousBalance)) {
     throw new ValidationError({
       form: 'With this entry the lot would go below 0. Correct the count instead.',
     });

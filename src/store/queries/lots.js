@@ -1,20 +1,32 @@
-import { sortBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 import { getTagSortKey } from '../../herd/tags.js';
-import { summarizeLot } from '../../herd/tank.js';
+import { reconcileCorrections, sumDeltas, summarizeLot } from '../../herd/tank.js';
 import { JSON_LIST } from '../database.js';
 
-/** Totals the movements in SQL, since a tank can have tens of thousands of them. */
+/**
+ * Totals the movements in SQL, since a tank can have tens of thousands of them. `straw_delta` omits
+ * the few corrections, which are loaded and reconciled.
+ */
 async function summarizeLots(reader, lots) {
   if (lots.length === 0) return [];
+  const lotIdsJson = JSON.stringify(lots.map((lot) => lot.id));
   const rows = await reader.sql.getAllAsync(
     `SELECT parent_id AS lotId, sum(straw_delta) AS balance FROM records
      WHERE herd_key = ? AND parent_id IN ${JSON_LIST} AND straw_delta IS NOT NULL
      GROUP BY parent_id`,
-    [reader.herdKey, JSON.stringify(lots.map((lot) => lot.id))],
+    [reader.herdKey, lotIdsJson],
   );
   const balances = new Map(rows.map(({ lotId, balance }) => [lotId, balance]));
+  const corrections = await reader.loadWhere(
+    `parent_id IN ${JSON_LIST} AND table_name = 'tankMovements' AND fields ->> '$.reason' = 'correction'`,
+    [lotIdsJson],
+  );
+  const correctionsByLotId = groupBy(corrections, (correction) => correction.lotId);
   await reader.loadRecords(lots.map((lot) => lot.bullId));
-  return lots.map((lot) => summarizeLot(reader.herd, lot, balances.get(lot.id) ?? 0));
+  return lots.map((lot) => {
+    const correctionTotal = sumDeltas(reconcileCorrections(correctionsByLotId[lot.id] ?? []));
+    return summarizeLot(reader.herd, lot, (balances.get(lot.id) ?? 0) + correctionTotal);
+  });
 }
 
 /** Lot summaries (see `summarizeLot`) by canister, then bull. `kind` is optional. */

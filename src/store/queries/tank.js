@@ -1,7 +1,7 @@
 import { orderBy } from 'es-toolkit';
 import { toLocalDay } from '../../herd/dates.js';
 import { normalizeTag } from '../../herd/tags.js';
-import { summarizeTank } from '../../herd/tank.js';
+import { reconcileCorrections, summarizeTank } from '../../herd/tank.js';
 import { getLot, listLots } from './lots.js';
 
 /** The tank's totals, and the `lots` that match. The first lot of a canister has `startsCanister`. */
@@ -30,7 +30,7 @@ export async function getLotDetail(reader, { id }) {
   const records = await reader.loadChildren([id]);
   const breedings = await reader.loadRecords(records.map((movement) => movement.breedingId));
   await reader.loadRecords(breedings.map((breeding) => breeding.cowId));
-  const movements = records.map((movement) => ({
+  const movements = reconcileCorrections(records).map((movement) => ({
     ...movement,
     day: toLocalDay(new Date(movement.date)),
     cowTag: herd.getRecord(herd.getRecord(movement.breedingId)?.cowId)?.tag,

@@ -28,6 +28,7 @@ export const RECORD_TABLES = `
     foster_id TEXT AS (CASE table_name WHEN 'calves' THEN fields ->> '$.fosterId' END) STORED,
     group_id TEXT AS (CASE table_name WHEN 'breedings' THEN fields ->> '$.groupId' END) STORED,
     straw_delta INTEGER AS (CASE WHEN table_name = 'tankMovements'
+      AND fields ->> '$.reason' <> 'correction'
       AND fields ->> '$.deleted' IS NOT TRUE THEN fields ->> '$.delta' END) STORED,
     UNIQUE (herd_key, id)
   );
@@ -37,6 +38,8 @@ export const RECORD_TABLES = `
   CREATE INDEX records_by_foster ON records (herd_key, foster_id) WHERE foster_id IS NOT NULL;
   CREATE INDEX records_by_group ON records (herd_key, group_id) WHERE group_id IS NOT NULL;
   CREATE INDEX records_by_lot ON records (herd_key, parent_id, straw_delta) WHERE straw_delta IS NOT NULL;
+  CREATE INDEX corrections_by_lot ON records (herd_key, parent_id)
+    WHERE table_name = 'tankMovements' AND fields ->> '$.reason' = 'correction';
   CREATE INDEX records_by_deletion
     ON records (herd_key, table_name, updated_at) WHERE fields ->> '$.deleted';
   CREATE INDEX records_by_sire_name ON records (herd_key, fields ->> '$.sireName')
