@@ -3,6 +3,7 @@ import { expect, test } from '../support/browserTest.js';
 import { countTaps } from '../support/tapCounter.js';
 import { TAP_HERD, typeText } from '../support/tapHerd.js';
 
+const PREVIOUS_TAG = '999';
 const TAB_NAMES = { cow: 'Cows', calf: 'Calves' };
 
 async function openFromList(phone, kind, tag) {
@@ -17,10 +18,12 @@ async function openFromList(phone, kind, tag) {
 async function countRoundTripTaps(phone, kind, tag, fillForm) {
   const searchField = phone.getField('Search by tag');
   await phone.openTab(TAB_NAMES[kind]);
-  await searchField.fill('999');
-  await searchField.blur();
+  await searchField.fill(PREVIOUS_TAG);
   return countTaps(phone.page, async () => {
-    while (await searchField.inputValue()) await searchField.press('Backspace');
+    await searchField.click();
+    for (let index = 0; index < PREVIOUS_TAG.length; index += 1) {
+      await phone.page.keyboard.press('Backspace');
+    }
     await openFromList(phone, kind, tag);
     await fillForm();
     await saveAndGoBack(phone, kind);
