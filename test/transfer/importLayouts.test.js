@@ -105,11 +105,11 @@ for (const header of [
   });
 }
 
-test('adjusted weights, EPDs and the dam’s own data are not mapped', () => {
+test('adjusted weights, EPDs and the dam’s own data are not mapped to the calf', () => {
   const sheet = readText(
     'Tag,WW (adj),205 Wt,BW EPD,CE,Dam DOB,Dam Breed\n1,572,572,1.2,11,2019-03-01,Angus',
   );
-  assert.deepEqual(suggestMapping(sheet, 'calves').filter(Boolean), ['tag']);
+  assert.deepEqual(suggestMapping(sheet, 'calves').filter(Boolean), ['tag', 'damBirthDate']);
 });
 
 test('a colour column is not taken for the sex of cows', () => {

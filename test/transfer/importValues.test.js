@@ -5,7 +5,12 @@ import { IMPORT_TABLES } from '../../src/transfer/import/importFields.js';
 
 function parseCalfCell(fieldName, text) {
   const field = IMPORT_TABLES.calves.fields.find(({ name }) => name === fieldName);
-  return parseCell(text, { table: 'calves', field, dateOrder: 'monthFirst' });
+  return parseCell(text, {
+    table: 'calves',
+    field,
+    column: { header: field.label },
+    dateOrder: 'monthFirst',
+  });
 }
 
 const SPELLINGS = [

@@ -1,5 +1,4 @@
 import { hasDeparted } from '../../herd/animals.js';
-import { getCowStatusFields } from '../../herd/cowStatus.js';
 import { ANIMAL_KINDS } from '../../herd/records.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { buildRecord } from './sharedFields.js';
@@ -54,13 +53,7 @@ export function planAdultRow(draft, planner) {
   const { herd, table, today } = planner;
   checkAnimalKind(draft, table);
   if (draft.isSkipped()) return {};
-  const { status } = draft.values;
-  const isPregnancyStatus = status === 'open' || status === 'pregnant';
-  const record = buildRecord(
-    draft,
-    planner,
-    isPregnancyStatus ? getCowStatusFields(herd, {}, status, today) : {},
-  );
+  const record = buildRecord(draft, planner);
   draft.checkRecord(herd, record, today);
   checkTag(draft, record, planner);
   return draft.isSkipped() ? {} : { record };

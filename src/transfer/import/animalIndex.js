@@ -3,6 +3,8 @@ import { countDaysBetween, getYear } from '../../herd/dates.js';
 import { getTagSortKey, normalizeTag } from '../../herd/tags.js';
 
 const MIN_CALVING_AGE_DAYS = 450;
+/** Pedigree files give this ID to a parent that is not known. */
+export const UNKNOWN_PARENT_ID = '0';
 
 function canHaveCalved(cow, birthDate) {
   const isOldEnough =

@@ -1,7 +1,24 @@
 import { hasDeparted } from '../../herd/animals.js';
+import { addDays, formatDay } from '../../herd/dates.js';
 import { normalizeTag } from '../../herd/tags.js';
+import { UNKNOWN_PARENT_ID } from './animalIndex.js';
 
 export const COW_FIELD_NAMES = ['dam', 'recipient', 'fosterCow', 'donorTag'];
+const DAYS_PER_YEAR = 365;
+
+/** The `birthDate` of a dam that is added for this row, which her age-of-dam additions need. */
+function getDamBirthFields(draft) {
+  const { birthDate, damBirthDate, damAge } = draft.values;
+  if (damBirthDate >= birthDate) {
+    draft.markCell('damBirthDate', 'is not before the calf’s birth, so it is left blank');
+    return {};
+  }
+  if (damBirthDate) return { birthDate: damBirthDate };
+  if (!damAge) return {};
+  const estimatedDate = addDays(birthDate, -damAge * DAYS_PER_YEAR);
+  draft.markCell('damAge', `gives the cow an estimated birth date of ${formatDay(estimatedDate)}`);
+  return { birthDate: estimatedDate };
+}
 
 /**
  * Resolves the cows that a calf's row names. Returns the calf's link `fields`, and `newCows`: the
@@ -20,12 +37,17 @@ export function resolveCalfCows(draft, { animalIndex, missingDamStatus, createId
 
   function addCow(fieldName) {
     const tag = values[fieldName];
+    if (tag === UNKNOWN_PARENT_ID) {
+      draft.skipForCell(fieldName, 'stands for an unknown cow');
+      return undefined;
+    }
     const isBullTag = animalIndex.listEqual('tag', tag).some((animal) => !hasDeparted(animal));
     if (missingDamStatus === 'skip') draft.skipForCell(fieldName, 'is not in the herd');
     else if (isBullTag) draft.skipForCell(fieldName, 'is the tag of a bull in the herd');
     const plannedCow = newCows.find((cow) => normalizeTag(cow.tag) === normalizeTag(tag));
     if (plannedCow) return plannedCow.id;
-    newCows.push({ id: createId(), table: 'cows', tag, status: missingDamStatus });
+    const birthFields = fieldName === 'dam' ? getDamBirthFields(draft) : {};
+    newCows.push({ id: createId(), table: 'cows', tag, status: missingDamStatus, ...birthFields });
     return newCows.at(-1).id;
   }
 

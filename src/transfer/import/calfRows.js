@@ -1,16 +1,30 @@
 import { getDamTag } from '../../herd/animals.js';
 import { isSameCalving, listSiblings, MIN_CALVING_INTERVAL_DAYS } from '../../herd/calvings.js';
 import { addDays, countDaysBetween, formatDay } from '../../herd/dates.js';
+import { formatCount } from '../../herd/numbers.js';
 import { normalizeTag } from '../../herd/tags.js';
+import { isWithinRange } from '../../herd/weights.js';
 import { resolveCalfCows } from './calfCows.js';
 import { buildRecord } from './sharedFields.js';
+import { isLostCalfTag } from './statusFields.js';
 
 // More than this means that a wrong column, such as a herd code, is mapped as the dam.
 const MAX_CALVES_PER_COW = 100;
 
+// An age outside `plausibleAges` points to a mistyped year, or to the other weighing's column.
 const WEIGHINGS = [
-  { dateName: 'weanDate', ageName: 'weanAge' },
-  { dateName: 'yearlingDate', ageName: 'yearlingAge' },
+  {
+    dateName: 'weanDate',
+    ageName: 'weanAge',
+    label: 'weaning',
+    plausibleAges: { min: 30, max: 319 },
+  },
+  {
+    dateName: 'yearlingDate',
+    ageName: 'yearlingAge',
+    label: 'the yearling weighing',
+    plausibleAges: { min: 251, max: 640 },
+  },
 ];
 
 /** Two calves with the same key are duplicates. */
@@ -32,6 +46,18 @@ function getWeighingDate(draft, { dateName, ageName }) {
     draft.skipForCell('birthDate', 'needs a day, to work out the calf’s age when it was weighed');
   }
   return null;
+}
+
+function checkWeighingAges(draft, calf) {
+  for (const { dateName, ageName, label, plausibleAges } of WEIGHINGS) {
+    if (!calf[dateName]) continue;
+    const ageDays = countDaysBetween(calf.birthDate, calf[dateName]);
+    if (isWithinRange(ageDays, plausibleAges)) continue;
+    draft.markCell(
+      draft.values[dateName] ? dateName : ageName,
+      `makes the calf ${formatCount(ageDays, 'day')} old at ${label}, which is unusual`,
+    );
+  }
 }
 
 function checkDuplicate(draft, calf, { herd, calfIdsByKey, rowNumbersById }) {
@@ -79,10 +105,12 @@ export function planCalfRow(draft, planner) {
   const { fields, newCows } = resolveCalfCows(draft, planner);
   if (draft.isSkipped()) return { missingCows: planner.missingDamStatus === 'skip' ? newCows : [] };
   for (const weighing of WEIGHINGS) fields[weighing.dateName] = getWeighingDate(draft, weighing);
+  if (isLostCalfTag(draft.values.tag)) fields.tag = null;
   const record = buildRecord(draft, planner, fields);
   draft.checkRecord(planner.herd, record, planner.today);
   checkDuplicate(draft, record, planner);
   if (draft.isSkipped()) return {};
+  checkWeighingAges(draft, record);
   checkSiblings(draft, record, planner);
   return draft.isSkipped() ? {} : { record, missingCows: newCows };
 }

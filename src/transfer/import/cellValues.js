@@ -1,9 +1,16 @@
 import { MAX_NOTES_LENGTH } from '../../herd/fields.js';
 import { roundNumber } from '../../herd/numbers.js';
 import { parseFieldInput } from '../../herd/validation.js';
-import { findAnimalKind, findEaseScore, findSex, STATUS_LOOKUPS } from './choiceValues.js';
-import { parseDay } from './dayValues.js';
-import { hasKilogramUnit } from './headerKeys.js';
+import {
+  findAnimalKind,
+  findDepartedStatus,
+  findEaseScore,
+  findSex,
+  parseStatusAnswer,
+  STATUS_LOOKUPS,
+} from './choiceValues.js';
+import { parseDay, parseYear } from './dayValues.js';
+import { getHeaderKey, hasKilogramUnit } from './headerKeys.js';
 
 const POUNDS_PER_KILOGRAM = 2.20462;
 const BLANK = /^(\?*|[-–—.]+|#?n\/?a|n\.a\.?|none|null|unknown|unk\.?|not recorded|\(blank\))$/i;
@@ -13,6 +20,7 @@ const SPREADSHEET_ERROR = /^(#(REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|ERROR!)|#{3
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 const TAG_TURNED_DATE =
   /^(\d{1,2}-)(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)$|^\d{1,2}\/\d{1,2}\/\d{4}$/;
+const YEAR_HEADER = /\b(year|yob)\b/;
 const WEIGHT_UNIT = / ?(lbs?|pounds?|#|kgs?|kilos?|kilograms?)\.?$/i;
 
 /** `NaN` is matched in its exact case, because Nan is also a cow's name. */
@@ -67,9 +75,14 @@ function parseTag(text) {
   return { value: text.replace(/^(\d+)\.0+$/, '$1').replace(/\s+/g, ' ') };
 }
 
-function parseDayCell(text, { field, dateOrder }) {
+function parseDayCell(text, { field, column, dateOrder, rowYear }) {
   if (ZERO_DATE.test(text)) return {};
-  const result = parseDay(text, dateOrder);
+  const isShortYear = /^['’]?\d\d$/.test(text) && YEAR_HEADER.test(getHeaderKey(column.header));
+  const result = parseDay(
+    isShortYear ? String(parseYear(text.slice(-2))) : text,
+    dateOrder,
+    rowYear,
+  );
   const isWeighingDate = field.name === 'weanDate' || field.name === 'yearlingDate';
   return result.isPartial && isWeighingDate ? { error: 'has no day' } : result;
 }
@@ -82,12 +95,28 @@ function parseAnnotatedSex(text) {
     : undefined;
 }
 
-function parseChoice(text, { field, table }) {
-  const isSex = field.name === 'sex';
-  const value = isSex ? findSex(text) : STATUS_LOOKUPS[table](text);
-  if (value) return { value };
-  const error = `is not one of: ${Object.values(field.choices).join(', ')}`;
-  return (isSex && parseAnnotatedSex(text)) || { error };
+/** Number codes differ between programs, so only a legend such as `Sex (1=bull)` defines them. */
+function findLegendWord(code, header) {
+  return [...header.matchAll(/(\d) ?= ?([a-z]+)/gi)].find((match) => match[1] === code)?.[2];
+}
+
+function parseSex(text, { column }) {
+  const value = findSex(findLegendWord(text, column.header) ?? text);
+  return value ? { value } : parseAnnotatedSex(text);
+}
+
+function parseStatus(text, { table, column }) {
+  const status = STATUS_LOOKUPS[table](text);
+  if (status) return { value: status };
+  const departedStatus = findDepartedStatus(table, text);
+  if (departedStatus) return { value: departedStatus, warning: `is read as ${departedStatus}` };
+  return parseStatusAnswer(table, text, column.header);
+}
+
+function parseChoice(text, source) {
+  const { name, choices } = source.field;
+  const result = name === 'sex' ? parseSex(text, source) : parseStatus(text, source);
+  return result ?? { error: `is not one of: ${Object.values(choices).join(', ')}` };
 }
 
 function parseAnimalKind(text) {
@@ -105,8 +134,8 @@ const PARSERS = {
 };
 
 /**
- * Converts one cell for `source` (`{ table, field, dateOrder?, isKilograms? }`). Returns
- * `{ value?, warning?, error? }`, where each message continues a sentence that quotes the cell.
+ * Converts one cell for `source` (`{ table, field, column, dateOrder?, isKilograms?, rowYear? }`).
+ * Returns `{ value?, warning?, error? }`, where each message continues a sentence that quotes the cell.
  */
 export function parseCell(text, source) {
   if (text.length > MAX_NOTES_LENGTH) return { error: 'is too long' };

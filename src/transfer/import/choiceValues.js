@@ -1,3 +1,4 @@
+import { hasDeparted } from '../../herd/animals.js';
 import { EASE_LABELS } from '../../herd/records.js';
 
 function getWordKey(text) {
@@ -29,7 +30,7 @@ export function findAnimalKind(text) {
 }
 
 const PRESENT_WORDS =
-  'active, alive, a, live, living, current, in herd, here, on farm, on ranch, yes, y, true, keep, kept, retained';
+  'active, alive, a, live, living, current, in herd, here, on farm, on ranch, keep, kept, retained';
 const DEAD_WORDS = 'dead, died, deceased, death, euthanized';
 const SOLD_WORDS = 'sale, shipped, marketed';
 const ADULT_STATUSES = {
@@ -53,6 +54,34 @@ export const STATUS_LOOKUPS = {
     sold: SOLD_WORDS,
   }),
 };
+
+const findAnswer = createLookup({ yes: 'y, x, true', no: 'n, false' });
+
+// What "no" means under a header that names the status. "Not active" gives no reason, so has no entry.
+const OPPOSITE_STATUSES = { pregnant: 'open', alive: 'died' };
+const REMARK_START = /[-–,;:(\d]| (?:to|at|in|on|of|from|as) /i;
+
+/** The status that a header such as `Date sold` or `Preg?` names. Undefined unless it names one. */
+export function findHeaderStatus(table, header) {
+  const words = header.split(/[^a-z]|date/i).filter((word) => word.length > 1);
+  const statuses = words.map(STATUS_LOOKUPS[table]).filter(Boolean);
+  return statuses.length === 1 ? statuses[0] : undefined;
+}
+
+/** The departed status at the start of `text`, as in `Sold 10/5/24` or `Died - lightning`. */
+export function findDepartedStatus(table, text) {
+  const status = [text, text.split(REMARK_START)[0]].map(STATUS_LOOKUPS[table]).find(Boolean);
+  return hasDeparted({ status }) ? status : undefined;
+}
+
+/** Reads a yes or a no by the status that `header` names. Returns `{ value? }`, or undefined. */
+export function parseStatusAnswer(table, text, header) {
+  const status = findHeaderStatus(table, header);
+  const answer = findAnswer(text);
+  if (!status || !answer) return undefined;
+  if (answer === 'yes') return { value: status };
+  return status === 'active' ? undefined : { value: OPPOSITE_STATUSES[status] };
+}
 
 const findEaseDigit = createLookup({
   1: `${EASE_LABELS[1]}, unassisted, no assistance, no assist, no difficulty, normal`,

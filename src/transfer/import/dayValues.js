@@ -8,6 +8,8 @@ const MONTH_NAMES =
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? +/i;
 const TIME = /(T|,? +)\d{1,2}:\d\d(:\d\d(\.\d+)?)? ?([ap]m)? ?(Z|UTC|[+-]\d\d(:?\d\d)?)?$/i;
 const YEAR_LAST = /^(\d{1,2}) ?[/. -] ?(\d{1,2}) ?[/. -] ?(\d{4}|\d\d)$/;
+// `Mar-21` is not among these, since it is how a spreadsheet shows March 2021.
+const DAY_WITHOUT_YEAR = /^(\d{1,2}[/-]\d{1,2}|\d{1,2}[ -][a-z]{3,9}|[a-z]{3,9}\.? \d{1,2})$/i;
 const SERIAL_NUMBER = /^[2-5]\d{4}(\.\d+)?$/;
 const SERIAL_EPOCH = '1899-12-30';
 const TWO_DIGIT_YEAR_PIVOT = 60;
@@ -46,7 +48,7 @@ function splitDay(text, dateOrder) {
   return undefined;
 }
 
-function parseYear(text) {
+export function parseYear(text) {
   const year = Number(text);
   if (text.length === 4) return year;
   return year + (year < TWO_DIGIT_YEAR_PIVOT ? 2000 : 1900);
@@ -62,9 +64,16 @@ function parseMonth(text) {
 
 /**
  * Returns `{ value, warning?, isPartial? }` or `{ error }`. `dateOrder` is `monthFirst` or
- * `dayFirst`. A year or a month alone is partial, and is given its first day.
+ * `dayFirst`. A year or a month alone is partial, and is given its first day. The optional `rowYear`
+ * completes a date that has no year.
  */
-export function parseDay(text, dateOrder) {
+export function parseDay(text, dateOrder, rowYear) {
+  if (rowYear && DAY_WITHOUT_YEAR.test(text)) {
+    const { value, error } = parseDay(`${text} ${rowYear}`, dateOrder);
+    return error
+      ? { error }
+      : { value, warning: `has no year, and is read as ${formatDay(value)}` };
+  }
   if (SERIAL_NUMBER.test(text)) {
     const value = addDays(SERIAL_EPOCH, Math.floor(Number(text)));
     return { value, warning: `is a spreadsheet’s day number, read as ${formatDay(value)}` };

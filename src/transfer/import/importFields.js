@@ -1,10 +1,12 @@
-import { defineInteger, defineText } from '../../herd/fields.js';
+import { defineDay, defineInteger, defineText } from '../../herd/fields.js';
 import { formatCount } from '../../herd/numbers.js';
 import { getField } from '../../herd/records.js';
 import { getHeaderKey } from './headerKeys.js';
 
 // `headers` name a field outright, best first. `weakHeaders` count only where the values fit too.
 // A field that the record does not store brings its own `description`.
+
+const WEAK_STATUS_HEADERS = 'disposition, disposal, fate, outcome, dead, died, sold';
 
 const SHARED_FIELDS = {
   electronicId: {
@@ -22,13 +24,16 @@ const SHARED_FIELDS = {
   },
   status: {
     headers: 'status, animal status, herd status',
-    weakHeaders:
-      'state, disposition, disposal, fate, outcome, active, preg status, pregnancy status, preg check',
+    weakHeaders: `state, ${WEAK_STATUS_HEADERS}, culled, active, preg status, pregnancy status, preg check, preg, pregnant, open`,
   },
   statusDate: {
-    headers:
-      'date left, status date, disposal date, removal date, exit date, date sold, death date, date died, cull date, date culled',
-    weakHeaders: 'sold, died, culled',
+    headers: 'date left, status date, disposal date, removal date, exit date, date sold',
+    weakHeaders: 'sold',
+  },
+  deathDate: {
+    description: defineDay('Date died'),
+    headers: 'death date, date died',
+    weakHeaders: 'died, dead',
   },
   pasture: { headers: 'pasture, pasture name, paddock, location, pen' },
   notes: { headers: 'notes, animal notes, remarks, remark, description' },
@@ -56,6 +61,11 @@ function defineAdultFields(kind, otherTagHeaders) {
     ...SHARED_FIELDS,
     breed: { headers: `${kind} breed, ${SHARED_FIELDS.breed.headers}` },
     status: { ...SHARED_FIELDS.status, headers: `${kind} status, ${SHARED_FIELDS.status.headers}` },
+    cullDate: {
+      description: defineDay('Date culled'),
+      headers: 'cull date, date culled',
+      weakHeaders: 'culled',
+    },
     sex: { description, headers: 'sex, animal sex', weakHeaders: 'm f' },
     animalKind: {
       description: { ...description, label: 'Kind of animal' },
@@ -65,20 +75,21 @@ function defineAdultFields(kind, otherTagHeaders) {
 }
 
 /** A bare `Age` or `Weight` goes to the first weighing whose likely range fits its values. */
-function defineWeighingFields({ prefix, word, abbreviation, ageLabel, likelyAgeRange }) {
+function defineWeighingFields(weighing) {
+  const { prefix, word, abbreviation, nominalAge, ageLabel, likelyAgeRange } = weighing;
   return {
     [`${prefix}Date`]: {
-      headers: `${word} date, ${word} weight date, calf ${word} date`,
+      headers: `${word} date, ${word} weight date, calf ${word} date, ${nominalAge} day date`,
       weakHeaders: `${word}, ${abbreviation} date, date weighed`,
     },
     [`${prefix}Age`]: {
       description: defineInteger(ageLabel, { min: 1, max: 730, likelyRange: likelyAgeRange }),
-      headers: `${word} age, calf ${word} age, ${word} weight age`,
+      headers: `${word} age, calf ${word} age, ${word} weight age, ${word} age d, days to ${word}`,
       weakHeaders: 'age, calf age',
     },
     [`${prefix}Weight`]: {
       headers: `${word} weight, calf ${word} weight`,
-      weakHeaders: `${word}, ${abbreviation} weight, calf weight, weight`,
+      weakHeaders: `${word}, ${abbreviation} weight, ${nominalAge} day weight, calf weight, weight`,
     },
   };
 }
@@ -95,7 +106,8 @@ const FIELD_DEFINITIONS = {
   bulls: {
     ...defineAdultFields('bull', 'sire id, sire tag, sire'),
     regNumber: {
-      headers: 'registration, bull registration, registration id, aaa, aaa registration, asa',
+      headers:
+        'registration, bull registration, registration id, aaa, aaa registration, asa, assoc, association',
     },
   },
   calves: {
@@ -112,8 +124,20 @@ const FIELD_DEFINITIONS = {
       headers: 'calf birth date, calving date, birth date, calf date',
       weakHeaders: 'born, calved, date, birth year, year',
     },
+    birthYear: {
+      description: defineInteger('Birth year', { min: 1900, max: 2099 }),
+      weakHeaders: 'birth year, calving year, year',
+    },
+    damBirthDate: {
+      description: defineDay('Dam’s birth date'),
+      headers: 'dam birth date, cow birth date, dam birth year, cow birth year, dam yob, cow yob',
+    },
+    damAge: {
+      description: defineInteger('Dam’s age in years', { min: 2, max: 25 }),
+      weakHeaders: 'dam age, cow age, aod, dam age years, cow age years, dam age at calving',
+    },
     sex: {
-      headers: 'calf sex, sex, animal sex',
+      headers: 'calf sex, sex, animal sex, birth sex, weaning sex',
       weakHeaders: 'm f, b h, h b, bull heifer, type, class',
     },
     birthWeight: {
@@ -128,6 +152,7 @@ const FIELD_DEFINITIONS = {
       prefix: 'wean',
       word: 'weaning',
       abbreviation: 'w',
+      nominalAge: 200,
       ageLabel: 'Age at weaning in days',
       likelyAgeRange: [100, 300],
     }),
@@ -135,6 +160,7 @@ const FIELD_DEFINITIONS = {
       prefix: 'yearling',
       word: 'yearling',
       abbreviation: 'yr',
+      nominalAge: 400,
       ageLabel: 'Yearling age in days',
       likelyAgeRange: [301, 550],
     }),
@@ -144,7 +170,10 @@ const FIELD_DEFINITIONS = {
       headers: `calf sire, ${SHARED_FIELDS.sire.headers}, bull, bull name, bull id, bull tag, sire bull, service sire, ai sire`,
     },
     breed: { headers: `calf breed, ${SHARED_FIELDS.breed.headers}` },
-    status: { headers: 'calf status, status', weakHeaders: 'disposition, disposal, fate, outcome' },
+    status: {
+      headers: 'calf status, status',
+      weakHeaders: `${WEAK_STATUS_HEADERS}, stillborn, alive, alive dead, live dead`,
+    },
     electronicId: {
       ...SHARED_FIELDS.electronicId,
       headers: `calf eid, ${SHARED_FIELDS.electronicId.headers}`,

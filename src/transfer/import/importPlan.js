@@ -4,7 +4,7 @@ import { normalizeTag } from '../../herd/tags.js';
 import { planAdultRow } from './adultRows.js';
 import { createAnimalIndex } from './animalIndex.js';
 import { getCalfKey, planCalfRow } from './calfRows.js';
-import { createRowDraft } from './rowDraft.js';
+import { abbreviateCell, createRowDraft } from './rowDraft.js';
 import { createSpellingUnifier } from './sharedFields.js';
 import { listSources } from './sources.js';
 
@@ -48,6 +48,23 @@ function createPlanner(
   };
 }
 
+/** Columns that repeat the tag's header, where a sheet has several lists side by side. */
+function listRepeatedTagColumns({ sheet, mapping }) {
+  const tagHeader = sheet.columns[mapping.indexOf('tag')]?.header;
+  return sheet.columns.filter(
+    ({ index, header }) => header && header === tagHeader && !mapping[index],
+  );
+}
+
+function describeRepeatedTags({ cells }, columns) {
+  return columns
+    .filter(({ index }) => cells[index])
+    .map(
+      ({ index, label }) =>
+        `A second ${abbreviateCell(label)} in this row, “${abbreviateCell(cells[index])}”, is not imported. Give each animal its own row.`,
+    );
+}
+
 function createPreviewIdFactory() {
   let idCount = 0;
   return () => `preview-${(idCount += 1)}`;
@@ -68,6 +85,7 @@ export function planImport(snapshot, request, createId = createPreviewIdFactory(
   const planner = createPlanner(snapshot, request, createId);
   const sources = listSources(request);
   const excludedRowNumbers = new Set(request.excludedRowNumbers);
+  const repeatedTagColumns = listRepeatedTagColumns(request);
   const planRecord = table === 'calves' ? planCalfRow : planAdultRow;
 
   function planRow(row) {
@@ -75,6 +93,7 @@ export function planImport(snapshot, request, createId = createPreviewIdFactory(
     const { record, missingCows = [] } = planRecord(draft, planner);
     const messages = record ? draft.marks : draft.skipReasons;
     if (row.cells.slice(sheet.columns.length).some(Boolean)) messages.push(EXTRA_CELLS_MESSAGE);
+    messages.push(...describeRepeatedTags(row, repeatedTagColumns));
     const plannedRow = { ...row, record, missingCows, messages };
     if (!record) return { ...plannedRow, outcome: 'skipped' };
     if (excludedRowNumbers.has(row.rowNumber)) return { ...plannedRow, outcome: 'excluded' };

@@ -1,106 +1,64 @@
-import { sortBy, uniq } from 'es-toolkit';
-import { findValueError } from '../../herd/validation.js';
-import { isBlankCell, parseCell } from './cellValues.js';
-import { findSex } from './choiceValues.js';
-import { getHeaderKey, hasHerdVocabulary, hasKilogramUnit } from './headerKeys.js';
-import { IMPORT_TABLES, isKnownHeader } from './importFields.js';
+import { uniq } from 'es-toolkit';
+import { listSample, matchColumns } from './columnMatching.js';
+import { getHeaderKey } from './headerKeys.js';
+import { IMPORT_TABLES } from './importFields.js';
 
 // A mapping is an array that holds a field name, or null, for each column of the sheet.
 
-const SAMPLE_SIZE = 200;
-const BREED_NAME =
-  /angus|hereford|simmental|charolais|limousin|gelbvieh|brahman|shorthorn|wagyu|bald/i;
-const COMPUTED_REMARKS = /^((Twin|Embryo|Grafted|205-day estimated|\w+ at \d+ days)(, |$))+$/;
 const CALF_FIELD_NAMES = ['birthWeight', 'easeScore', 'weanWeight'];
+// The fields of a calf's row that also describe its dam.
+const COW_FACT_NAMES = ['dam', 'damBirthDate', 'pasture'];
 
-function listSample(column) {
-  return column.values.slice(0, SAMPLE_SIZE).filter((text) => !isBlankCell(text));
+/** True for a sheet with one calf on each row, under a tag header that says so. */
+function isCalvingList(sheet, calfMapping) {
+  const tagHeader = sheet.columns[calfMapping.indexOf('tag')]?.header ?? '';
+  return /calf/i.test(tagHeader) && !findMappingError('calves', calfMapping);
 }
 
-function isMajority(values, isMatch) {
-  return values.length > 0 && values.filter(isMatch).length >= values.length / 2;
+/** In a calving list, the birth date, the sex and the columns after the calf's tag are not the cow's. */
+function omitCalfColumns(sheet, mapping) {
+  const calfMapping = matchColumns(sheet, 'calves');
+  if (!isCalvingList(sheet, calfMapping)) return mapping;
+  const calfTagIndex = calfMapping.indexOf('tag');
+  return mapping.map((fieldName, index) => {
+    const calfFieldName = calfMapping[index];
+    if (!calfFieldName || COW_FACT_NAMES.includes(calfFieldName)) return fieldName;
+    return index > calfTagIndex || ['birthDate', 'sex'].includes(calfFieldName) ? null : fieldName;
+  });
 }
 
-function hasFittingValues(column, field, table) {
-  const sample = listSample(column);
-  if (field.name === 'tag' && uniq(sample).length <= sample.length / 2) return false;
-  const source = { field, table, isKilograms: hasKilogramUnit(column.header) };
-  const [min, max] = field.likelyRange ?? [];
-  return isMajority(sample, (text) =>
-    ['monthFirst', 'dayFirst'].some((dateOrder) => {
-      const { value } = parseCell(text, { ...source, dateOrder });
-      if (value == null || value < min || value > max) return false;
-      return field.type !== 'integer' || !findValueError(field, value);
-    }),
+/** Where the tag is a `Sire ID`, `Sire name` is the bull's own name and not his sire's. */
+function assignSireName(sheet, mapping) {
+  const isSireList = /sire/i.test(sheet.columns[mapping.indexOf('tag')]?.header ?? '');
+  const column = sheet.columns.find(
+    ({ header }) => getHeaderKey(header) === getHeaderKey('sire name'),
   );
+  return isSireList && column && !mapping.includes('name')
+    ? assignColumn(mapping, column.index, 'name')
+    : mapping;
 }
 
-function findColumnByHeader(columns, field, table) {
-  const listMatches = (keys) =>
-    keys.flatMap((key) => columns.filter((column) => column.key === key));
-  const weakMatches = listMatches(field.weakHeaderKeys).filter((column) =>
-    hasFittingValues(column, field, table),
-  );
-  // "Cow" beside "ID" holds names if it has no digits.
-  const hasNoDigits = (column) =>
-    Number(field.name === 'tag' && !/\d/.test(listSample(column).join()));
-  const matches = [...listMatches(field.headerKeys), ...sortBy(weakMatches, [hasNoDigits])];
-  return matches.find((column) => column.values.length > 0) ?? matches[0];
+/** A bare `Weight` can fit both weighings, so it goes to the one that has a date or an age. */
+function assignBareWeight(sheet, mapping) {
+  const column = sheet.columns[mapping.indexOf('weanWeight')];
+  const hasAnyField = (...fieldNames) => fieldNames.some((name) => mapping.includes(name));
+  const isYearlingWeight =
+    column &&
+    ['weight', 'calf weight'].includes(getHeaderKey(column.header)) &&
+    hasAnyField('yearlingDate', 'yearlingAge') &&
+    !hasAnyField('weanDate', 'weanAge', 'yearlingWeight');
+  return isYearlingWeight ? assignColumn(mapping, column.index, 'yearlingWeight') : mapping;
 }
 
-/** Each tells whether a column's values alone identify the field. */
-const VALUE_TESTS = {
-  tag: (column, sample) =>
-    column.index === 0 &&
-    isMajority(sample, (text) => /^[a-z]{0,3}-?\d{1,6}[a-z]{0,2}$/i.test(text)),
-  birthDate: (column, sample) => !column.header && isMajority(sample, (text) => /\D/.test(text)),
-  // Single letters could as well be colours or horn codes, unless all are sexes and they differ.
-  sex: (column, sample, table) =>
-    sample.every(findSex) &&
-    (sample.every((text) => text.length > 1) || (table === 'calves' && uniq(sample).length > 1)),
-  status: (column, sample) =>
-    isMajority(sample, (text) => /^(active|sold|dead|culled|open|bred|pregnant)$/i.test(text)),
-  electronicId: (column, sample) => isMajority(sample, (text) => /^\d{3} ?\d{12}$/.test(text)),
-  breed: (column, sample) => !column.header && isMajority(sample, (text) => BREED_NAME.test(text)),
+/** Each corrects the columns whose meaning depends on another column. */
+const MAPPING_CORRECTIONS = {
+  cows: omitCalfColumns,
+  bulls: assignSireName,
+  calves: assignBareWeight,
 };
 
-function findColumnByValues(columns, field, table) {
-  return columns.find(
-    (column) =>
-      VALUE_TESTS[field.name]?.(column, listSample(column), table) &&
-      !isKnownHeader(column.header) &&
-      !hasHerdVocabulary(column.header) &&
-      hasFittingValues(column, field, table),
-  );
-}
-
-/** The app's own reports have a Remarks column that is computed, so it holds no notes. */
-function isComputedColumn(column, sheet) {
-  return (
-    column.header === 'Remarks' &&
-    sheet.columns[0].header === 'Calf tag' &&
-    column.values.every((text) => COMPUTED_REMARKS.test(text))
-  );
-}
-
-/** Maps columns by their headers, then the remaining ones by their values. */
 export function suggestMapping(sheet, table) {
-  const columns = sheet.columns
-    .filter((column) => !isComputedColumn(column, sheet))
-    .map((column) => ({ ...column, key: getHeaderKey(column.header) }));
-  const mapping = sheet.columns.map(() => null);
-  for (const findColumn of [findColumnByHeader, findColumnByValues]) {
-    for (const field of IMPORT_TABLES[table].fields) {
-      if (mapping.includes(field.name)) continue;
-      const column = findColumn(
-        columns.filter(({ index }) => !mapping[index]),
-        field,
-        table,
-      );
-      if (column) mapping[column.index] = field.name;
-    }
-  }
-  return mapping;
+  return MAPPING_CORRECTIONS[table](sheet, matchColumns(sheet, table));
 }
 
 /** Returns the user-facing message for required fields that have no column, or undefined. */
@@ -126,11 +84,7 @@ function hasCalfRecords(sheet) {
 export function suggestTable(sheet, expectedTable) {
   const getTagHeader = (table) =>
     sheet.columns[suggestMapping(sheet, table).indexOf('tag')]?.header ?? '';
-  if (
-    /calf/i.test(getTagHeader('calves')) &&
-    !findMappingError('calves', suggestMapping(sheet, 'calves'))
-  )
-    return 'calves';
+  if (isCalvingList(sheet, suggestMapping(sheet, 'calves'))) return 'calves';
   if (/bull/i.test(getTagHeader('bulls')) && !getTagHeader('cows')) return 'bulls';
   return expectedTable ?? (hasCalfRecords(sheet) ? 'calves' : 'cows');
 }

@@ -25,6 +25,10 @@ export function createRowDraft({ rowNumber, cells }, sources) {
     return sources.find(({ field }) => field.name === fieldName)?.column;
   }
 
+  function getCell(fieldName) {
+    return cells[getColumn(fieldName)?.index];
+  }
+
   /** Names the column and quotes the cell: `DOB “2/30/21”`. */
   function describeCell(fieldName) {
     const { label, index } = getColumn(fieldName);
@@ -33,7 +37,7 @@ export function createRowDraft({ rowNumber, cells }, sources) {
 
   /** Prefixes a rule's `message` with its cell, unless the value was derived from another cell. */
   function describeViolation(fieldName, message) {
-    return cells[getColumn(fieldName)?.index] ? `${describeCell(fieldName)}: ${message}` : message;
+    return getCell(fieldName) ? `${describeCell(fieldName)}: ${message}` : message;
   }
 
   function rejectValue(isRequired, message) {
@@ -43,7 +47,10 @@ export function createRowDraft({ rowNumber, cells }, sources) {
 
   function readCell(source) {
     const { field, column } = source;
-    const { value, error, warning, isPartial } = parseCell(cells[column.index] ?? '', source);
+    const { value, error, warning, isPartial } = parseCell(
+      cells[column.index] ?? '',
+      field.name === 'birthDate' ? { ...source, rowYear: getCell('birthYear') } : source,
+    );
     const isRequired = field.isRequired || field.name === 'dam';
     const ruleError =
       value != null && !CHOICE_TYPES.includes(field.type) && findValueError(field, value);

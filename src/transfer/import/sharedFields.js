@@ -1,8 +1,8 @@
 import { pickBy } from 'es-toolkit';
-import { hasDeparted } from '../../herd/animals.js';
 import { getField } from '../../herd/records.js';
 import { normalizeTag } from '../../herd/tags.js';
-import { STATUS_LOOKUPS } from './choiceValues.js';
+import { UNKNOWN_PARENT_ID } from './animalIndex.js';
+import { getStatusFields } from './statusFields.js';
 
 /**
  * Returns `unifySpelling(text)`, which gives a breed or pasture the letter case that it first had in
@@ -25,22 +25,10 @@ function getSireFields(draft, { animalIndex }) {
   if (!sire) return {};
   const { bull, warning } = animalIndex.findSire(sire, birthDate);
   if (warning) draft.markCell('sire', warning);
-  return bull ? { sireId: bull.id } : { sireName: sire };
-}
-
-/** A date under a header such as `Date sold` also gives the status. */
-function getStatusFields(draft, { table }) {
-  const { statusDate, birthDate } = draft.values;
-  const headerWords = statusDate ? draft.getColumn('statusDate').header.split(/[^a-z]|date/i) : [];
-  const status =
-    draft.values.status ??
-    headerWords.map(STATUS_LOOKUPS[table]).find(Boolean) ??
-    (table === 'calves' ? 'alive' : 'active');
-  if (status === 'stillborn') return { status, statusDate: birthDate };
-  if (hasDeparted({ status })) return { status, statusDate };
-  if (statusDate)
-    draft.markCell('statusDate', 'is left blank, because the animal is not sold or dead');
-  return { status, statusDate: null, statusReason: null };
+  if (bull) return { sireId: bull.id };
+  if (sire !== UNKNOWN_PARENT_ID) return { sireName: sire };
+  draft.markCell('sire', 'stands for an unknown sire, so it is left blank');
+  return {};
 }
 
 /** Builds a record from the draft's values, its sire and status, and `extraFields`. */

@@ -16,6 +16,9 @@ const UNIT =
   /^[([]?(lbs?\.?|pounds|kgs?|days|date|text|units?|1-5|-|[mdy]+([/.-][mdy]+){2})[)\]]?$/i;
 const TOTAL_LABEL =
   /^((grand |sub-? ?|herd |overall )?(totals?|averages?|avg|mean|sum|count)\b([\W\d]|of|head|cows|bulls|calves|animals|rows|records|weight|average|avg)*|\d+ (head|cows|bulls|calves|animals|rows|records)( total)?)$/i;
+// `Average age`, `Number of cows`, and the `North Total` of a spreadsheet's subtotals.
+const WORDY_TOTAL_LABEL =
+  /^(totals?|averages?|avg|(number|no\.?|#) of)\b.*\b(age|head|cows|heifers|bulls|steers|calves|pairs|open|bred|sold|born|weaned|weight|wt|bw|ww)\b|\s(totals?|averages?|avg)\W*$/i;
 const STATISTIC_LABEL = /^(min(imum)?|max(imum)?|median|std?\.? ?dev|high|low)\W*$/i;
 const TOTAL_FIGURE = /^(-|\$?[\d,. ]+(%|lbs?|kg)?)$/i;
 const GROUP_HEADING =
@@ -82,6 +85,9 @@ function splitHeader(rows) {
 /** A label alone is not enough where it could be an animal's name, such as Count. */
 function isTotalsRow({ cells }) {
   const filledCells = cells.filter(Boolean);
+  const [label, ...figures] = filledCells;
+  if (WORDY_TOTAL_LABEL.test(label) && figures.every((cell) => TOTAL_FIGURE.test(cell)))
+    return true;
   if (!filledCells.some((cell) => TOTAL_LABEL.test(cell))) return false;
   return (
     (TOTAL_LABEL.test(filledCells[0]) && /total|average|avg/i.test(filledCells[0])) ||
