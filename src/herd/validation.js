@@ -3,6 +3,8 @@ import { getField, getRecordType } from './records.js';
 
 const NUMERIC_TYPES = new Set(['integer', 'weight', 'money']);
 const TYPED_NUMBER = /^-?((\d{1,3}(,\d{3})+|\d+)\.?\d*|\.\d+)$/;
+// In some regions the decimal pad has only a comma. Three digits after one are a thousands group.
+const DECIMAL_COMMA_NUMBER = /^-?\d+,\d{1,2}$/;
 // In Unicode mode the surrogate range matches lone surrogates only.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
 
@@ -11,8 +13,9 @@ export function parseFieldInput(field, input) {
   if (typeof input !== 'string') return input ?? null;
   const text = input.replace(UNSTORABLE_CHARACTERS, '').trim();
   if (text === '') return null;
-  const isNumber = NUMERIC_TYPES.has(field.type) && TYPED_NUMBER.test(text);
-  return isNumber ? Number(text.replaceAll(',', '')) : text;
+  if (!NUMERIC_TYPES.has(field.type)) return text;
+  if (DECIMAL_COMMA_NUMBER.test(text)) return Number(text.replace(',', '.'));
+  return TYPED_NUMBER.test(text) ? Number(text.replaceAll(',', '')) : text;
 }
 
 /** Parses the entries of `inputs` that are fields of `table`, and drops the others. */
