@@ -1,9 +1,8 @@
 const APP_IDENTIFIER = 'com.calfside.app';
 const NAVY = '#092955';
 
-const isDevelopment = process.env.APP_VARIANT === 'development';
-
 function checkApiUrl(apiUrl = '') {
+  const isDevelopment = process.env.APP_VARIANT === 'development';
   if (apiUrl.startsWith('https://') || (isDevelopment && apiUrl.startsWith('http://'))) return;
   throw new Error(
     `EXPO_PUBLIC_API_URL must be an https:// address, or http:// with APP_VARIANT=development; got "${apiUrl}"`,
@@ -19,6 +18,8 @@ export default function buildAppConfig() {
     slug: 'calfside',
     platforms: ['ios', 'android'],
     icon: './src/assets/icon.png',
+    // The chute keypad does not fit a phone in landscape. An iPad still rotates.
+    orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     ios: {
       bundleIdentifier: APP_IDENTIFIER,

@@ -25,8 +25,8 @@ function SelectionBar({ filters, selectedIds, onChange }) {
   const areAllSelected = difference(shownIds, selectedIds).length === 0;
   const combineIds = areAllSelected ? difference : union;
   return (
-    <Row style={styles.selectionBar}>
-      <Text variant="strong" aria-live="polite" style={layoutStyles.fill}>
+    <Row aria-live="polite" style={styles.selectionBar}>
+      <Text variant="strong" style={layoutStyles.fill}>
         {formatNumber(selectedIds.length)} selected
       </Text>
       {shownIds.length > 0 ? (

@@ -32,7 +32,9 @@ export function Badge({ label, tone = 'neutral', icon }) {
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
       {icon ? <Icon name={icon} size={14} color={text} /> : null}
-      <Text style={[styles.label, { color: text }]}>{label}</Text>
+      <Text maxFontSizeMultiplier={1.4} style={[styles.label, { color: text }]}>
+        {label}
+      </Text>
     </View>
   );
 }

@@ -2,10 +2,10 @@ import { minBy } from 'es-toolkit';
 import { createContext, useEffect, useMemo, useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { Button } from './Button.js';
+import { ErrorText } from './ErrorText.js';
 import { layoutStyles, Row } from './Layout.js';
 import { Screen } from './Screen.js';
 import { ScrollBody } from './ScrollBody.js';
-import { Text } from './Text.js';
 import { SIZES } from './theme.js';
 
 /** Gives fields the record type that describes them, and the layout tracking of their form. */
@@ -71,11 +71,7 @@ export function FormScreen({
   const layout = useMemo(() => ({ table, ...tracking }), [table, tracking]);
   const footer = (
     <>
-      {formError ? (
-        <Text role="alert" variant="error">
-          {formError}
-        </Text>
-      ) : null}
+      <ErrorText message={formError} />
       <Row>
         {secondaryAction}
         <Button

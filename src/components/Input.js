@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useInputStyles } from './inputStyles.js';
-import { useColors } from './theme.js';
+import { MAX_TEXT_SCALE, useColors } from './theme.js';
 
 /** A white text box. `accessory` is shown inside it, after the text. */
 export function Input({
@@ -20,6 +20,7 @@ export function Input({
     <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid, style]}>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         placeholderTextColor={useColors().mutedText}
         onFocus={() => {
           setIsFocused(true);

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button.js';
+import { KeyboardSafeView } from './KeyboardSafeView.js';
 import { layoutStyles } from './Layout.js';
 import { Logo } from './Logo.js';
 import { SyncChip } from './SyncChip.js';
@@ -39,9 +40,7 @@ export function Page({ footer, floatingAction, children }) {
   const { top, left, right } = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
   return (
-    // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardSafeView
       style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View role="main" style={styles.column}>
@@ -55,7 +54,7 @@ export function Page({ footer, floatingAction, children }) {
           </View>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 

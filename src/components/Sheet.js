@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button.js';
+import { KeyboardSafeView } from './KeyboardSafeView.js';
 import { layoutStyles } from './Layout.js';
 import { Heading } from './Text.js';
 import { CONTENT_COLUMN, createStylesHook, SIZES } from './theme.js';
@@ -31,16 +32,18 @@ export function Sheet({ title, onClose, onShow, isTall, children }) {
       onRequestClose={onClose}
       onShow={onShow}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, isTall && layoutStyles.fill]}>
-          <View style={[layoutStyles.row, styles.header]}>
-            <Heading style={layoutStyles.fill}>{title}</Heading>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+      <TabBarVisibleContext value={false}>
+        <KeyboardSafeView style={[styles.scrim, { paddingTop }]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View onAccessibilityEscape={onClose} style={[styles.sheet, isTall && layoutStyles.fill]}>
+            <View style={[layoutStyles.row, styles.header]}>
+              <Heading style={layoutStyles.fill}>{title}</Heading>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+            {children}
           </View>
-          <TabBarVisibleContext value={false}>{children}</TabBarVisibleContext>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardSafeView>
+      </TabBarVisibleContext>
     </Modal>
   );
 }

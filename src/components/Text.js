@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { createStylesHook } from './theme.js';
+import { createStylesHook, MAX_TEXT_SCALE } from './theme.js';
 
 const useStyles = createStylesHook((colors) => ({
   body: { fontSize: 16, color: colors.text },
@@ -14,7 +14,13 @@ const useStyles = createStylesHook((colors) => ({
 }));
 
 export function Text({ variant = 'body', style, ...props }) {
-  return <NativeText style={[useStyles()[variant], style]} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[useStyles()[variant], style]}
+      {...props}
+    />
+  );
 }
 
 export function Heading(props) {

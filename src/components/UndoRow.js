@@ -12,10 +12,8 @@ const styles = StyleSheet.create({
 /** What was just saved, with an Undo that does not time out as a toast's does. */
 export function UndoRow({ onUndo, children }) {
   return (
-    <Card testID="undo-row" style={[layoutStyles.row, styles.card]}>
-      <Text aria-live="polite" style={styles.message}>
-        {children}
-      </Text>
+    <Card testID="undo-row" aria-live="polite" style={[layoutStyles.row, styles.card]}>
+      <Text style={styles.message}>{children}</Text>
       <Button label="Undo" variant="plain" onPress={onUndo} />
     </Card>
   );

@@ -12,7 +12,8 @@ export const FIELD_KEYBOARDS = {
   tag: TAG_KEYBOARD,
   text: { autoCapitalize: 'words', autoCorrect: false },
   notes: { multiline: true },
-  integer: { inputMode: 'numeric' },
-  weight: { inputMode: 'decimal' },
-  money: { inputMode: 'decimal' },
+  // An iOS number pad has no return key. `enterKeyHint` adds a toolbar button that closes it.
+  integer: { inputMode: 'numeric', enterKeyHint: 'done' },
+  weight: { inputMode: 'decimal', enterKeyHint: 'done' },
+  money: { inputMode: 'decimal', enterKeyHint: 'done' },
 };

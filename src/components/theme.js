@@ -61,6 +61,9 @@ export const SIZES = {
   maxContentWidth: 720,
 };
 
+// WCAG asks for 200%. iOS goes past 350%, where headers and footers would fill the screen.
+export const MAX_TEXT_SCALE = 2;
+
 export const SHADOW = { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.16)' };
 
 /** Centers content and limits its width on a tablet. */

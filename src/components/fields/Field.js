@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { getField } from '../../herd/records.js';
+import { ErrorText } from '../ErrorText.js';
 import { FormLayoutContext } from '../Form.js';
 import { Text } from '../Text.js';
 
@@ -41,11 +42,7 @@ export function Field({ field, hint, children }) {
     >
       <Text variant="strong">{field.label}</Text>
       {children}
-      {field.error ? (
-        <Text role="alert" variant="error">
-          {field.error}
-        </Text>
-      ) : null}
+      <ErrorText message={field.error} />
       {hint && !field.error ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );

@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit';
 import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { Animated, useWindowDimensions, View } from 'react-native';
-import { SIZES } from '../theme.js';
+import { MAX_TEXT_SCALE, SIZES } from '../theme.js';
 import { CELL_PADDING, computeColumnWidths } from './columnWidths.js';
 
 const TableLayoutContext = createContext(null);
@@ -16,7 +16,8 @@ export function useTableLayout() {
  * UI thread, so it stays in view; React Native's own sticky headers work the same way.
  */
 export function TableFrame({ label, columns, rows, totals, style, children }) {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = Math.min(systemFontScale, MAX_TEXT_SCALE);
   const [viewportWidth, setViewportWidth] = useState(
     Math.min(windowWidth, SIZES.maxContentWidth) - 2 * SIZES.gutter,
   );

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Dropdown } from '../../components/Dropdown.js';
+import { ErrorText } from '../../components/ErrorText.js';
 import { Column } from '../../components/Layout.js';
 import { List } from '../../components/List.js';
 import { Screen } from '../../components/Screen.js';
@@ -66,11 +67,7 @@ export function ImportMappingStep({ request, onChange, onContinue }) {
   );
   const footer = (
     <>
-      {mappingError ? (
-        <Text role="alert" variant="error">
-          {mappingError}
-        </Text>
-      ) : null}
+      <ErrorText message={mappingError} />
       <Button
         label="Preview"
         icon="arrow-right"
