@@ -1,5 +1,6 @@
 function buildProject(platform) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/*.jest.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/nativeModules.js'],

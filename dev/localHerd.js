@@ -5,15 +5,12 @@ import { openStore } from '../src/store/store.js';
 import { applyPullReply } from '../src/store/syncReplies.js';
 import { openNodeDatabase } from './nodeSqlite.js';
 
-/**
- * One herd in the app's real store, in memory and with no server. `records`
- * (`[{ id, table, fields }]`) are stored as if pulled. `today` fixes the clock at that day's noon.
- */
-export async function createLocalHerd({ plan = 'premier', settings, records = [], today } = {}) {
-  const userId = createId();
+/** Stores a herd and its `records` (`[{ id, table, fields }]`) as if pulled, and returns its id. */
+export async function storePulledHerd(
+  store,
+  { plan = 'premier', settings, records = [], time = Date.now() },
+) {
   const herdId = createId();
-  const getTime = today ? () => new Date(`${today}T12:00:00`).getTime() : Date.now;
-  const store = await openStore(openNodeDatabase(), { userId, getTime });
   await store.database.runTransaction(async (sql) => {
     await addHerd(sql, {
       ...DEFAULT_HERD_SETTINGS,
@@ -21,13 +18,23 @@ export async function createLocalHerd({ plan = 'premier', settings, records = []
       ...settings,
       id: herdId,
       plan,
-      ownerId: userId,
+      ownerId: store.userId,
     });
-    const time = getTime();
     const pulledRecords = records.map((record) => ({ ...record, stamps: {} }));
     const reply = { records: pulledRecords, since: 0, hasMore: false, serverTime: time };
     await applyPullReply(sql, await getHerdState(sql, herdId), { reply, time });
   });
+  return herdId;
+}
+
+/**
+ * One herd in the app's real store, in memory and with no server. `today` fixes the clock at that
+ * day's noon. The other options are those of `storePulledHerd`.
+ */
+export async function createLocalHerd({ today, ...herd } = {}) {
+  const getTime = today ? () => new Date(`${today}T12:00:00`).getTime() : Date.now;
+  const store = await openStore(openNodeDatabase(), { userId: createId(), getTime });
+  const herdId = await storePulledHerd(store, { ...herd, time: getTime() });
   return {
     store,
     herdId,

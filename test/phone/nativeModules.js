@@ -3,11 +3,20 @@
 
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
 
-jest.mock('expo-sqlite', () => {
-  const { memoize } = require('es-toolkit');
-  const { openNodeDatabase } = require('../../dev/nodeSqlite.js');
-  return { openDatabaseAsync: memoize(async () => openNodeDatabase()) };
-});
+const mockDatabase = require('../../dev/nodeSqlite.js').openNodeDatabase();
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => mockDatabase }));
+
+// Hermes has no Buffer, and libraries that find one take their Node code paths.
+delete globalThis.Buffer;
+
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+]) {
+  require('react-native').NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 jest.mock('expo-secure-store', () => {
   const items = new Map();

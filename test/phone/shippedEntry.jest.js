@@ -1,54 +1,29 @@
-/* global beforeAll, expect, jest, test */
+/* global beforeAll, expect, test */
 import { readFileSync } from 'node:fs';
 import { recordError, setUserId } from '@react-native-firebase/crashlytics';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import axios from 'axios';
 import { registerTaskAsync } from 'expo-background-task';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { defineTask } from 'expo-task-manager';
-import { AppRegistry } from 'react-native';
-import { secureStorage } from '../../src/device/secureStorage.js';
 import { createId } from '../../src/herd/ids.js';
 import { saveCow } from '../../src/store/commands/cows.js';
-import { addHerd } from '../../src/store/herds.js';
 import { listAnimals } from '../../src/store/queries/animals.js';
-import { openStore } from '../../src/store/store.js';
-import { saveCredentials } from '../../src/sync/credentials.js';
+import { loadShippedEntry, prepareSignedInPhone } from './signedInPhone.js';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-const user = { id: createId(), name: 'Owner', email: 'owner@calfside.test' };
-const herdId = createId();
-// The phone has no signal: every request fails before it reaches a socket.
-const sendRequest = jest.fn(() => Promise.reject(new Error('Network Error')));
 let store;
+let herdId;
 let RootComponent;
-
-function buildUnsignedToken(claims) {
-  return `e30.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.`;
-}
-
-/** Leaves the phone as after an earlier sign-in, with cow 101 added but not yet sent. */
-async function prepareSignedInPhone() {
-  const accessToken = buildUnsignedToken({ iat: 0, exp: 3600 });
-  await saveCredentials(secureStorage, { user, accessToken, refreshToken: 'unused' });
-  store = await openStore(await openDatabaseAsync(`calfside-${user.id}.db`), { userId: user.id });
-  await store.database.runTransaction((sql) =>
-    addHerd(sql, { id: herdId, name: 'Willow Creek', plan: 'basic', ownerId: user.id }),
-  );
-  await store.preferences.setValue('openHerdId', herdId);
-  await store.runCommand(herdId, saveCow, { id: createId(), values: { tag: '101' } });
-}
+let sendRequest;
 
 beforeAll(async () => {
-  await prepareSignedInPhone();
-  // Hermes has no Buffer, and libraries that find one take their Node code paths.
-  delete globalThis.Buffer;
-  axios.defaults.adapter = sendRequest;
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../index.js');
-  const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
-  RootComponent = getRootComponent();
+  ({ store, herdId } = await prepareSignedInPhone({
+    plan: 'basic',
+    settings: { name: 'Willow Creek' },
+  }));
+  // This action stays in the outbox.
+  await store.runCommand(herdId, saveCow, { id: createId(), values: { tag: '101' } });
+  ({ RootComponent, sendRequest } = loadShippedEntry());
 });
 
 test('the background task pushes the outbox with no view mounted', async () => {
@@ -62,7 +37,7 @@ test('the background task pushes the outbox with no view mounted', async () => {
 test('crash reports carry the id of the signed-in user', async () => {
   render(<RootComponent />);
   await screen.findByText('Willow Creek');
-  expect(setUserId).toHaveBeenLastCalledWith('crashlytics', user.id);
+  expect(setUserId).toHaveBeenLastCalledWith('crashlytics', store.userId);
 });
 
 test('the shipped entry records a calving with no signal', async () => {
