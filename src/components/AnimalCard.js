@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { getTagLabel } from '../herd/animals.js';
 import { CALF_MARK_LABELS } from '../herd/calvings.js';
 import { formatDay, getToday, getYear } from '../herd/dates.js';
@@ -45,6 +46,21 @@ function AnimalFacts({ animal }) {
   return <Facts facts={{ 'Last calving': lastCalving, Born: birthYear }} />;
 }
 
+// A list renders on every search keystroke, mostly with the animals that it already shows.
+const AnimalSummary = memo(function AnimalSummary({ animal, isSelected, showsKind }) {
+  return (
+    <>
+      <CardTitle title={getTagLabel(animal)} subtitle={getSubtitle(animal, showsKind)}>
+        {animal.isPromoted ? <Badge label="In cows list" tone="info" /> : null}
+        {animal.status === 'alive' ? null : <StatusBadge status={animal.status} />}
+        {isSelected === undefined ? null : <CheckMark isChecked={isSelected} />}
+      </CardTitle>
+      <AnimalFacts animal={animal} />
+      <WithdrawalWarning withdrawalEnd={animal.withdrawalEnd} />
+    </>
+  );
+});
+
 /**
  * A cow, bull or calf in any list. `animal` is a summary from `listAnimals`. A boolean `isSelected`
  * makes it a checkbox, and `showsKind` is for lists that mix cows, bulls and calves.
@@ -54,13 +70,7 @@ export function AnimalCard({ animal, onPress, isSelected, showsKind, children, .
     isSelected === undefined ? {} : { role: 'checkbox', 'aria-checked': isSelected };
   return (
     <Card testID={`${animal.kind}-${animal.tag}`} onPress={onPress} {...selectionProps} {...props}>
-      <CardTitle title={getTagLabel(animal)} subtitle={getSubtitle(animal, showsKind)}>
-        {animal.isPromoted ? <Badge label="In cows list" tone="info" /> : null}
-        {animal.status === 'alive' ? null : <StatusBadge status={animal.status} />}
-        {isSelected === undefined ? null : <CheckMark isChecked={isSelected} />}
-      </CardTitle>
-      <AnimalFacts animal={animal} />
-      <WithdrawalWarning withdrawalEnd={animal.withdrawalEnd} />
+      <AnimalSummary animal={animal} isSelected={isSelected} showsKind={showsKind} />
       {children}
     </Card>
   );

@@ -1,11 +1,17 @@
+import { formatISO } from 'date-fns';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { memoize } from 'es-toolkit';
 
 // A calendar day is a `YYYY-MM-DD` string. Arithmetic runs in UTC, which has no daylight saving.
 const MILLISECONDS_PER_DAY = 86_400_000;
 
+// A herd has a few thousand distinct days, and a report or a rebuild parses each many times.
+const getDayTime = memoize(Date.parse);
+const getUtcDay = memoize((time) => new Date(time).toISOString().slice(0, 10));
+
 export function toLocalDay(date) {
-  return format(date, 'yyyy-MM-dd');
+  return formatISO(date, { representation: 'date' });
 }
 
 export function toLocalDate(day) {
@@ -17,12 +23,12 @@ export function getToday() {
 }
 
 export function addDays(day, dayCount) {
-  return new Date(Date.parse(day) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  return getUtcDay(getDayTime(day) + dayCount * MILLISECONDS_PER_DAY);
 }
 
 /** Returns a negative count when `endDay` is before `startDay`. */
 export function countDaysBetween(startDay, endDay) {
-  return (Date.parse(endDay) - Date.parse(startDay)) / MILLISECONDS_PER_DAY;
+  return (getDayTime(endDay) - getDayTime(startDay)) / MILLISECONDS_PER_DAY;
 }
 
 export function getYear(day) {
@@ -39,10 +45,7 @@ export function getLatestDay(days) {
   return days.filter(Boolean).sort().at(-1) ?? null;
 }
 
-export function formatDay(day) {
-  return format(toLocalDate(day), 'MMM d, yyyy');
-}
+// Lists and tables repeat few days many times, and formatting a day is slow.
+export const formatDay = memoize((day) => format(toLocalDate(day), 'MMM d, yyyy'));
 
-export function formatMonthAndDay(day) {
-  return format(toLocalDate(day), 'MMM d');
-}
+export const formatMonthAndDay = memoize((day) => format(toLocalDate(day), 'MMM d'));

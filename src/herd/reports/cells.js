@@ -10,9 +10,6 @@ import { compareText, getTagSortKey } from '../tags.js';
 // Values that differ only by floating-point error must tie, in any order of summation.
 const SORT_DECIMAL_COUNT = 6;
 
-// A table repeats few days many times, and formatting a day is slow.
-const formatRepeatedDay = memoize(formatDay);
-
 /** The value as files and the API carry it: a number is rounded as it is on screen. */
 export function roundCell(column, value) {
   if (typeof value !== 'number' || column.isExact) return value ?? null;
@@ -29,7 +26,7 @@ export function formatCell(column, value) {
   if (typeof value === 'number') {
     return column.isExact ? formatExactNumber(value) : formatNumber(value, column.decimalCount);
   }
-  return column.type === 'day' ? formatRepeatedDay(value) : value;
+  return column.type === 'day' ? formatDay(value) : value;
 }
 
 /** A column with no entry in `totals` stays blank. */

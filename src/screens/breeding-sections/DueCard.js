@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { WithdrawalWarning } from '../../components/AnimalCard.js';
 import { Badge } from '../../components/Badge.js';
 import { Card, CardTitle, Facts } from '../../components/Card.js';
 
 /** A cow from `listDueCows`. Tapping her starts her calving. */
-export function DueCard({ cow }) {
+export const DueCard = memo(function DueCard({ cow }) {
   const navigation = useNavigation();
   const { label, isOverdue, isVetEstimate, daysLabel, sireLabel } = cow.due;
   return (
@@ -20,4 +21,4 @@ export function DueCard({ cow }) {
       <WithdrawalWarning withdrawalEnd={cow.withdrawalEnd} />
     </Card>
   );
-}
+});

@@ -11,7 +11,7 @@ import { formatDay } from '../../herd/dates.js';
 import { formatNumber } from '../../herd/numbers.js';
 import { getChoiceLabel } from '../../herd/records.js';
 import { formatDelta, formatDollars, formatLotCount } from '../../herd/tank.js';
-import { useHerdQuery } from '../../state/useHerdQuery.js';
+import { usePagedQuery } from '../../state/usePagedQuery.js';
 import { getLotDetail } from '../../store/queries/tank.js';
 import { LastChange } from '../settings-sections/LastChange.js';
 
@@ -66,9 +66,13 @@ function MovementCard({ movement, navigation }) {
   );
 }
 
+function selectMovements(lot) {
+  return lot.movements;
+}
+
 export function LotDetail({ route, navigation }) {
   const { id } = route.params;
-  const query = useHerdQuery(getLotDetail, { id });
+  const query = usePagedQuery(getLotDetail, { id }, selectMovements);
   const lot = query.data;
   return (
     <Screen
@@ -85,7 +89,7 @@ export function LotDetail({ route, navigation }) {
     >
       <List
         query={query}
-        selectItems={({ movements }) => movements}
+        selectItems={selectMovements}
         header={lot ? <LotSummary lot={lot} navigation={navigation} /> : null}
         renderItem={(movement) => <MovementCard movement={movement} navigation={navigation} />}
         ListFooterComponent={<LastChange recordId={id} />}

@@ -22,22 +22,25 @@ export async function getTank(reader, { search, isInStock } = {}) {
   };
 }
 
-/** The lot with its `movements`, newest first, or null when it is deleted. */
-export async function getLotDetail(reader, { id }) {
+/** The lot with up to `limit` `movements`, newest first, or null when it is deleted. */
+export async function getLotDetail(reader, { id, limit }) {
   const { herd } = reader;
   const lot = await getLot(reader, { id });
   if (!lot || lot.deleted) return null;
   const records = await reader.loadChildren([id]);
-  const breedings = await reader.loadRecords(records.map((movement) => movement.breedingId));
-  await reader.loadRecords(breedings.map((breeding) => breeding.cowId));
-  const movements = reconcileCorrections(records).map((movement) => ({
+  const allMovements = reconcileCorrections(records).map((movement) => ({
     ...movement,
     day: toLocalDay(new Date(movement.date)),
-    cowTag: herd.getRecord(herd.getRecord(movement.breedingId)?.cowId)?.tag,
   }));
   // A breeding has no time of day, so the time-ordered ids give the order within a day.
   const getEntryId = (movement) => movement.breedingId ?? movement.id;
-  return { ...lot, movements: orderBy(movements, ['day', getEntryId], ['desc', 'desc']) };
+  const movements = orderBy(allMovements, ['day', getEntryId], ['desc', 'desc']).slice(0, limit);
+  const breedings = await reader.loadRecords(movements.map((movement) => movement.breedingId));
+  await reader.loadRecords(breedings.map((breeding) => breeding.cowId));
+  for (const movement of movements) {
+    movement.cowTag = herd.getRecord(herd.getRecord(movement.breedingId)?.cowId)?.tag;
+  }
+  return { ...lot, movements };
 }
 
 export async function getLotFormValues(reader, { id }) {
