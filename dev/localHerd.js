@@ -24,6 +24,7 @@ export async function storePulledHerd(
     const reply = { records: pulledRecords, since: 0, hasMore: false, serverTime: time };
     await applyPullReply(sql, await getHerdState(sql, herdId), { reply, time });
   });
+  await store.waitForCompleteCache(herdId);
   return herdId;
 }
 

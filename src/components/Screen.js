@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button.js';
+import { HerdProgress } from './HerdProgress.js';
 import { KeyboardSafeView } from './KeyboardSafeView.js';
 import { layoutStyles } from './Layout.js';
 import { Logo } from './Logo.js';
@@ -25,6 +26,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.primary,
   },
   firstScreenHeader: { paddingLeft: SIZES.gutter },
+  progress: { paddingHorizontal: SIZES.gutter, paddingTop: 6 },
   footer: { paddingHorizontal: SIZES.gutter, paddingTop: 8, gap: 8 },
   floating: {
     position: 'absolute',
@@ -90,6 +92,7 @@ export function Screen({ title, action, children, ...pageProps }) {
         <ScreenTitle variant="heading">{title}</ScreenTitle>
         {action}
       </View>
+      <HerdProgress style={styles.progress} />
       {children}
     </Page>
   );

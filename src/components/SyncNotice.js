@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatNumber } from '../herd/numbers.js';
 import { useHerd, useSession } from '../state/useSession.js';
-import { Column } from './Layout.js';
+import { HerdProgress } from './HerdProgress.js';
 import { Notice } from './Notice.js';
-import { ProgressBar } from './ProgressBar.js';
-import { Text } from './Text.js';
 
-/** Shows a long download's progress, or why the herd has stopped syncing. */
+/** Shows why the herd has stopped syncing, or else its progress. */
 export function SyncNotice() {
   const navigation = useNavigation();
   const herd = useHerd();
-  const download = useSession((session) => session.downloads[herd.id]);
   const needsSignIn = useSession((session) => session.connection === 'signInRequired');
 
   if (needsSignIn) {
@@ -27,14 +23,5 @@ export function SyncNotice() {
       </Notice>
     );
   }
-  if (!download) return null;
-  const { receivedCount, totalCount } = download;
-  return (
-    <Column>
-      <Text variant="muted">
-        Getting your records: {formatNumber(receivedCount)} of {formatNumber(totalCount)}
-      </Text>
-      <ProgressBar label="Getting your records" value={receivedCount} total={totalCount} />
-    </Column>
-  );
+  return <HerdProgress />;
 }

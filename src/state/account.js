@@ -13,11 +13,14 @@ export function getDatabaseName(userId) {
 export async function openAccount(
   services,
   credentials,
-  { onSyncStatus, onSyncProgress, onSyncError },
+  { onSyncStatus, onSyncProgress, onError },
 ) {
   const { api, secureStorage } = services;
   const userId = credentials.user.id;
-  const store = await openStore(await services.openDatabase(getDatabaseName(userId)), { userId });
+  const store = await openStore(await services.openDatabase(getDatabaseName(userId)), {
+    userId,
+    onError,
+  });
   const client = createAuthorizedClient({ api, secureStorage, credentials });
   const engine = createSyncEngine({ store, client, onProgress: onSyncProgress });
   const scheduler = createSyncScheduler({
@@ -25,7 +28,7 @@ export async function openAccount(
     client,
     engine,
     onStatus: onSyncStatus,
-    onError: onSyncError,
+    onError,
   });
   store.subscribe((event) => event.hasNewActions && scheduler.requestSync());
   return { store, client, engine, scheduler };

@@ -14,6 +14,7 @@ const SIGNED_OUT_STATE = {
   herdId: null,
   outboxes: {},
   downloads: {},
+  rebuilds: {},
   connection: 'online',
   isSyncing: false,
 };
@@ -35,6 +36,11 @@ export function createSession(services) {
     setState({ downloads: { ...getState().downloads, [herdId]: progress } });
   }
 
+  function setRebuildProgress({ herdId, rebuildProgress }) {
+    if (rebuildProgress === undefined) return;
+    setState({ rebuilds: { ...getState().rebuilds, [herdId]: rebuildProgress } });
+  }
+
   async function enterAccount(credentials) {
     // Work that is in flight at sign-out ends on a closed database, and must not reach the next user.
     const ignoreAfterSignOut =
@@ -45,9 +51,10 @@ export function createSession(services) {
     const account = await openAccount(services, credentials, {
       onSyncStatus: ignoreAfterSignOut(setState),
       onSyncProgress: ignoreAfterSignOut(setDownloadProgress),
-      onSyncError: recordError,
+      onError: recordError,
     });
     const { store } = account;
+    store.subscribe(ignoreAfterSignOut(setRebuildProgress));
     store.subscribe(ignoreAfterSignOut(() => refreshHerds(store).catch(recordError)));
     services.crashReports.setUserId(credentials.user.id);
     services.files.setUserId(credentials.user.id);

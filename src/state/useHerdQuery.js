@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { getToday } from '../herd/dates.js';
@@ -11,6 +11,7 @@ import { useAccount, useHerd } from './useSession.js';
  * `isCurrent` is false while that value belongs to earlier parameters.
  */
 export function useHerdQuery(query, parameters = {}) {
+  const navigation = useNavigation();
   const { store } = useAccount();
   const herdId = useHerd().id;
   const { crashReports } = useServices();
@@ -22,13 +23,16 @@ export function useHerdQuery(query, parameters = {}) {
     const request = { query, key: `${store.getRevision()}:${getToday()}:${parametersJson}` };
     if (latestRequest.current?.query === query && latestRequest.current.key === request.key) return;
     latestRequest.current = request;
-    // A request that was superseded while it waited in the queue is not run.
     const isLatest = () => latestRequest.current === request;
+
+    /** While a request waits in the queue it may be superseded, or its screen may close. */
+    function runIfNeeded(reader) {
+      if (isLatest() && !navigation.isFocused()) latestRequest.current = null;
+      return isLatest() && query(reader, JSON.parse(parametersJson));
+    }
+
     try {
-      const data = await store.runQuery(
-        herdId,
-        (reader) => isLatest() && query(reader, JSON.parse(parametersJson)),
-      );
+      const data = await store.runQuery(herdId, runIfNeeded);
       if (isLatest()) setState({ data, parametersJson });
     } catch (error) {
       if (!isLatest()) return;
@@ -36,7 +40,7 @@ export function useHerdQuery(query, parameters = {}) {
       crashReports.recordError(error);
       setState({ error });
     }
-  }, [store, herdId, query, parametersJson, crashReports]);
+  }, [store, herdId, query, parametersJson, crashReports, navigation]);
 
   useFocusEffect(
     useCallback(() => {

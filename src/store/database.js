@@ -1,5 +1,14 @@
 import { Mutex } from 'async-mutex';
 
+/** Returns the result of `work(sql)`. The caller must hold the database exclusively. */
+export async function runInTransaction(sql, work) {
+  let result;
+  await sql.withTransactionAsync(async () => {
+    result = await work(sql);
+  });
+  return result;
+}
+
 /**
  * Serializes all access to an expo-sqlite connection. Its own `withTransactionAsync` would take in
  * any unrelated query that runs during the transaction.
@@ -14,22 +23,25 @@ export async function createDatabase(connection) {
     PRAGMA cache_size = -65536;
   `);
   const mutex = new Mutex();
+  let accessCount = 0;
 
   function runExclusive(work) {
-    return mutex.runExclusive(() => work(connection));
-  }
-
-  function runTransaction(work) {
-    return runExclusive(async (sql) => {
-      let result;
-      await sql.withTransactionAsync(async () => {
-        result = await work(sql);
-      });
-      return result;
+    return mutex.runExclusive(() => {
+      accessCount += 1;
+      return work(connection);
     });
   }
 
-  return { runExclusive, runTransaction, close: () => runExclusive((sql) => sql.closeAsync()) };
+  function runTransaction(work) {
+    return runExclusive((sql) => runInTransaction(sql, work));
+  }
+
+  return {
+    runExclusive,
+    runTransaction,
+    getAccessCount: () => accessCount,
+    close: () => runExclusive((sql) => sql.closeAsync()),
+  };
 }
 
 /**

@@ -3,10 +3,11 @@ import { ValidationError } from './errors.js';
 import { getHerdState } from './herds.js';
 import { countActions } from './outbox.js';
 
-// "records" goes first, because its triggers write to the cache tables.
+// "records" and "animals" go first, because their triggers write to other tables.
 const HERD_TABLES_QUERY = `
   SELECT tables.name FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
-  WHERE tables.type = 'table' AND columns.name = 'herd_key' ORDER BY tables.name <> 'records'`;
+  WHERE tables.type = 'table' AND columns.name = 'herd_key'
+  ORDER BY tables.name NOT IN ('records', 'animals')`;
 
 /** Erases this phone's copy of a herd. Refuses while the herd has unsent work. */
 export async function eraseHerd(store, herdId) {

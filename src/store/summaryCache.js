@@ -1,13 +1,10 @@
-import { uniq } from 'es-toolkit';
+import { uniq, without } from 'es-toolkit';
 import { getSireKey } from '../herd/animals.js';
 import { getBreedingDisplayStatus, getBreedingSeason } from '../herd/breedings.js';
 import { ANIMAL_KINDS } from '../herd/records.js';
 import { summarizeAnimal } from '../herd/summaries.js';
 import { getTagSortKey, normalizeElectronicId, normalizeTag } from '../herd/tags.js';
-import { insertRows, JSON_LIST, selectJson } from './database.js';
-
-// Small enough that other queries and rendering interleave with a whole-herd refresh.
-const REFRESH_BATCH_SIZE = 250;
+import { insertRows, JSON_LIST } from './database.js';
 
 function toAnimalRow(herdKey, summary) {
   const electronicId = normalizeElectronicId(summary.electronicId);
@@ -75,34 +72,51 @@ function listDueSpanRows(herdKey, summary) {
   }));
 }
 
+/**
+ * Makes `rows` the only rows of `animalIds` in a cache table. An unchanged row is not written, which
+ * spares its indexes. The first of `keyColumns` holds the animal's id.
+ */
+async function replaceRows({ sql, herdKey }, { tableName, keyColumns, animalIds, rows }) {
+  const keys = rows.map((row) => keyColumns.map((column) => row[column]).join(''));
+  await sql.runAsync(
+    `DELETE FROM ${tableName} WHERE herd_key = ? AND ${keyColumns[0]} IN ${JSON_LIST}
+     AND ${keyColumns.join(' || ')} NOT IN ${JSON_LIST}`,
+    [herdKey, JSON.stringify(animalIds), JSON.stringify(keys)],
+  );
+  const columns = without(Object.keys(rows[0] ?? {}), 'herd_key', ...keyColumns);
+  const newValues = columns.map((column) => `excluded.${column}`);
+  await insertRows(
+    sql,
+    tableName,
+    rows,
+    `ON CONFLICT DO UPDATE SET (${columns}) = (${newValues}) WHERE (${columns}) IS NOT (${newValues})`,
+  );
+}
+
 async function writeSummaries(reader, animalIds) {
-  const { sql, herd, herdKey } = reader;
+  const { herd, herdKey } = reader;
   const summaries = animalIds
     .map(herd.getLiveRecord)
     .filter((record) => ANIMAL_KINDS[record?.table])
     .map((animal) => summarizeAnimal(herd, animal));
-
-  async function replaceRows(tableName, idColumn, listRows) {
-    await sql.runAsync(
-      `DELETE FROM ${tableName} WHERE herd_key = ? AND ${idColumn} IN ${JSON_LIST}`,
-      [herdKey, JSON.stringify(animalIds)],
-    );
-    await insertRows(sql, tableName, summaries.flatMap(listRows));
-  }
-
-  await replaceRows('animals', 'id', (summary) => [toAnimalRow(herdKey, summary)]);
-  await replaceRows('breeding_summaries', 'cow_id', ({ id }) => listBreedingRows(reader, id));
-  await replaceRows('due_spans', 'cow_id', (summary) => listDueSpanRows(herdKey, summary));
-}
-
-/** The next batch of animals that the triggers on `records` have marked: adults, newest first. */
-export function listStaleIds(sql, herdKey) {
-  return selectJson(
-    sql,
-    `SELECT json_quote(id) AS json FROM stale_animals WHERE herd_key = ?
-     ORDER BY is_adult DESC, id DESC LIMIT ?`,
-    [herdKey, REFRESH_BATCH_SIZE],
-  );
+  await replaceRows(reader, {
+    tableName: 'animals',
+    keyColumns: ['id'],
+    animalIds,
+    rows: summaries.map((summary) => toAnimalRow(herdKey, summary)),
+  });
+  await replaceRows(reader, {
+    tableName: 'breeding_summaries',
+    keyColumns: ['cow_id', 'id'],
+    animalIds,
+    rows: summaries.flatMap(({ id }) => listBreedingRows(reader, id)),
+  });
+  await replaceRows(reader, {
+    tableName: 'due_spans',
+    keyColumns: ['cow_id', 'current_from'],
+    animalIds,
+    rows: summaries.flatMap((summary) => listDueSpanRows(herdKey, summary)),
+  });
 }
 
 export async function refreshSummaries(reader, staleIds) {

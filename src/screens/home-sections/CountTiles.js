@@ -20,15 +20,16 @@ const styles = StyleSheet.create({
 });
 
 function CountTile({ icon, label, count, onPress }) {
+  const isCounted = count !== undefined;
   return (
     <Card
       testID={`count-${label}`}
-      aria-label={`${label}: ${formatNumber(count)}`}
+      aria-label={isCounted ? `${label}: ${formatNumber(count)}` : `${label}, still counting`}
       onPress={onPress}
       style={styles.tile}
     >
       <Icon name={icon} size={36} />
-      <Text variant="figure">{formatNumber(count)}</Text>
+      <Text variant="figure">{isCounted ? formatNumber(count) : '…'}</Text>
       <Text style={layoutStyles.centeredText}>{label}</Text>
     </Card>
   );

@@ -5,6 +5,7 @@ import { createId } from '../../herd/ids.js';
 import { findFieldErrors, parseRecordInput } from '../../herd/validation.js';
 import { JSON_LIST, selectJson } from '../database.js';
 import { throwIfInvalid } from '../errors.js';
+import { requireCompleteCache } from '../incompleteCache.js';
 import { removePreference, writePreference } from '../preferences.js';
 import { getJobName, getJobPrefix, getPrefixRange, getRosterName, readJob } from './jobStorage.js';
 
@@ -26,7 +27,9 @@ function listRosterConditions(job) {
 }
 
 /** The roster is a snapshot, because working an animal changes what the conditions test. */
-async function writeRoster({ sql, herdKey }, job) {
+async function writeRoster(context, job) {
+  requireCompleteCache(context);
+  const { sql, herdKey } = context;
   const conditions = listRosterConditions(job);
   const animalIds = await selectJson(
     sql,

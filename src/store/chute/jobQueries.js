@@ -3,6 +3,7 @@ import { getMinWeighingAge, JOB_TYPES } from '../../herd/chute/jobs.js';
 import { addDays } from '../../herd/dates.js';
 import { hasFeature } from '../../herd/plans.js';
 import { getSeason } from '../../herd/seasons.js';
+import { requireCompleteCache } from '../incompleteCache.js';
 import { readPreference } from '../preferences.js';
 import { listCalfSeasons, listPastures, selectAnimals } from '../queries/animals.js';
 import { getLot } from '../queries/lots.js';
@@ -85,6 +86,7 @@ function toFormValues(job, { plan }) {
 
 /** The choices and initial values of the form that starts a job or changes the current one. */
 export async function getChuteJobForm(reader, { jobType }) {
+  requireCompleteCache(reader);
   const job = await readJob(reader);
   const isStarted = job?.type === jobType;
   const calfSeasons = await listCalfSeasons(reader);

@@ -8,6 +8,7 @@ import { normalizeTag } from '../../herd/tags.js';
 import { parseRecordInput } from '../../herd/validation.js';
 import { JSON_LIST, selectJson } from '../database.js';
 import { ValidationError } from '../errors.js';
+import { requireCompleteCache } from '../incompleteCache.js';
 import { listPastures } from '../queries/animals.js';
 import { stageHealthEvent } from './healthEvents.js';
 
@@ -18,6 +19,7 @@ import { stageHealthEvent } from './healthEvents.js';
  * for thousands of cows they would be most of the database.
  */
 export async function loadPresentAnimals(context, ids) {
+  requireCompleteCache(context);
   const presentIds = await selectJson(
     context.sql,
     `SELECT json_quote(id) AS json FROM animals WHERE herd_key = ? AND id IN ${JSON_LIST} AND is_present`,

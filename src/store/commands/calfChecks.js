@@ -14,7 +14,7 @@ import {
   WEANING_AGE_RANGE,
   YEARLING_AGE_RANGE,
 } from '../../herd/weights.js';
-import { selectAnimals } from '../queries/animals.js';
+import { selectAnimalsByIdentifier } from '../queries/animals.js';
 
 export function findCalfOfSameCalving(herd, calf) {
   return listBorneCalves(herd, getBirthCowId(calf)).find(
@@ -65,8 +65,9 @@ export function checkCalvingInterval(context, calf) {
 }
 
 export async function checkCalfTag(context, calf) {
-  const similarCalves = await selectAnimals(
+  const similarCalves = await selectAnimalsByIdentifier(
     context,
+    { tables: ['calves'], text: calf.tag },
     "kind = 'calf' AND season = ? AND sort_key = ? AND id <> ?",
     [getSeason(calf.birthDate, context.settings), getTagSortKey(calf.tag), calf.id],
   );

@@ -1,6 +1,7 @@
 import { getSireLabel } from '../../herd/animals.js';
 import { getTagSortKey, normalizeElectronicId, normalizeTag } from '../../herd/tags.js';
 import { JSON_LIST, selectJson } from '../database.js';
+import { findIdsByIdentifier, refreshAnimals } from '../incompleteCache.js';
 
 // Fewer digits would match the tail of unrelated 15-digit ids.
 const MIN_ELECTRONIC_ID_SEARCH_LENGTH = 5;
@@ -83,8 +84,26 @@ export async function countAnimals({ sql, herdKey }, filters) {
   return animalCount;
 }
 
-export function listAnimalsById(reader, { ids }) {
+/** The cached summaries as they are, which agree with the other cache tables. */
+export function selectAnimalsById(reader, ids) {
   return selectAnimals(reader, `id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+}
+
+export async function listAnimalsById(reader, { ids }) {
+  await refreshAnimals(reader, ids);
+  return selectAnimalsById(reader, ids);
+}
+
+/**
+ * As `selectAnimals`, for `clauses` that look up a tag or an electronic id. It misses no animal while
+ * the cache is incomplete. `identifier` is as for `findIdsByIdentifier`.
+ */
+export async function selectAnimalsByIdentifier(reader, identifier, clauses, parameters) {
+  const cachedAnimals = await selectAnimals(reader, clauses, parameters);
+  if (reader.isCacheComplete) return cachedAnimals;
+  const matchingIds = await findIdsByIdentifier(reader, identifier);
+  await refreshAnimals(reader, [...matchingIds, ...cachedAnimals.map(({ id }) => id)]);
+  return selectAnimals(reader, clauses, parameters);
 }
 
 export async function getAnimal(reader, { id }) {
@@ -94,8 +113,9 @@ export async function getAnimal(reader, { id }) {
 
 /** Cows and bulls that are still here and whose tag equals `tag`, ignoring leading zeros. */
 export function listAdultsWithSimilarTag(reader, tag) {
-  return selectAnimals(
+  return selectAnimalsByIdentifier(
     reader,
+    { tables: ['cows', 'bulls'], text: tag },
     "kind IN ('cow', 'bull') AND season IS NULL AND sort_key = ? AND is_present = 1",
     [getTagSortKey(tag)],
   );

@@ -1,6 +1,7 @@
 import { getSireLabel } from '../../herd/animals.js';
 import { compareTags } from '../../herd/tags.js';
 import { selectJson } from '../database.js';
+import { requireCompleteCache } from '../incompleteCache.js';
 import { listBreedingsById } from './breedings.js';
 
 const GROUPS = `records
@@ -12,6 +13,7 @@ const GROUP_BREEDINGS = `records AS breeding CROSS JOIN breeding_summaries AS su
 
 /** The breedings that make up a group's cows. */
 export async function loadGroupBreedings(reader, groupId) {
+  requireCompleteCache(reader);
   const ids = await selectJson(
     reader.sql,
     `SELECT json_quote(breeding.id) AS json FROM ${GROUP_BREEDINGS}

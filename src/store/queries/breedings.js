@@ -4,6 +4,7 @@ import { getProjection } from '../../herd/breedings.js';
 import { isDueFromOtherBreeding } from '../../herd/due.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { JSON_LIST, selectJson } from '../database.js';
+import { refreshAnimals } from '../incompleteCache.js';
 import { buildAnimalFilter, listAnimalsById } from './animals.js';
 
 // Takes one parameter: a status, or null for any.
@@ -27,7 +28,9 @@ export async function listBreedingsById(reader, ids) {
   const cowsById = keyBy(await listAnimalsById(reader, { ids: cowIds }), (cow) => cow.id);
   const statuses = await loadDisplayStatuses(reader, cowIds);
   await reader.loadRecords(breedings.flatMap(({ sireId, calfId }) => [sireId, calfId]));
-  return breedings.map((breeding) => ({
+  // An incomplete cache can list a breeding that has since been deleted.
+  const liveBreedings = breedings.filter(({ id }) => statuses.has(id));
+  return liveBreedings.map((breeding) => ({
     ...breeding,
     ...getProjection(breeding, settings),
     status: statuses.get(breeding.id),
@@ -76,6 +79,7 @@ export async function listHerdBreedings(reader, { search, status = null, limit =
 
 /** Newest first. */
 export async function listCowBreedings(reader, { cowId }) {
+  await refreshAnimals(reader, [cowId]);
   const ids = await selectJson(
     reader.sql,
     `SELECT json_quote(id) AS json FROM breeding_summaries

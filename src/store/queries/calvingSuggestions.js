@@ -84,7 +84,10 @@ export async function getCalvingSuggestions(reader, { damId, recipId, birthDate,
     breeding,
     weighsAtBirth: reference?.recentCalves.some((calf) => calf.birthWeight) ?? false,
     values: {
-      tag: suggestCalfTag({ reference, season, damTag: cow?.tag }, settings),
+      // The next free tag is unknown until every calf is in the cache.
+      tag: reader.isCacheComplete
+        ? suggestCalfTag({ reference, season, damTag: cow?.tag }, settings)
+        : null,
       sireId: breeding?.sireId ?? null,
       sireName: breeding?.sireName ?? null,
       breed: geneticDam?.breed ?? bull?.breed ?? settings.defaultBreed ?? null,

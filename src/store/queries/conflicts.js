@@ -2,6 +2,7 @@ import { sortBy, uniq } from 'es-toolkit';
 import { listCalvings } from '../../herd/calvings.js';
 import { isPossibleDuplicate } from '../../herd/duplicates.js';
 import { selectJson } from '../database.js';
+import { requireCompleteCache } from '../incompleteCache.js';
 import { listAnimalsById, selectAnimals } from './animals.js';
 import { listOverdrawnLots } from './lots.js';
 import { getLastChange } from './recordHistory.js';
@@ -47,6 +48,7 @@ async function listDuplicateCalvings(reader) {
 }
 
 async function findConflicts(reader) {
+  requireCompleteCache(reader);
   return [
     ...(await listDuplicateTags(reader)),
     ...(await listDuplicateCalvings(reader)),

@@ -5,7 +5,7 @@ import { addDays, countDaysBetween } from '../../herd/dates.js';
 import { DUE_SOON_DAYS, HEAT_WATCH_DAYS, MAX_OVERDUE_DAYS, selectDueSpan } from '../../herd/due.js';
 import { describeDueStatus, formatDueSpan } from '../../herd/dueLabels.js';
 import { selectJson } from '../database.js';
-import { buildAnimalFilter, listAnimalsById, selectAnimals } from './animals.js';
+import { buildAnimalFilter, selectAnimals, selectAnimalsById } from './animals.js';
 
 // One row for each cow that is due. Its parameters are the herd's key and today.
 const CURRENT_SPANS = 'due_spans WHERE herd_key = ? AND ? BETWEEN current_from AND current_until';
@@ -18,7 +18,7 @@ async function selectDueCows(reader, clauses, parameters) {
     `SELECT json_quote(cow_id) AS json FROM ${CURRENT_SPANS} ${clauses}`,
     [herdKey, today, ...parameters],
   );
-  const cowsById = keyBy(await listAnimalsById(reader, { ids }), (cow) => cow.id);
+  const cowsById = keyBy(await selectAnimalsById(reader, ids), (cow) => cow.id);
   const spans = ids.map((id) => selectDueSpan(cowsById[id].dueSpans, today));
   await reader.loadRecords(spans.map((span) => span.sireId));
   return spans.map((span, index) => ({

@@ -4,7 +4,9 @@ import { countCowsDueSoon, listDueCows, listHeatWatchCows } from './due.js';
 
 const PREVIEW_COW_COUNT = 5;
 
+/** Empty while the cache is incomplete, when every count could be wrong. */
 export async function getHomeSummary(reader) {
+  if (!reader.isCacheComplete) return {};
   const season = getSeason(reader.today, reader.settings);
   return {
     cowCount: await countAnimals(reader, { kind: 'cow', isPresent: true }),

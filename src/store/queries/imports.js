@@ -6,6 +6,7 @@ import { COW_FIELD_NAMES } from '../../transfer/import/calfCows.js';
 import { parseCell } from '../../transfer/import/cellValues.js';
 import { suggestMapping, suggestTable } from '../../transfer/import/mapping.js';
 import { JSON_LIST, selectJson } from '../database.js';
+import { requireCompleteCache } from '../incompleteCache.js';
 import { readPreference, writePreference } from '../preferences.js';
 
 /** Binds the preference `name` to the transaction of a query or command. */
@@ -61,6 +62,7 @@ async function loadRelatedCalves(reader, adults, { sheet, mapping }) {
 
 /** Loads the part of the herd that `planImport` checks the rows of `request` against. */
 export async function getImportSnapshot(reader, request) {
+  requireCompleteCache(reader);
   const adultIds = await selectJson(
     reader.sql,
     "SELECT json_quote(id) AS json FROM animals WHERE herd_key = ? AND kind IN ('cow', 'bull')",

@@ -6,6 +6,7 @@ import { buildPocketList } from '../../herd/reports/pocketList.js';
 import { buildReport, REPORT_TYPES } from '../../herd/reports/reportTypes.js';
 import { formatSeason, getSeason } from '../../herd/seasons.js';
 import { selectJson } from '../database.js';
+import { requireCompleteCache } from '../incompleteCache.js';
 import { listCalfSeasons } from './animals.js';
 import { loadGroupTotals } from './groupTotals.js';
 import {
@@ -17,6 +18,7 @@ import {
 
 /** See `buildReport`. `season` defaults to the current one; the cow ranking ignores it. */
 export async function getReport(reader, { type, season, sireKey }) {
+  requireCompleteCache(reader);
   const { spansAllSeasons, usesBreedings } = REPORT_TYPES[type];
   const source = spansAllSeasons
     ? await loadRankingSource(reader)
@@ -75,6 +77,7 @@ export async function getReportWithSeasons(reader, { type, season, sireKey }) {
 
 /** Every calf of every season as one table, oldest first, with all of its fields and figures. */
 export async function getCalvingData(reader) {
+  requireCompleteCache(reader);
   const calves = await reader.loadTable('calves');
   await loadParents(reader, calves);
   const seasons = await listCalfSeasons(reader);
@@ -90,6 +93,7 @@ export async function getCalvingData(reader) {
 }
 
 export async function getPocketList(reader) {
+  requireCompleteCache(reader);
   const cows = await listPresentCows(reader);
   await reader.loadRecords(cows.flatMap((cow) => cow.dueSpans).map((span) => span.sireId));
   return buildPocketList({ herd: reader.herd, cows, today: reader.today });

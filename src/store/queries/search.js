@@ -1,13 +1,14 @@
 import { sortBy } from 'es-toolkit';
 import { ANIMAL_KINDS } from '../../herd/records.js';
 import { normalizeElectronicId, normalizeTag } from '../../herd/tags.js';
-import { listAnimals, selectAnimals } from './animals.js';
+import { listAnimals, selectAnimalsByIdentifier } from './animals.js';
 
 /** Animals of any kind whose whole tag or whole electronic id is `text`. */
 export async function listAnimalsByIdentifier(reader, { text }) {
   if (!normalizeTag(text)) return [];
-  return selectAnimals(
+  return selectAnimalsByIdentifier(
     reader,
+    { tables: Object.keys(ANIMAL_KINDS), text },
     `id IN (SELECT id FROM animals WHERE herd_key = ? AND tag_key = ?
             UNION ALL SELECT id FROM animals WHERE herd_key = ? AND electronic_id = ?)`,
     [reader.herdKey, normalizeTag(text), reader.herdKey, normalizeElectronicId(text)],

@@ -1,3 +1,22 @@
+/** A trigger statement that adds the weights of `row` (OLD or NEW) to its group, with `sign`. */
+function buildTotalsStatement(row, sign) {
+  return `
+    INSERT INTO group_totals
+    SELECT ${row}.herd_key, ${row}.group_key,
+      ${sign}(${row}.weaning_weight IS NOT NULL),
+      ${sign}coalesce(${row}.weaning_weight, 0),
+      ${sign}coalesce(${row}.dam_adjusted_weight, 0),
+      ${sign}(${row}.yearling_weight IS NOT NULL),
+      ${sign}coalesce(${row}.yearling_weight, 0)
+    WHERE ${row}.group_key IS NOT NULL
+    ON CONFLICT DO UPDATE SET
+      weaning_count = weaning_count + excluded.weaning_count,
+      weaning_sum = weaning_sum + excluded.weaning_sum,
+      dam_adjusted_sum = dam_adjusted_sum + excluded.dam_adjusted_sum,
+      yearling_count = yearling_count + excluded.yearling_count,
+      yearling_sum = yearling_sum + excluded.yearling_sum;`;
+}
+
 /** These tables cache what src/herd derives from `records`. */
 export const CACHE_TABLES = `
   CREATE TABLE animals (
@@ -38,9 +57,28 @@ export const CACHE_TABLES = `
     ON animals (herd_key, is_possible_duplicate) WHERE is_possible_duplicate = 1;
   CREATE INDEX animals_by_adult_tag
     ON animals (herd_key, is_present, tag_key, kind) WHERE kind <> 'calf' AND is_present = 1;
-  CREATE INDEX animals_by_group
-    ON animals (herd_key, group_key, weaning_weight, dam_adjusted_weight, yearling_weight)
-    WHERE group_key IS NOT NULL;
+
+  -- Running totals of the weights in "animals", so that a ratio reads one row and not a calf crop.
+  CREATE TABLE group_totals (
+    herd_key INTEGER NOT NULL,
+    group_key TEXT NOT NULL,
+    weaning_count INTEGER NOT NULL,
+    weaning_sum REAL NOT NULL,
+    dam_adjusted_sum REAL NOT NULL,
+    yearling_count INTEGER NOT NULL,
+    yearling_sum REAL NOT NULL,
+    PRIMARY KEY (herd_key, group_key)
+  ) WITHOUT ROWID;
+  CREATE TRIGGER animals_inserted AFTER INSERT ON animals BEGIN
+    ${buildTotalsStatement('NEW', '+')}
+  END;
+  CREATE TRIGGER animals_updated AFTER UPDATE ON animals BEGIN
+    ${buildTotalsStatement('OLD', '-')}
+    ${buildTotalsStatement('NEW', '+')}
+  END;
+  CREATE TRIGGER animals_deleted AFTER DELETE ON animals BEGIN
+    ${buildTotalsStatement('OLD', '-')}
+  END;
 
   CREATE TABLE breeding_summaries (
     herd_key INTEGER NOT NULL,

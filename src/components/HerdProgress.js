@@ -1,0 +1,25 @@
+import { formatNumber } from '../herd/numbers.js';
+import { useHerd, useSession } from '../state/useSession.js';
+import { Column } from './Layout.js';
+import { ProgressBar } from './ProgressBar.js';
+import { Text } from './Text.js';
+
+/** Shows the progress of the open herd's download or cache rebuild. Renders nothing otherwise. */
+export function HerdProgress({ style }) {
+  const herdId = useHerd()?.id;
+  const download = useSession((session) => session.downloads[herdId]);
+  const rebuild = useSession((session) => session.rebuilds[herdId]);
+  if (!download && !rebuild) return null;
+  const label = download ? 'Getting your records' : 'Updating your animals';
+  const doneCount = download ? download.receivedCount : rebuild.refreshedCount;
+  const { totalCount } = download ?? rebuild;
+  return (
+    <Column style={style}>
+      <Text variant="muted">
+        {label}: {formatNumber(doneCount)} of {formatNumber(totalCount)}
+      </Text>
+      <ProgressBar label={label} value={doneCount} total={totalCount} />
+      <Text variant="caption">Lists and figures are not final yet. You can keep recording.</Text>
+    </Column>
+  );
+}
