@@ -82,11 +82,15 @@ export function canExplainBirth(breeding, birthDate) {
   );
 }
 
-/** The first calf that the cow has borne since `breeding`, whichever breeding it is linked to. */
+/**
+ * The first calf that the cow has borne since `breeding`, whichever breeding it is linked to. A live
+ * calf within 150 days of the service is from her previous pregnancy, and is ignored.
+ */
 export function findNextCalf(herd, breeding) {
   return listBorneCalves(herd, breeding.cowId).find(
-    ({ birthDate }) =>
-      birthDate > getLastServiceDay(breeding) || canExplainBirth(breeding, birthDate),
+    ({ birthDate, status }) =>
+      countDaysBetween(breeding.date, birthDate) >= MATCHING_GESTATION_DAYS.min ||
+      (status === 'stillborn' && birthDate > getLastServiceDay(breeding)),
   );
 }
 

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { hasDeparted } from './animals.js';
-import { isCalved } from './breedings.js';
+import { getLastServiceDay, isCalved, isChecked, MATCHING_GESTATION_DAYS } from './breedings.js';
 import { listBorneCalves } from './calvings.js';
 import { countDaysBetween } from './dates.js';
 
@@ -10,14 +10,33 @@ const MIN_DAYS_TO_NEXT_PREGNANCY = 45;
 // Orders events that share a day: the highest precedence is the last to apply.
 const PRECEDENCE = { manual: 0, open: 1, pregnant: 2, calving: 3, manualOverride: 4 };
 
+/** An open result then says only that this service failed, whenever it was entered. */
+function isFailedBeforeConception(breeding, breedings) {
+  return (
+    breeding.status === 'open' &&
+    breedings.some(
+      ({ status, date }) => status === 'confirmed' && date > getLastServiceDay(breeding),
+    )
+  );
+}
+
+/** `checkDate` defaults to the day of entry, which for an old breeding is past any pregnancy. */
+function getEffectiveCheckDay(breeding) {
+  const checkDay = breeding.checkDate ?? breeding.date;
+  const lastServiceDay = getLastServiceDay(breeding);
+  return countDaysBetween(lastServiceDay, checkDay) > MATCHING_GESTATION_DAYS.max
+    ? lastServiceDay
+    : checkDay;
+}
+
 function listCheckEvents(herd, cowId) {
-  return herd
-    .listLinked('breedings', 'cowId', cowId)
-    .filter((breeding) => breeding.status === 'confirmed' || breeding.status === 'open')
-    .filter((breeding) => !isCalved(herd, breeding))
+  const breedings = herd.listLinked('breedings', 'cowId', cowId);
+  return breedings
+    .filter((breeding) => isChecked(breeding) && !isCalved(herd, breeding))
+    .filter((breeding) => !isFailedBeforeConception(breeding, breedings))
     .map((breeding) => {
       const status = breeding.status === 'open' ? 'open' : 'pregnant';
-      const date = breeding.checkDate ?? breeding.date;
+      const date = getEffectiveCheckDay(breeding);
       return { id: breeding.id, date, status, precedence: PRECEDENCE[status] };
     });
 }

@@ -33,15 +33,27 @@ function listResultingCalvings(herd, cowId, breedings) {
     .map((calving) => ({ ...calving, breeding: findSourceBreeding(herd, cowId, calving) }));
 }
 
-function buildExposure({ herd, today }, seasonView, breedings) {
+/** Those of one season's `breedings` from which the cow may calve. She can calve twice in a season. */
+function listPossibleBreedings(settings, cow, breedings, lastCalving) {
+  const laterBreedings = lastCalving
+    ? breedings.filter(
+        (breeding) => breeding.date > lastCalving.date && breeding !== lastCalving.breeding,
+      )
+    : breedings;
+  if (laterBreedings.length === 0) return [];
+  // Other seasons' breedings must not affect the outcome, since the phone does not load them.
+  const seasonView = createHerdView(settings, laterBreedings);
+  // A cow's departure does not show that a service failed, so she is treated as present here.
+  return listDueBreedings(seasonView, { ...cow, status: 'active' });
+}
+
+function buildExposure({ herd, today }, breedings) {
   const cow = herd.getRecord(breedings[0].cowId);
   const calvings = listResultingCalvings(herd, cow.id, breedings);
   const calves = calvings
     .filter((calving) => breedings.includes(calving.breeding))
     .flatMap((calving) => calving.calves);
-  // A cow's departure does not show that a service failed, so she is treated as present here.
-  const possibleBreedings =
-    calvings.length > 0 ? [] : listDueBreedings(seasonView, { ...cow, status: 'active' });
+  const possibleBreedings = listPossibleBreedings(herd.settings, cow, breedings, calvings.at(-1));
   const canStillCalve = (breeding) =>
     countDaysBetween(getDueSpan(breeding, herd.settings).lastDay, today) <= MAX_OVERDUE_DAYS;
   return {
@@ -57,10 +69,8 @@ function buildExposure({ herd, today }, seasonView, breedings) {
 
 /** One entry for each cow with a breeding in the source's season, with what came of them. */
 export function listExposures(source) {
-  // Other seasons' breedings must not affect the outcome, since the phone does not load them.
-  const seasonView = createHerdView(source.herd.settings, source.breedings);
   return Object.values(groupBy(source.breedings, (breeding) => breeding.cowId)).map((breedings) =>
-    buildExposure(source, seasonView, sortBy(breedings, ['date', 'id'])),
+    buildExposure(source, sortBy(breedings, ['date', 'id'])),
   );
 }
 
@@ -72,7 +82,8 @@ export function getBreedingOutcome({ calvings, possibleBreedings }, breeding) {
   if (calvings.some((calving) => calving.breeding === breeding)) return 'calved';
   if (breeding.status === 'open') return 'open';
   const conception =
-    calvings[0]?.breeding ?? possibleBreedings.find(({ status }) => status === 'confirmed');
+    calvings.find(({ date }) => date >= breeding.date)?.breeding ??
+    possibleBreedings.find(({ status }) => status === 'confirmed');
   if (conception && conception !== breeding) {
     return conception.date <= breeding.date ? 'alreadyPregnant' : 'failed';
   }

@@ -3,7 +3,7 @@ import { getBreedingStatus } from '../../herd/breedings.js';
 import { getGroupBreedingId } from '../../herd/ids.js';
 import { ValidationError } from '../errors.js';
 import { loadDeletedGroupBreedings, loadGroupBreedings } from '../queries/breedingGroups.js';
-import { closeMatchingBreedings } from './calvingLinks.js';
+import { closeMatchingBreedings, listOutrankedBreedings } from './calvingLinks.js';
 
 // A cow that is put back reuses her deleted row, which may hold an earlier result.
 const UNCHECKED_FIELDS = { status: 'pending', checkDate: null, daysPregnant: null, calfId: null };
@@ -21,7 +21,11 @@ function isPending(herd, breeding) {
 /** Reports a refusal under `cowIds`, since the group's form has none of a breeding's fields. */
 function saveGroupBreeding(context, { id, cowId }, fields) {
   try {
-    context.saveRecord('breedings', id, { ...fields, cowId });
+    const { record, changedFields } = context.saveRecord('breedings', id, { ...fields, cowId });
+    if (Object.keys(changedFields).length === 0) return;
+    for (const outrankedBreeding of listOutrankedBreedings(context.herd, record)) {
+      context.writeFields('breedings', outrankedBreeding.id, { calfId: null });
+    }
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;
     const { tag } = context.herd.getRecord(cowId);

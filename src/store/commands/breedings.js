@@ -5,7 +5,12 @@ import { getStrawMovementId } from '../../herd/ids.js';
 import { getLotBalance, getLotSire, LOT_KINDS_BY_METHOD } from '../../herd/tank.js';
 import { parseRecordInput } from '../../herd/validation.js';
 import { ValidationError } from '../errors.js';
-import { closeMatchingBreedings, unlinkMismatchedBreeding } from './calvingLinks.js';
+import {
+  closeMatchingBreedings,
+  linkBreedingToCalf,
+  listOutrankedBreedings,
+  unlinkMismatchedBreeding,
+} from './calvingLinks.js';
 
 export const NO_STRAWS_MESSAGE = 'No straws left in this lot';
 const SERVICE_FIELD_NAMES = ['cowId', 'method', 'date', 'exposureEnd'];
@@ -113,7 +118,12 @@ export async function saveBreeding(context, { id, values }) {
   if (changedFields.checkDate) validateCheckDate(context, breeding);
   if (hasChanged(['lotId', 'date', 'deleted'])) await updateStrawMovement(context, breeding);
   if (hasChanged(SERVICE_FIELD_NAMES)) unlinkMismatchedBreeding(context, breeding);
-  if (hasChanged([...SERVICE_FIELD_NAMES, 'status'])) {
+  if (hasChanged([...SERVICE_FIELD_NAMES, 'deleted'])) {
+    for (const outrankedBreeding of listOutrankedBreedings(context.herd, breeding)) {
+      await linkBreedingToCalf(context, outrankedBreeding, null);
+    }
+  }
+  if (hasChanged([...SERVICE_FIELD_NAMES, 'deleted', 'status'])) {
     await closeMatchingBreedings(context, breeding.cowId);
   }
   if (previousBreeding && changedFields.cowId) {

@@ -25,6 +25,25 @@ export function unlinkMismatchedBreeding(context, breeding) {
   context.writeFields('breedings', breeding.id, { calfId: null });
 }
 
+/**
+ * The breedings that no longer best explain their calving now that `breeding` is added or redated.
+ * Reopening them makes the match independent of the order of entry. A link with odd dates was made
+ * by "Create calving", and is not listed.
+ */
+export function listOutrankedBreedings(herd, breeding) {
+  return listCalvings(herd, breeding.cowId)
+    .filter(({ date }) => canExplainBirth(breeding, date))
+    .flatMap(({ date, calves }) => {
+      const calfIds = calves.map((calf) => calf.id);
+      const bestMatch = findMatchingBreeding(herd, breeding.cowId, date, calfIds);
+      if (!bestMatch) return [];
+      return calfIds
+        .flatMap((calfId) => herd.listLinked('breedings', 'calfId', calfId))
+        .filter((linked) => linked.id !== bestMatch.id && canExplainBirth(linked, date))
+        .filter((linked) => [linked.id, bestMatch.id].includes(breeding.id));
+    });
+}
+
 /** Closes the best matching breeding for each of a cow's calvings that has closed none. */
 export async function closeMatchingBreedings(context, cowId) {
   const { herd } = context;
