@@ -4,11 +4,16 @@ import { getBreedingStatus, getProjection } from '../../src/herd/breedings.js';
 import { getCowStatus } from '../../src/herd/cowStatus.js';
 import { PLANS } from '../../src/herd/plans.js';
 import { RECORD_TYPES } from '../../src/herd/records.js';
-import { getLotBalance, getLotLabel, getOnHand } from '../../src/herd/tank.js';
+import { getLotBalance, getLotLabel, getOnHand, getReconciledDelta } from '../../src/herd/tank.js';
 import { idSchema } from '../schemas.js';
 
 // Stored only so that the rules can derive a field of the data model.
-const INTERNAL_FIELD_NAMES = ['pregnancyStatus', 'pregnancyStatusDate', 'overriddenEventId'];
+const INTERNAL_FIELD_NAMES = [
+  'pregnancyStatus',
+  'pregnancyStatusDate',
+  'overriddenEventId',
+  'correctionTotal',
+];
 
 const COMMON_SHAPE = {
   id: idSchema,
@@ -64,7 +69,9 @@ const EXTENSIONS = {
       bullLabel: getLotLabel(herd, lot),
     }),
   },
-  tankMovements: {},
+  tankMovements: {
+    deriveFields: (herd, movement) => ({ delta: getReconciledDelta(herd, movement) }),
+  },
 };
 
 function defineRecordView({ shape: addedShape, sourceTables = [], deriveFields }, table) {

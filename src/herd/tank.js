@@ -32,6 +32,13 @@ export function reconcileCorrections(movements) {
   return [...otherMovements, ...reconciledCorrections];
 }
 
+/** The `delta` that a movement contributes to its lot's balance. */
+export function getReconciledDelta(herd, movement) {
+  if (!isCorrection(movement) || movement.deleted) return movement.delta;
+  const movements = herd.listLinked('tankMovements', 'lotId', movement.lotId);
+  return reconcileCorrections(movements).find(({ id }) => id === movement.id).delta;
+}
+
 /** Negative when two offline phones used the same last straw. */
 export function getLotBalance(herd, lotId) {
   return sumDeltas(reconcileCorrections(herd.listLinked('tankMovements', 'lotId', lotId)));

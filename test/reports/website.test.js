@@ -65,6 +65,24 @@ describe('records', () => {
     assert.equal(record.projectedCalving, '2026-02-08');
   });
 
+  test('two offline recounts of a lot are listed as one correction', async () => {
+    const [lot, receipt] = buildStockedLot(10);
+    const recounts = ['2025-02-01T18:00:00.000Z', '2025-02-01T19:00:00.000Z'].map((date) =>
+      buildRecord('tankMovements', {
+        lotId: lot.id,
+        date,
+        reason: 'correction',
+        delta: -2,
+        correctionTotal: -2,
+      }),
+    );
+    const movements = await listRecords([lot, receipt, ...recounts], 'tankMovements');
+    assert.deepEqual(
+      movements.map(({ delta }) => delta),
+      [10, -2, 0],
+    );
+  });
+
   test('a breeding with a calf is calved', async () => {
     const calf = buildCalf(cow, { birthDate: '2026-02-08' });
     const [record] = await listRecords(
