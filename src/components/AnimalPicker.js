@@ -25,7 +25,13 @@ export function AnimalPicker({ title, kind, onSelect, onClose, renderFooter }) {
         query={query}
         isRefreshable={false}
         renderItem={(animal) => <AnimalCard animal={animal} onPress={() => onSelect(animal)} />}
-        empty={<EmptyState icon="magnify" title={`No ${kind} found`} />}
+        empty={
+          <EmptyState
+            icon="magnify"
+            title={`No ${kind} found`}
+            message={search ? 'Check the tag.' : `Type the ${kind}’s tag.`}
+          />
+        }
         ListFooterComponent={renderFooter?.(search.trim())}
       />
     </Sheet>

@@ -4,6 +4,7 @@ import { getAgeInYears, getToday } from '../../herd/dates.js';
 import { formatCount } from '../../herd/numbers.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { getAnimal } from '../../store/queries/animals.js';
+import { AddCowButton } from '../AddCowButton.js';
 import { WithdrawalWarning } from '../AnimalCard.js';
 import { AnimalPicker } from '../AnimalPicker.js';
 import { Field, useField } from './Field.js';
@@ -17,7 +18,8 @@ function describeAnimal({ name, breed, birthDate, isPresent, status }) {
 
 /**
  * The id of an animal of one `kind`. `opensWhenEmpty` saves a tap on a form's first field.
- * `renderFooter(search, closePicker)` adds choices below the picker's list.
+ * A cow that is not in the herd yet can be added from the picker, and
+ * `renderFooter(search, closePicker)` adds further choices below its list.
  */
 export function AnimalField({
   name,
@@ -40,6 +42,17 @@ export function AnimalField({
     field.setValue(id);
   }
 
+  function renderPickerFooter(search) {
+    return (
+      <>
+        {kind === 'cow' && search ? (
+          <AddCowButton tag={search} closePicker={closePicker} onAdded={selectAnimal} />
+        ) : null}
+        {renderFooter?.(search, closePicker)}
+      </>
+    );
+  }
+
   return (
     <Field field={field} hint={hint}>
       <PickerBox
@@ -58,7 +71,7 @@ export function AnimalField({
           kind={kind}
           onSelect={selectAnimal}
           onClose={closePicker}
-          renderFooter={(search) => renderFooter?.(search, closePicker)}
+          renderFooter={renderPickerFooter}
         />
       ) : null}
     </Field>

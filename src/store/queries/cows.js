@@ -8,6 +8,10 @@ export async function findAdultByTag(reader, tag) {
   return adults.find((adult) => normalizeTag(adult.tag) === normalizeTag(tag));
 }
 
+export async function isAdultTagAvailable(reader, { tag }) {
+  return (await findAdultByTag(reader, tag)) === undefined;
+}
+
 export async function findCowByTag(reader, tag) {
   const adult = await findAdultByTag(reader, tag);
   return adult?.kind === 'cow' ? adult : undefined;
