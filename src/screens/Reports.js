@@ -15,7 +15,7 @@ export function Reports({ navigation, route }) {
       title="Reports"
       action={
         <IconButton
-          icon="folder-outline"
+          icon="export-variant"
           label="Exports"
           onPress={() => navigation.navigate('Exports')}
         />

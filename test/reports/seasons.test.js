@@ -76,6 +76,15 @@ describe('herd rates', () => {
 });
 
 describe('a season under way', () => {
+  test('shows no 0% for a calving period that has not started', async () => {
+    const records = buildCalvedCows(['2025-03-01']);
+    const { chart } = await runReport('calving', records, { today: '2025-03-22' });
+    assert.deepEqual(
+      chart.bars.map(({ note }) => note),
+      ['100%', '0%', 'Not yet', 'Not yet'],
+    );
+  });
+
   test('shows no 0% before the first check', async () => {
     assert.deepEqual(await readRates(buildBredCow(1), { today: '2024-07-01' }), {
       Pregnant: ['—', 'None confirmed yet'],

@@ -40,15 +40,19 @@ const PERIOD_COLUMNS = [
   defineNumberColumn('benchmarkPercent', 'Benchmark (%)', { decimalCount: 1 }),
 ];
 
-function listPeriodRows(calvings, dayOne) {
+/** A period that starts after `today` has no percentages. */
+function listPeriodRows(calvings, dayOne, today) {
   const counts = PERIOD_LABELS.map(() => 0);
   for (const { date } of calvings) counts[getPeriodIndex(dayOne, date)] += 1;
+  const currentIndex = dayOne ? getPeriodIndex(dayOne, today) : 0;
+  const computeShare = (count, index) =>
+    index > currentIndex ? null : computePercent(count, calvings.length);
   return PERIOD_LABELS.map((period, index) => ({
     id: period,
     period,
     calvingCount: counts[index],
-    percent: computePercent(counts[index], calvings.length),
-    cumulativePercent: computePercent(sum(counts.slice(0, index + 1)), calvings.length),
+    percent: computeShare(counts[index], index),
+    cumulativePercent: computeShare(sum(counts.slice(0, index + 1)), index),
     benchmarkPercent: BENCHMARKS.calvedByPeriodPercents[index],
   }));
 }
@@ -84,7 +88,7 @@ function listFigures(rows, calvings, isPartial) {
 function buildSections({ source, allRows, rows }) {
   const dayOne = findDayOne(groupBirths(allRows));
   const calvings = groupBirths(rows);
-  const periodRows = listPeriodRows(calvings, dayOne);
+  const periodRows = listPeriodRows(calvings, dayOne, source.today);
   const isPartial = listExposures(source).some((exposure) => exposure.isAwaitingCalf);
   return {
     figures: listFigures(rows, calvings, isPartial),
@@ -94,7 +98,7 @@ function buildSections({ source, allRows, rows }) {
         label: row.period,
         value: row.calvingCount,
         text: formatNumber(row.calvingCount),
-        note: formatPercent(row.percent, 0),
+        note: row.percent === null ? 'Not yet' : formatPercent(row.percent, 0),
       })),
       caption: dayOne && `Day 1 is ${formatDay(dayOne)}. Earlier calves count in the first period.`,
     },

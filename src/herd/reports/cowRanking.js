@@ -156,7 +156,8 @@ function buildCowTable(title, rows) {
 }
 
 function buildSections({ rows }) {
-  const flaggedRows = rows.filter((row) => row.flags);
+  // Every row of the cull list is flagged, so a highlight would only hide the stripes.
+  const flaggedRows = rows.filter((row) => row.flags).map((row) => ({ ...row, tone: null }));
   return {
     figures: listFigures(rows),
     chart: buildChart(rows),

@@ -34,7 +34,7 @@ function buildChart(sireRows, selectedSireKey) {
       label: row.sire,
       value: row.weaningRatio,
       text: formatNumber(row.weaningRatio),
-      note: formatCount(row.weighedCount, 'calf', 'calves'),
+      note: describeWeighedCount(row.weighedCount),
     })),
     caption: `The line is 100, the season’s average.${omission}`,
   };
