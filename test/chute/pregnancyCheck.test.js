@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { countCheckResults } from '../../src/store/chute/jobQueries.js';
+import { findChuteMatches } from '../../src/store/chute/matching.js';
 import { createChuteHerd, isQuestion } from '../support/chuteHerd.js';
 import { buildBreeding, buildCow } from '../support/records.js';
 
@@ -21,6 +23,26 @@ async function startCheck(breedings, values) {
       (await Promise.all(breedings.map(herd.getRecord))).map(({ status }) => status),
   };
 }
+
+test('the card gives the days pregnant that each service would mean', async () => {
+  const herd = await startCheck([insemination, exposure]);
+  const { animal } = await herd.runQuery(findChuteMatches, { text: '101' });
+  assert.deepEqual(
+    animal.breedings.map(({ label, detail }) => [label, detail]),
+    [
+      ['AI May 1', '142 days'],
+      ['Natural May 8', '72–135 days'],
+    ],
+  );
+});
+
+test('the totals count a cow once, by her latest result', async () => {
+  const herd = await startCheck([insemination]);
+  await herd.saveEntry(cow, { result: 'pregnant' });
+  await herd.saveEntry(cow, { result: 'open', isCorrection: true });
+  const { pregnantCount, openCount } = await herd.runQuery(countCheckResults);
+  assert.deepEqual({ pregnantCount, openCount }, { pregnantCount: 0, openCount: 1 });
+});
 
 test('pregnant confirms the only breeding', async () => {
   const herd = await startCheck([insemination]);

@@ -3,6 +3,7 @@ import { getSireLabel } from '../animals.js';
 import { getLastServiceDay, hasExposureWindow } from '../breedings.js';
 import { countDaysBetween, formatMonthAndDay } from '../dates.js';
 import { listCurrentBreedings, listDueBreedings } from '../due.js';
+import { formatCount } from '../numbers.js';
 import { getChoiceLabel, getField } from '../records.js';
 
 const MAX_DAYS_PREGNANT = getField('breedings', 'daysPregnant').max;
@@ -41,9 +42,24 @@ export function findBreedingByConception(breedings, conceptionDay) {
   return nearestFirst.find(isMatchingService) ?? nearestFirst[0];
 }
 
-export function describeBreeding(herd, breeding) {
+function describeDaysSinceService(breeding, checkDate) {
+  const maxDays = countDaysBetween(breeding.date, checkDate);
+  const minDays = Math.max(countDaysBetween(getLastServiceDay(breeding), checkDate), 0);
+  return minDays === maxDays ? formatCount(maxDays, 'day') : `${minDays}–${maxDays} days`;
+}
+
+export function describeService(breeding) {
   const methodLabel = getChoiceLabel('breedings', 'method', breeding.method);
-  return [`${methodLabel} ${formatMonthAndDay(breeding.date)}`, getSireLabel(herd, breeding)]
+  return `${methodLabel} ${formatMonthAndDay(breeding.date)}`;
+}
+
+export function describeBreeding(herd, breeding) {
+  return [describeService(breeding), getSireLabel(herd, breeding)].filter(Boolean).join(', ');
+}
+
+/** How far along `breeding` would make the cow on `checkDate`, and by which sire. */
+export function describePossiblePregnancy(herd, breeding, checkDate) {
+  return [describeDaysSinceService(breeding, checkDate), getSireLabel(herd, breeding)]
     .filter(Boolean)
     .join(', ');
 }

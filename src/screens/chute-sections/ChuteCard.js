@@ -20,7 +20,8 @@ function getSubtitle({ kind, sex, name }) {
 function getFacts(job, { kind, birthDate, damTag, lastCalvingDate, breedings }) {
   if (kind === 'calf') return { Dam: damTag, Born: formatDay(birthDate) };
   if (job.type === 'pregnancyCheck') {
-    return { Bred: breedings.map(({ label }) => label).join('; ') || 'Not recorded' };
+    if (breedings.length === 0) return { Bred: 'Not recorded' };
+    return Object.fromEntries(breedings.map(({ label, detail }) => [label, detail]));
   }
   return {
     Born: birthDate && getYear(birthDate),

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { AnimalCard } from '../../components/AnimalCard.js';
 import { Button, IconButton } from '../../components/Button.js';
-import { Card, CardTitle } from '../../components/Card.js';
+import { Card, CardTitle, Facts } from '../../components/Card.js';
 import { FormLoader } from '../../components/FormLoader.js';
 import { Icon } from '../../components/Icon.js';
 import { layoutStyles } from '../../components/Layout.js';
@@ -17,10 +17,12 @@ import { JOB_TYPES } from '../../herd/chute/jobs.js';
 import { formatCount, formatNumber } from '../../herd/numbers.js';
 import { askUser, confirmWithUser, showToast } from '../../state/dialogs.js';
 import { useButtonCommand } from '../../state/useCommand.js';
+import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { usePagedQuery } from '../../state/usePagedQuery.js';
 import { removeChuteEntry } from '../../store/chute/entryCommands.js';
 import { finishChuteJob } from '../../store/chute/jobCommands.js';
 import {
+  countCheckResults,
   getChuteProgress,
   listChuteEntries,
   listRemainingAnimals,
@@ -28,6 +30,16 @@ import {
 import { openAnimal } from '../animalRoutes.js';
 
 const TITLE = 'Day’s list';
+
+function CheckTotals() {
+  const { data: totals } = useHerdQuery(countCheckResults);
+  if (!totals) return null;
+  return (
+    <Facts
+      facts={{ Pregnant: formatNumber(totals.pregnantCount), Open: formatNumber(totals.openCount) }}
+    />
+  );
+}
 
 function EntryList({ job, navigation }) {
   const runCommand = useButtonCommand();
@@ -51,6 +63,7 @@ function EntryList({ job, navigation }) {
     <List
       query={usePagedQuery(listChuteEntries)}
       isRefreshable={false}
+      header={job.type === 'pregnancyCheck' ? <CheckTotals /> : null}
       renderItem={(entry) => (
         <Card testID={`entry-${entry.tag}`} onPress={() => editEntry(entry)}>
           <CardTitle title={entry.tag} subtitle={entry.description}>

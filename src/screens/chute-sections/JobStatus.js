@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.js';
 import { Card, Facts } from '../../components/Card.js';
 import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
@@ -41,6 +43,7 @@ export function LastEntry({ entry }) {
 
 /** Shown between animals: warnings about the last entry, and what the day shares. */
 export function JobNotes({ progress: { job, lot, lastEntry } }) {
+  const navigation = useNavigation();
   const { date, pasture, service, treatment } = job;
   return (
     <>
@@ -56,6 +59,11 @@ export function JobNotes({ progress: { job, lot, lastEntry } }) {
           Date: formatDay(date),
           Pasture: pasture,
         }}
+      />
+      <Button
+        label="Review or finish the job"
+        variant="plain"
+        onPress={() => navigation.navigate('ChuteList')}
       />
     </>
   );

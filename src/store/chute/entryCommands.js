@@ -72,6 +72,7 @@ export async function saveChuteEntry(context, { animalId, isCorrection, ...input
     tag,
     date,
     description,
+    result: input.result,
     recordId,
     // Shown with the entry, because a toast would cover the next animal's tag.
     warnings: context.warnings.splice(0),

@@ -11,6 +11,7 @@ import {
   countEntries,
   getEntryName,
   getInputName,
+  getPrefixRange,
   getRosterName,
   readEntries,
   readJob,
@@ -51,6 +52,18 @@ export async function getChuteProgress(reader) {
 export async function listChuteEntries(reader, { limit = -1 } = {}) {
   const job = await readJob(reader);
   return job ? readEntries(reader, job, limit) : [];
+}
+
+/** The pregnancy check's running totals, as `{ pregnantCount, openCount }`. */
+export async function countCheckResults(reader) {
+  const job = await readJob(reader);
+  if (!job) return null;
+  return reader.sql.getFirstAsync(
+    `SELECT count(*) FILTER (WHERE value ->> 'result' = 'pregnant') AS pregnantCount,
+       count(*) FILTER (WHERE value ->> 'result' = 'open') AS openCount
+     FROM preferences WHERE name BETWEEN ? AND ?`,
+    getPrefixRange(getEntryName(job, '')),
+  );
 }
 
 /** The animals that the job expects and that have not come through, in tag order. */

@@ -1,6 +1,10 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { getJobKinds, JOB_TYPES } from '../../herd/chute/jobs.js';
-import { describeBreeding, listConfirmableBreedings } from '../../herd/chute/pregnancyChecks.js';
+import {
+  describePossiblePregnancy,
+  describeService,
+  listConfirmableBreedings,
+} from '../../herd/chute/pregnancyChecks.js';
 import { compareTags, getTagSortKey, normalizeTag } from '../../herd/tags.js';
 import { JSON_LIST } from '../database.js';
 import { listAnimalsById, selectAnimals } from '../queries/animals.js';
@@ -61,7 +65,8 @@ async function listBreedingChoices(reader, job, cowId) {
   return breedings.map((breeding) => ({
     id: breeding.id,
     method: breeding.method,
-    label: describeBreeding(reader.herd, breeding),
+    label: describeService(breeding),
+    detail: describePossiblePregnancy(reader.herd, breeding, job.date),
   }));
 }
 
