@@ -1,7 +1,7 @@
 import { formatDay } from '../../src/herd/dates.js';
 import { getPastDay, openCowDetail } from '../support/animalScreens.js';
 import { expect, test } from '../support/browserTest.js';
-import { buildCalf, buildCow } from '../support/records.js';
+import { buildBreeding, buildCalf, buildCow } from '../support/records.js';
 import { buildCalfCrop } from '../support/weanedCalves.js';
 
 async function addCow(phone, tag) {
@@ -24,6 +24,24 @@ test('check 2: a second cow with tag 101 is refused with a duplicate-tag message
   await phone.tapButton('Back');
   await phone.tapButton('Discard');
   await expect(phone.getByTestId('cow-101')).toHaveCount(1);
+});
+
+test('a bred cow’s card says when she is due', async ({ openHerd }) => {
+  const cow = buildCow('101');
+  const phone = await openHerd({ records: [cow, buildBreeding(cow, { date: getPastDay(280) })] });
+  await openCowDetail(phone, '101');
+  await expect(phone.getByTestId('cow-card')).toContainText(/Due: .* \(in 3 days\)/);
+});
+
+test('a cow is culled from her page', async ({ openHerd }) => {
+  const phone = await openHerd({ records: [buildCow('101')] });
+  await openCowDetail(phone, '101');
+  await phone.tapButton('Sold, culled or died');
+  await phone.selectChoice('Status', 'Culled');
+  await phone.fillField('Reason', 'Bad udder');
+  await phone.expectAccessible();
+  await phone.tapButton('Save');
+  await expect(phone.getByTestId('cow-card')).toContainText(/Culled.*Reason: Bad udder/);
 });
 
 test('"Save and add another" opens an empty Cow form', async ({ openHerd }) => {

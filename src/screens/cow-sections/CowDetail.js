@@ -23,12 +23,18 @@ const styles = StyleSheet.create({
   action: { flexGrow: 1, gap: 2, paddingHorizontal: 8 },
 });
 
+function DueFact({ due: { isVetEstimate, daysLabel, label } }) {
+  const factLabel = isVetEstimate ? 'Due, by the vet' : 'Due';
+  return <Facts facts={{ [factLabel]: `${daysLabel} (${label.toLowerCase()})` }} />;
+}
+
 function CowCard({ cow }) {
   return (
     <Card testID="cow-card">
       <CardTitle title={cow.tag} subtitle={cow.name}>
         <StatusBadge status={cow.status} />
       </CardTitle>
+      {cow.due ? <DueFact due={cow.due} /> : null}
       <Facts
         facts={{
           Breed: cow.breed,
@@ -112,6 +118,13 @@ export function CowDetail({ route, navigation }) {
             <CowCard cow={cow} />
             <CowActions cowId={id} navigation={navigation} />
             <Productivity cow={cow} productivity={productivity} calfRows={calfRows} />
+            {cow.isPresent ? (
+              <Button
+                label="Sold, culled or died"
+                variant="outline"
+                onPress={() => navigation.navigate('CowDepartureForm', { id, tag: cow.tag })}
+              />
+            ) : null}
             <CalfSection title="Her embryo calves" calves={donatedCalves} navigation={navigation} />
             <CalfSection
               title="Calves she fostered"

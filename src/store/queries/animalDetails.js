@@ -12,6 +12,7 @@ import { formatSeason, getSeason } from '../../herd/seasons.js';
 import { computeAdjustedWeights } from '../../herd/weights.js';
 import { getAnimal, listAnimalsById } from './animals.js';
 import { findAdultByTag } from './cows.js';
+import { getDueStatus } from './due.js';
 import { loadGroupTotals } from './groupTotals.js';
 
 async function listSummariesNewestFirst(reader, calves) {
@@ -47,7 +48,7 @@ export async function getCowDetail(reader, { id }) {
   const groupKeys = calves.map((calf) => computeAdjustedWeights(herd, calf).groupKey);
   const groupTotals = await loadGroupTotals(reader, groupKeys);
   return {
-    cow: { ...cow, ...summary },
+    cow: { ...cow, ...summary, due: await getDueStatus(reader, { cowId: id }) },
     productivity: computeCowProductivity(listCountedWeanings(herd, id), groupTotals),
     calfRows: calves.map((calf) => toProductivityRow(herd, calf, groupTotals)),
     donatedCalves: await listSummariesNewestFirst(reader, listDonatedCalves(herd, id)),

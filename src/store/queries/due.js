@@ -55,6 +55,20 @@ export async function countCowsDueSoon({ sql, herdKey, today }) {
   return cowCount;
 }
 
+/** The `due` of a cow in `listDueCows`, or null for a cow that is not listed. */
+export async function getDueStatus(reader, { cowId }) {
+  const [cow] = await selectDueCows(reader, 'AND cow_id = ?', [cowId]);
+  return cow?.due ?? null;
+}
+
+export async function getDueListCounts(reader) {
+  const { cowCount } = await reader.sql.getFirstAsync(
+    `SELECT count(*) AS cowCount FROM ${CURRENT_SPANS}`,
+    [reader.herdKey, reader.today],
+  );
+  return { cowCount, dueSoonCount: await countCowsDueSoon(reader) };
+}
+
 /** Cows whose span includes `day`. Those projected for that day come first. */
 export function listCowsDueOn(reader, { day, limit = -1 }) {
   return selectDueCows(
