@@ -7,7 +7,7 @@ import { Touchable } from './Touchable.js';
 
 const useStyles = createStylesHook((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 10 },
+  segment: { flexGrow: 1, justifyContent: 'center', gap: 4, paddingHorizontal: 4 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));
 

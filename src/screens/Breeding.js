@@ -19,15 +19,17 @@ const STATUS_OPTIONS = [
   })),
 ];
 
-function NoBreedings({ isFiltered }) {
+function NoBreedings({ isFiltered, addButton }) {
   return isFiltered ? (
-    <EmptyState icon="magnify" title="No breedings found" message="Try another tag or filter." />
+    <EmptyState icon="magnify" title="No breedings match" message="Try another tag or filter." />
   ) : (
     <EmptyState
       icon="calendar-heart"
       title="No breedings yet"
       message="Add a natural, AI or embryo breeding to get her calving date."
-    />
+    >
+      {addButton}
+    </EmptyState>
   );
 }
 
@@ -35,33 +37,33 @@ export function Breeding({ navigation }) {
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState(null);
   const query = usePagedQuery(listHerdBreedings, { search, status });
+  const hasNoBreedings = !search && !status && query.isCurrent && query.data?.length === 0;
+  const addButton = (
+    <Button label="Add breeding" icon="plus" onPress={() => navigation.navigate('BreedingForm')} />
+  );
   return (
     <TabScreen
       title="Breeding"
-      floatingAction={
-        <Button
-          label="Add breeding"
-          icon="plus"
-          onPress={() => navigation.navigate('BreedingForm')}
-        />
-      }
+      floatingAction={query.isLoading || hasNoBreedings ? null : addButton}
     >
-      <FilterBar>
-        <SearchInput value={search} onChangeText={setSearch} />
-        <Dropdown
-          isFilter
-          label="Show"
-          options={STATUS_OPTIONS}
-          value={status}
-          onChange={setStatus}
-        />
-      </FilterBar>
+      {hasNoBreedings ? null : (
+        <FilterBar>
+          <SearchInput value={search} onChangeText={setSearch} />
+          <Dropdown
+            isFilter
+            label="Show"
+            options={STATUS_OPTIONS}
+            value={status}
+            onChange={setStatus}
+          />
+        </FilterBar>
+      )}
       <List
         hasFloatingAction
         query={query}
         header={search ? null : <BreedingShortcuts />}
         renderItem={(breeding) => <BreedingCard showsCow breeding={breeding} />}
-        empty={<NoBreedings isFiltered={Boolean(search || status)} />}
+        empty={<NoBreedings isFiltered={!hasNoBreedings} addButton={addButton} />}
       />
     </TabScreen>
   );

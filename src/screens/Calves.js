@@ -18,10 +18,12 @@ import { openAnimal } from './animalRoutes.js';
 import { CalfFilters, DEFAULT_SELECTION, toCalfFilters } from './calf-sections/CalfFilters.js';
 import { ListSummary } from './cow-sections/ListControls.js';
 
-export function Calves({ navigation }) {
+/** The route parameter `selection` is `{ view, season, pasture, breed }`. */
+export function Calves({ route, navigation }) {
   const herd = useHerd();
   const [search, setSearch] = useState('');
-  const [selection, setSelection] = useState(DEFAULT_SELECTION);
+  const selection = route.params?.selection ?? DEFAULT_SELECTION;
+  const setSelection = (nextSelection) => navigation.setParams({ selection: nextSelection });
   const { readyFor, ...filters } = toCalfFilters(selection);
   // Queries resolve in order: the header is in place before a card can be tapped.
   const { data: choices } = useHerdQuery(getCalfFilterChoices, { season: selection.season });

@@ -15,6 +15,7 @@ import { useHasFeature } from '../state/useSession.js';
 import { listAnimals } from '../store/queries/animals.js';
 import { getCowListOverview } from '../store/queries/cows.js';
 import { openAnimal } from './animalRoutes.js';
+import { useBullListFeature } from './bull-sections/useBullListFeature.js';
 import { FilterRow, ListSummary, NameFilter } from './cow-sections/ListControls.js';
 
 const STATUS_FILTERS = [
@@ -36,6 +37,7 @@ export function Cows({ route, navigation }) {
   // Queries resolve in order: the header is in place before a card can be tapped.
   const { data: overview } = useHerdQuery(getCowListOverview, { search, ...filters });
   const query = usePagedQuery(listAnimals, { kind: 'cow', search, ...filters });
+  const bullListFeature = useBullListFeature();
   const hasCows = overview?.hasCows ?? true;
   const isFiltered = statusFilter !== 'all' || Boolean(pasture);
 
@@ -61,7 +63,7 @@ export function Cows({ route, navigation }) {
           label="Bulls"
           icon="gender-male"
           variant="outline"
-          feature="bulls"
+          feature={bullListFeature}
           onPress={() => navigation.navigate('Bulls')}
           style={layoutStyles.grow}
         />

@@ -11,10 +11,15 @@ import { GettingStarted } from './home-sections/GettingStarted.js';
 import { WatchLists } from './home-sections/WatchLists.js';
 import { AttentionNotice } from './settings-sections/AttentionNotice.js';
 
-function MainActions({ navigation }) {
+function MainActions({ hasCows, navigation }) {
   return (
     <>
-      <Button label="Add calving" icon="plus" onPress={() => navigation.navigate('CalvingForm')} />
+      <Button
+        label="Add calving"
+        icon="plus"
+        variant={hasCows ? 'primary' : 'outline'}
+        onPress={() => navigation.navigate('CalvingForm')}
+      />
       <Row wraps>
         <Button
           label="Work cattle"
@@ -48,9 +53,9 @@ export function Home({ navigation }) {
         {(summary) => (
           <ScrollBody isRefreshable>
             <AttentionNotice />
-            <CountTiles summary={summary} />
             {summary.cowCount === 0 ? <GettingStarted /> : null}
-            <MainActions navigation={navigation} />
+            <CountTiles summary={summary} />
+            <MainActions hasCows={summary.cowCount > 0} navigation={navigation} />
             {summary.cowCount > 0 ? <WatchLists summary={summary} /> : null}
           </ScrollBody>
         )}

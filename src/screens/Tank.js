@@ -37,15 +37,17 @@ function TankTotals({ tank }) {
   );
 }
 
-function NoLots({ isFiltered }) {
+function NoLots({ isFiltered, addButton }) {
   return isFiltered ? (
-    <EmptyState icon="magnify" title="No lots found" message="Try another bull or filter." />
+    <EmptyState icon="magnify" title="No lots match" message="Try another bull or filter." />
   ) : (
     <EmptyState
       icon="snowflake"
       title="No lots yet"
       message="Add the semen and embryos in your tank. Each breeding then takes its straw."
-    />
+    >
+      {addButton}
+    </EmptyState>
   );
 }
 
@@ -54,29 +56,30 @@ export function Tank({ navigation }) {
   const [isInStock, setIsInStock] = useState(false);
   const query = useHerdQuery(getTank, { search, isInStock });
   const hasLots = query.data?.lotCount > 0;
+  const hasNoLots = query.data?.lotCount === 0;
+  const addButton = (
+    <Button label="Add lot" icon="plus" onPress={() => navigation.navigate('LotForm')} />
+  );
   return (
-    <TabScreen
-      title="Semen Tank"
-      floatingAction={
-        <Button label="Add lot" icon="plus" onPress={() => navigation.navigate('LotForm')} />
-      }
-    >
-      <FilterBar>
-        <SearchInput
-          label="Search by bull"
-          keyboardType="default"
-          autoCapitalize="words"
-          value={search}
-          onChangeText={setSearch}
-        />
-        <Dropdown
-          isFilter
-          label="Show"
-          options={STOCK_OPTIONS}
-          value={isInStock}
-          onChange={setIsInStock}
-        />
-      </FilterBar>
+    <TabScreen title="Semen Tank" floatingAction={hasLots ? addButton : null}>
+      {hasNoLots ? null : (
+        <FilterBar>
+          <SearchInput
+            label="Search by bull"
+            keyboardType="default"
+            autoCapitalize="words"
+            value={search}
+            onChangeText={setSearch}
+          />
+          <Dropdown
+            isFilter
+            label="Show"
+            options={STOCK_OPTIONS}
+            value={isInStock}
+            onChange={setIsInStock}
+          />
+        </FilterBar>
+      )}
       <List
         hasFloatingAction
         query={query}
@@ -88,7 +91,7 @@ export function Tank({ navigation }) {
             <LotCard lot={lot} onPress={() => navigation.push('LotDetail', { id: lot.id })} />
           </Column>
         )}
-        empty={<NoLots isFiltered={hasLots} />}
+        empty={<NoLots isFiltered={hasLots} addButton={addButton} />}
       />
     </TabScreen>
   );

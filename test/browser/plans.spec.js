@@ -26,13 +26,14 @@ test('check 8: Bulls is locked on Basic, and opens after an upgrade to Plus', as
   openHerd,
 }) => {
   const phone = await openHerd({ plan: 'basic' });
-  await openSettingsLink(phone, 'Bulls');
+  await openSettingsLink(phone, 'Bulls, locked, needs Plus');
   await expect(phone.getByRole('heading', 'Locked on this plan')).toBeVisible();
   await expect(phone.getButton('Add bull')).toBeHidden();
 
   await phone.tapButton('See plans');
   await upgradePlan(phone, 'Plus');
   await phone.tapButton('Back');
+  await phone.tapButton('Bulls');
   await expect(phone.getByRole('heading', 'No bulls yet')).toBeVisible();
   await addBull(phone, 'B4');
 });

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { sortBy } from 'es-toolkit';
 import { useEffect } from 'react';
 import { Button } from '../../components/Button.js';
+import { Column, layoutStyles, Row } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
 import { ScrollBody } from '../../components/ScrollBody.js';
 import { LoadingState } from '../../components/States.js';
-import { Heading, Text } from '../../components/Text.js';
+import { Text } from '../../components/Text.js';
+import { createStylesHook, SIZES } from '../../components/theme.js';
 import { useServerData } from '../../state/useServerData.js';
 import { useAccount, useSession } from '../../state/useSession.js';
 import { OpenHerdCopyButton } from '../transfer-sections/OpenHerdCopyButton.js';
@@ -16,23 +18,30 @@ import { ServerErrorNotice } from './ServerErrorNotice.js';
 import { SignOutButton } from './SignOutButton.js';
 import { Welcome } from './Welcome.js';
 
+const useStyles = createStylesHook((colors) => ({
+  account: { paddingTop: SIZES.gutter, borderTopWidth: 1, borderColor: colors.panel },
+  accountActions: { justifyContent: 'center' },
+}));
+
 function AccountSection() {
+  const styles = useStyles();
   const navigation = useNavigation();
   const email = useSession((session) => session.user?.email);
   return (
-    <>
-      <Heading>Your account</Heading>
-      <Text variant="muted">
+    <Column style={styles.account}>
+      <Text variant="caption" style={layoutStyles.centeredText}>
         Signed in as {email}. To help with someone else’s herd, ask its owner to invite this
         address.
       </Text>
-      <SignOutButton />
-      <Button
-        label="Delete account"
-        variant="plainDanger"
-        onPress={() => navigation.navigate('DeleteAccount')}
-      />
-    </>
+      <Row wraps style={styles.accountActions}>
+        <SignOutButton variant="plain" />
+        <Button
+          label="Delete account"
+          variant="plainDanger"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Row>
+    </Column>
   );
 }
 

@@ -9,7 +9,7 @@ function describeSignOut(unsentCount, email) {
   return `${describeUnsentCount(unsentCount)} yet. Unsent work stays on this phone, and is sent when you next sign in here as ${email}. You will need a signal to do that.`;
 }
 
-export function SignOutButton() {
+export function SignOutButton({ variant = 'outline' }) {
   const email = useSession((session) => session.user?.email);
   const unsentCount = useUnsentCount();
   const { signOut } = useSessionActions();
@@ -25,5 +25,5 @@ export function SignOutButton() {
     if (isConfirmed) await signOut();
   });
 
-  return <Button label="Sign out" icon="logout" variant="outline" onPress={runAction} />;
+  return <Button label="Sign out" icon="logout" variant={variant} onPress={runAction} />;
 }

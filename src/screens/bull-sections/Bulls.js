@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { AnimalCard } from '../../components/AnimalCard.js';
-import { Button, IconButton } from '../../components/Button.js';
+import { Button } from '../../components/Button.js';
 import { Dropdown } from '../../components/Dropdown.js';
 import { List } from '../../components/List.js';
 import { Notice } from '../../components/Notice.js';
@@ -16,6 +16,7 @@ import { useHasFeature } from '../../state/useSession.js';
 import { countAnimals, listAnimals } from '../../store/queries/animals.js';
 import { listTypedSires } from '../../store/queries/bulls.js';
 import { openAnimal } from '../animalRoutes.js';
+import { ListSummary } from '../cow-sections/ListControls.js';
 
 const PRESENCE_OPTIONS = [
   { value: true, label: 'In herd' },
@@ -44,8 +45,21 @@ function ReadOnlyNotice({ navigation }) {
 function BullList({ navigation, isLocked }) {
   const [search, setSearch] = useState('');
   const [isPresent, setIsPresent] = useState(true);
+  const { data: matchCount } = useHerdQuery(countAnimals, { kind: 'bull', search, isPresent });
   const query = usePagedQuery(listAnimals, { kind: 'bull', search, isPresent });
   const ListNotice = isLocked ? ReadOnlyNotice : TypedSiresNotice;
+  const header = (
+    <>
+      <ListNotice navigation={navigation} />
+      {matchCount > 0 ? (
+        <ListSummary
+          summary={formatCount(matchCount, 'bull')}
+          kind="bull"
+          filters={isLocked ? null : { isPresent }}
+        />
+      ) : null}
+    </>
+  );
   return (
     <>
       <FilterBar>
@@ -61,12 +75,12 @@ function BullList({ navigation, isLocked }) {
       <List
         hasFloatingAction
         query={query}
-        header={<ListNotice navigation={navigation} />}
+        header={header}
         renderItem={(bull) => (
           <AnimalCard animal={bull} onPress={() => openAnimal(navigation, bull)} />
         )}
         empty={
-          <EmptyState icon="magnify" title="No bull found" message="Try another tag or filter." />
+          <EmptyState icon="magnify" title="No bulls match" message="Try another tag or filter." />
         }
       />
     </>
@@ -87,15 +101,17 @@ function LockedBulls({ navigation }) {
   );
 }
 
-function NoBulls({ navigation }) {
+function NoBulls({ navigation, addButton }) {
   return (
-    <ScrollBody isRefreshable hasFloatingAction>
+    <ScrollBody isRefreshable>
       <TypedSiresNotice navigation={navigation} />
       <EmptyState
         icon="gender-male"
         title="No bulls yet"
         message="Add your herd bulls and AI sires, then choose them on breedings and calvings."
-      />
+      >
+        {addButton}
+      </EmptyState>
     </ScrollBody>
   );
 }
@@ -104,28 +120,17 @@ export function Bulls({ navigation }) {
   const isLocked = !useHasFeature('bulls');
   const countQuery = useHerdQuery(countAnimals, { kind: 'bull' });
   const EmptyContent = isLocked ? LockedBulls : NoBulls;
-  const selectButton = (
-    <IconButton
-      icon="checkbox-multiple-marked-outline"
-      label="Select"
-      onPress={() => navigation.push('SelectAnimals', { kind: 'bull' })}
-    />
-  );
   const addButton = (
     <Button label="Add bull" icon="plus" onPress={() => navigation.navigate('BullForm')} />
   );
   return (
-    <Screen
-      title="Bulls"
-      action={!isLocked && countQuery.data > 0 ? selectButton : null}
-      floatingAction={isLocked ? null : addButton}
-    >
+    <Screen title="Bulls" floatingAction={!isLocked && countQuery.data > 0 ? addButton : null}>
       <QueryContent query={countQuery}>
         {(bullCount) =>
           bullCount > 0 ? (
             <BullList navigation={navigation} isLocked={isLocked} />
           ) : (
-            <EmptyContent navigation={navigation} />
+            <EmptyContent navigation={navigation} addButton={addButton} />
           )
         }
       </QueryContent>

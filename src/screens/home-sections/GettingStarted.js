@@ -14,7 +14,6 @@ export function GettingStarted() {
         <Button
           label="Add cow"
           icon="plus"
-          variant="outline"
           onPress={() => navigation.navigate('CowForm')}
           style={layoutStyles.grow}
         />

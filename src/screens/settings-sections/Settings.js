@@ -9,6 +9,7 @@ import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { useHerd, useSession, useSessionActions } from '../../state/useSession.js';
 import { countConflicts } from '../../store/queries/conflicts.js';
 import { SignOutButton } from '../account-sections/SignOutButton.js';
+import { useBullListFeature } from '../bull-sections/useBullListFeature.js';
 import { HerdSettingsCard } from './HerdSettingsCard.js';
 import { RefusedChanges } from './RefusedChanges.js';
 import { SyncStatus } from './SyncStatus.js';
@@ -23,6 +24,7 @@ export function Settings() {
   const email = useSession((session) => session.user?.email);
   const { selectHerd } = useSessionActions();
   const { data: conflictCount } = useHerdQuery(countConflicts);
+  const bullListFeature = useBullListFeature();
   return (
     <Screen title="Settings">
       <ScrollBody isRefreshable>
@@ -33,7 +35,7 @@ export function Settings() {
         <Heading>Herd</Heading>
         <HerdSettingsCard />
         <ScreenLink screenName="Plans" icon="star" label="Plan" detail={PLAN_LABELS[herd.plan]} />
-        <ScreenLink screenName="Bulls" icon="gender-male" label="Bulls" />
+        <ScreenLink screenName="Bulls" icon="gender-male" label="Bulls" feature={bullListFeature} />
         <ScreenLink screenName="Crew" icon="account-group" label="Crew" />
         <LinkRow icon="swap-horizontal" label="Switch herd" onPress={() => selectHerd(null)} />
 
@@ -46,7 +48,7 @@ export function Settings() {
         />
         <ScreenLink screenName="DeletedRecords" icon="delete-restore" label="Deleted records" />
         <ScreenLink screenName="Import" icon="file-import" label="Import" feature="import" />
-        <ScreenLink screenName="Exports" icon="export-variant" label="Export" />
+        <ScreenLink screenName="Exports" icon="export-variant" label="Exports" />
         <ScreenLink screenName="HerdCopy" icon="content-save" label="Herd copy" />
 
         <Heading>Account</Heading>

@@ -9,6 +9,7 @@ export async function getHomeSummary(reader) {
   if (!reader.isCacheComplete) return {};
   const season = getSeason(reader.today, reader.settings);
   return {
+    season,
     cowCount: await countAnimals(reader, { kind: 'cow', isPresent: true }),
     openCowCount: await countAnimals(reader, { kind: 'cow', status: 'open' }),
     calfCount: await countAnimals(reader, { kind: 'calf', season }),
