@@ -7,6 +7,7 @@ import { Text } from '../../components/Text.js';
 import { SIZES } from '../../components/theme.js';
 import { DUE_SOON_DAYS } from '../../herd/due.js';
 import { formatNumber } from '../../herd/numbers.js';
+import { DEFAULT_SELECTION } from '../calf-sections/CalfFilters.js';
 
 const styles = StyleSheet.create({
   tile: {
@@ -38,9 +39,16 @@ function CountTile({ icon, label, count, onPress }) {
 export function CountTiles({ summary }) {
   const navigation = useNavigation();
   const openTab = (screen, params) => navigation.navigate(`${screen}Tab`, { screen, params });
+  // The season filter offers only seasons that have calves.
+  const season = summary.calfCount > 0 ? summary.season : undefined;
   return (
     <Row wraps>
-      <CountTile icon="cow" label="Cows" count={summary.cowCount} onPress={() => openTab('Cows')} />
+      <CountTile
+        icon="cow"
+        label="Cows"
+        count={summary.cowCount}
+        onPress={() => openTab('Cows', { filter: 'present' })}
+      />
       <CountTile
         icon="cow-off"
         label="Open cows"
@@ -51,7 +59,7 @@ export function CountTiles({ summary }) {
         icon="tag-heart"
         label="Calves this season"
         count={summary.calfCount}
-        onPress={() => openTab('Calves')}
+        onPress={() => openTab('Calves', { selection: { ...DEFAULT_SELECTION, season } })}
       />
       <CountTile
         icon="calendar-clock"
