@@ -26,7 +26,7 @@ export function WithdrawalWarning({ withdrawalEnd }) {
   );
 }
 
-function getSubtitle(animal, showsKind) {
+export function getAnimalSubtitle(animal, showsKind) {
   if (animal.kind !== 'calf') {
     const kindLabel = showsKind && getChoiceLabel('healthEvents', 'animalKind', animal.kind);
     return [kindLabel, animal.name].filter(Boolean).join(', ');
@@ -50,7 +50,7 @@ function AnimalFacts({ animal }) {
 const AnimalSummary = memo(function AnimalSummary({ animal, isSelected, showsKind }) {
   return (
     <>
-      <CardTitle title={getTagLabel(animal)} subtitle={getSubtitle(animal, showsKind)}>
+      <CardTitle title={getTagLabel(animal)} subtitle={getAnimalSubtitle(animal, showsKind)}>
         {animal.isPromoted ? <Badge label="In cows list" tone="info" /> : null}
         {animal.status === 'alive' ? null : <StatusBadge status={animal.status} />}
         {isSelected === undefined ? null : <CheckMark isChecked={isSelected} />}

@@ -13,6 +13,8 @@ const LIGHT_COLORS = {
   onPrimary: '#FFFFFF',
   danger: '#A31515',
   onDanger: '#FFFFFF',
+  tableHeader: '#092955',
+  onTableHeader: '#FFFFFF',
   tabBar: 'rgba(226, 229, 234, 0.9)',
   scrim: 'rgba(0, 0, 0, 0.5)',
   tones: {
@@ -36,6 +38,8 @@ const DARK_COLORS = {
   onPrimary: '#071E40',
   danger: '#FF9D94',
   onDanger: '#3D0705',
+  tableHeader: '#1F3A66',
+  onTableHeader: '#D3E3FC',
   tabBar: 'rgba(42, 54, 76, 0.92)',
   scrim: 'rgba(0, 0, 0, 0.7)',
   tones: {

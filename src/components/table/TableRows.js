@@ -9,7 +9,7 @@ import { useTableLayout } from './TableFrame.js';
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row' },
-  header: { backgroundColor: colors.primary },
+  header: { backgroundColor: colors.tableHeader },
   plain: { backgroundColor: colors.card },
   striped: { backgroundColor: colors.stripe },
   pressed: { backgroundColor: colors.tones.info.background },
@@ -30,7 +30,7 @@ const useStyles = createStylesHook((colors) => ({
   number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   link: { color: colors.primary, fontWeight: 'bold' },
   explained: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
-  headerText: { fontSize: 14, lineHeight: 16, fontWeight: 'bold', color: colors.onPrimary },
+  headerText: { fontSize: 14, lineHeight: 16, fontWeight: 'bold', color: colors.onTableHeader },
   ascendingIcon: { position: 'absolute', top: -5, alignSelf: 'center' },
   descendingIcon: { position: 'absolute', bottom: -5, alignSelf: 'center' },
 }));
@@ -83,7 +83,7 @@ export function HeaderRow({ sort, onSortChange }) {
             <Icon
               name={sort.isDescending ? 'menu-down' : 'menu-up'}
               size={20}
-              color={colors.onPrimary}
+              color={colors.onTableHeader}
             />
           </View>
         ) : null}

@@ -1,9 +1,8 @@
-import { WithdrawalWarning } from '../../components/AnimalCard.js';
-import { Badge, StatusBadge } from '../../components/Badge.js';
+import { getAnimalSubtitle, WithdrawalWarning } from '../../components/AnimalCard.js';
+import { StatusBadge } from '../../components/Badge.js';
 import { IconButton } from '../../components/Button.js';
 import { Card, CardTitle, Facts } from '../../components/Card.js';
 import { DeleteButton } from '../../components/DeleteButton.js';
-import { Row } from '../../components/Layout.js';
 import { LinkRow } from '../../components/LinkRow.js';
 import { Screen } from '../../components/Screen.js';
 import { ScrollBody } from '../../components/ScrollBody.js';
@@ -11,10 +10,9 @@ import { QueryContent } from '../../components/States.js';
 import { SyncChip } from '../../components/SyncChip.js';
 import { Text } from '../../components/Text.js';
 import { getTagLabel, hasDeparted } from '../../herd/animals.js';
-import { CALF_MARK_LABELS } from '../../herd/calvings.js';
 import { formatDay } from '../../herd/dates.js';
 import { formatWeight } from '../../herd/numbers.js';
-import { ANIMAL_KINDS, EASE_LABELS, getChoiceLabel } from '../../herd/records.js';
+import { ANIMAL_KINDS, EASE_LABELS } from '../../herd/records.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { deleteCalf } from '../../store/commands/calvings.js';
 import { getCalfDetail } from '../../store/queries/animalDetails.js';
@@ -28,16 +26,9 @@ function CalfCard({ calf }) {
   const showsDateLeft = hasDeparted(calf) && calf.status !== 'stillborn';
   return (
     <Card testID="calf-card">
-      <CardTitle title={getTagLabel(calf)} subtitle={getChoiceLabel('calves', 'sex', calf.sex)}>
+      <CardTitle title={getTagLabel(calf)} subtitle={getAnimalSubtitle(calf)}>
         {hasDeparted(calf) ? <StatusBadge status={calf.status} /> : null}
       </CardTitle>
-      {calf.marks.length > 0 ? (
-        <Row wraps>
-          {calf.marks.map((mark) => (
-            <Badge key={mark} label={CALF_MARK_LABELS[mark]} tone="info" />
-          ))}
-        </Row>
-      ) : null}
       <Facts
         facts={{
           Born: formatDay(calf.birthDate),
