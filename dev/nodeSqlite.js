@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { memoize } from 'es-toolkit';
 
@@ -7,6 +8,8 @@ export function openNodeDatabase(path = ':memory:') {
   const prepare = memoize((source) => database.prepare(source));
 
   async function withTransactionAsync(task) {
+    // expo-sqlite works on a thread of its own, so it holds up no request that is about to be sent.
+    await yieldToEventLoop();
     database.exec('BEGIN');
     try {
       await task();

@@ -25,6 +25,8 @@ export function createPool(databaseUrl, onConnectionError) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     keepAlive: true,
+    // Queries that are issued together on one client share a round trip, and still run in order.
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });

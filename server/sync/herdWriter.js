@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { mergeChange } from '../../src/herd/merge.js';
+import { getAuthorId, isEditOf, mergeRow } from '../../src/herd/merge.js';
 import { createNotMemberError } from '../herds/membership.js';
 
 export const CHANGE_CHANNEL = 'herd_changed';
@@ -20,11 +20,6 @@ const FLUSH_STATEMENT = `
 /** JSON text holds no raw line feed, and one long string binds faster than an escaped array. */
 export function toJsonLines(values) {
   return values.map((value) => JSON.stringify(value)).join('\n');
-}
-
-/** A restored row names who last changed it, who need not be the user that pushes it. */
-function getAuthorId(change, userId) {
-  return change.stamps ? (change.updatedBy ?? null) : userId;
 }
 
 function describeEdit(previousRow, row, change, stamp, userId) {
@@ -72,20 +67,14 @@ export async function openHerdWriter(client, herdId, userId) {
   }
 
   function applyChange(change, stamp) {
-    const { id, table } = change;
+    const { id } = change;
     const previousRow = rowsById.get(id);
-    const { fields, stamps } = mergeChange(previousRow, change, stamp);
-    const isEdit = Boolean(previousRow && (change.stamps || !change.create));
-    const isNewest = !previousRow || (isEdit && stamp > previousRow.updatedAt);
-    const { updatedAt, updatedBy } = isNewest
-      ? { updatedAt: stamp, updatedBy: getAuthorId(change, userId) }
-      : previousRow;
-    const row = { id, table, fields, stamps, updatedAt, updatedBy, receipt: nextReceipt };
+    const row = mergeRow(previousRow, change, { stamp, userId, receipt: nextReceipt });
     lastReceipt = nextReceipt;
     nextReceipt += 1;
     rowsById.set(id, row);
     writtenIds.add(id);
-    if (isEdit) {
+    if (isEditOf(previousRow, change)) {
       edits.push({
         id,
         receipt: row.receipt,
@@ -141,6 +130,7 @@ export async function openHerdWriter(client, herdId, userId) {
     plan,
     loadRows,
     getRow: (id) => rowsById.get(id),
+    getLastReceipt: () => lastReceipt,
     getStamp,
     applyAction,
     writeServerFields,

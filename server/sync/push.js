@@ -1,25 +1,41 @@
 import { groupBy, isEqual, pick } from 'es-toolkit';
 import { listNewerFieldNames } from '../../src/herd/merge.js';
 import { runTransaction } from '../database.js';
-import { requireMember } from '../herds/membership.js';
-import { idSchema } from '../schemas.js';
+import { createNotMemberError } from '../herds/membership.js';
 import { openHerdWriter, toJsonLines } from './herdWriter.js';
-import { requireIssuedReceipt } from './receipts.js';
+import { buildIssuedCondition, createResetError } from './receipts.js';
 import { findRefusal, findShapeRefusal } from './refusals.js';
 
-async function loadVerdicts(client, herdId, actionIds) {
-  const { rows } = await client.query(
-    'SELECT action_id, body FROM verdicts WHERE herd_id = $1 AND action_id = ANY($2)',
-    [herdId, actionIds],
-  );
-  return new Map(rows.map((row) => [row.action_id, JSON.parse(row.body)]));
+/** Returns the user's role. */
+async function authorizePush(client, { herdId, userId, lastReceipt }) {
+  const { rows } = await client.query({
+    name: 'authorize-push',
+    text: `SELECT role, ${buildIssuedCondition('$1', '$3')} AS is_issued
+           FROM members WHERE herd_id = $1 AND user_id = $2`,
+    values: [herdId, userId, lastReceipt],
+  });
+  if (rows.length === 0) throw createNotMemberError();
+  if (!rows[0].is_issued) throw createResetError();
+  return rows[0].role;
 }
 
-async function storeVerdicts(client, herdId, verdicts) {
-  await client.query(
-    `INSERT INTO verdicts SELECT $1, * FROM unnest($2::uuid[], string_to_array($3, E'\\n'))`,
-    [herdId, verdicts.map((verdict) => verdict.actionId), toJsonLines(verdicts)],
-  );
+async function loadVerdicts(client, herdId, actionIds) {
+  const { rows } = await client.query({
+    name: 'load-verdicts',
+    text: `SELECT body FROM unnest($2::uuid[]) AS requested (id),
+           LATERAL (SELECT body FROM verdicts WHERE herd_id = $1 AND action_id = requested.id LIMIT 1) AS verdict`,
+    values: [herdId, actionIds],
+  });
+  const verdicts = rows.map(({ body }) => JSON.parse(body));
+  return new Map(verdicts.map((verdict) => [verdict.actionId, verdict]));
+}
+
+function storeVerdicts(client, herdId, verdicts) {
+  return client.query({
+    name: 'store-verdicts',
+    text: `INSERT INTO verdicts SELECT $1, * FROM unnest($2::uuid[], string_to_array($3, E'\\n'))`,
+    values: [herdId, verdicts.map((verdict) => verdict.actionId), toJsonLines(verdicts)],
+  });
 }
 
 /** Reduces a restored row to what the server lacks, so that only that is checked and written. */
@@ -51,27 +67,39 @@ function decideAction(writer, role, pushedChanges) {
   return { actionId, status: 'accepted', ...writer.applyAction(refusal ? [] : changes, updatedAt) };
 }
 
-/** Applies each action whole or not at all, and returns one verdict for each, in order. */
-export function pushChanges(pool, { herdId, userId, lastReceipt = 0, changes }) {
+/**
+ * Applies each action whole or not at all, and returns `verdicts` in order. A caller that lacks
+ * only its own changes also gets its next `since`, and no verdict for an action accepted as sent.
+ */
+export function pushChanges(pool, push) {
+  const { herdId, userId, since, changes } = push;
   const changesByActionId = groupBy(changes, (change) => change.actionId);
   const actionIds = Object.keys(changesByActionId);
-  const recordIds = changes.map(({ id }) => id).filter((id) => idSchema.safeParse(id).success);
   return runTransaction(pool, async (client) => {
-    const writer = await openHerdWriter(client, herdId, userId);
-    const role = await requireMember(client, herdId, userId);
-    await requireIssuedReceipt(client, herdId, lastReceipt);
-    const storedVerdicts = await loadVerdicts(client, herdId, actionIds);
-    await writer.loadRows(recordIds);
+    // The connection runs these in order, so both reads are made under the herd's lock.
+    const [writer, role, storedVerdicts] = await Promise.all([
+      openHerdWriter(client, herdId, userId),
+      authorizePush(client, push),
+      loadVerdicts(client, herdId, actionIds),
+    ]);
+    // The caller cannot work out the effect of a repeated action or a restored row.
+    const isCallerCurrent =
+      since === writer.getLastReceipt() &&
+      storedVerdicts.size === 0 &&
+      !changes.some((change) => change.stamps);
+    await writer.loadRows(changes.filter((change) => !change.isMalformed).map(({ id }) => id));
     const verdicts = actionIds.map(
       (actionId) =>
         storedVerdicts.get(actionId) ?? decideAction(writer, role, changesByActionId[actionId]),
     );
-    await writer.flush();
-    await storeVerdicts(
-      client,
-      herdId,
-      verdicts.filter(({ actionId }) => !storedVerdicts.has(actionId)),
-    );
-    return verdicts;
+    const newVerdicts = verdicts.filter(({ actionId }) => !storedVerdicts.has(actionId));
+    await Promise.all([writer.flush(), storeVerdicts(client, herdId, newVerdicts)]);
+    if (!isCallerCurrent) return { verdicts };
+    return {
+      verdicts: verdicts.filter(
+        ({ actionId, stamp }) => stamp !== changesByActionId[actionId][0].updatedAt,
+      ),
+      since: writer.getLastReceipt(),
+    };
   });
 }

@@ -14,12 +14,3 @@ export function buildIssuedCondition(herdId, receipt) {
 export function createResetError() {
   return new HttpError(409, 'reset', 'The server was restored from a backup.');
 }
-
-export async function requireIssuedReceipt(client, herdId, receipt) {
-  const { rows } = await client.query({
-    name: 'check-receipt',
-    text: `SELECT ${buildIssuedCondition('$1', '$2')} AS is_issued`,
-    values: [herdId, receipt],
-  });
-  if (!rows[0].is_issued) throw createResetError();
-}

@@ -16,7 +16,7 @@ function isDeeperThan(value, maxDepth) {
 /** Returns `{ status, message }` if one of an action's `changes` is malformed, or undefined. */
 export function findShapeRefusal(changes) {
   for (const change of changes) {
-    const issue = changeSchema.safeParse(change).error?.issues[0];
+    const issue = change.isMalformed && changeSchema.safeParse(change).error.issues[0];
     if (issue) return createRefusal('invalid', `${issue.path[0]}: ${issue.message}`);
     // SQLite rejects deeply nested JSON, so such a row would fail every phone's pull.
     if (isDeeperThan(change.fields, MAX_VALUE_DEPTH + 1)) {

@@ -4,7 +4,7 @@ import { createChangeFeed } from './changeFeed.js';
 import { pullRecords } from './pull.js';
 import { pushChanges } from './push.js';
 import { pullSchema, pushSchema, waitSchema } from './syncSchemas.js';
-import { waitForChanges } from './wait.js';
+import { loadShortPages, waitForChanges } from './wait.js';
 
 export async function registerSyncRoutes(server) {
   const { pool, settings } = server.services;
@@ -18,10 +18,11 @@ export async function registerSyncRoutes(server) {
 
   server.post(
     '/sync/push',
-    { schema: pushSchema, bodyLimit: MAX_PUSH_BYTES },
+    // The response schema only documents the reply: checking 5,000 verdicts against it is slow.
+    { schema: pushSchema, bodyLimit: MAX_PUSH_BYTES, serializerCompiler: () => JSON.stringify },
     async ({ body, user }) => {
-      const verdicts = await pushChanges(pool, await addCaller(body, user));
-      return { verdicts, serverTime: Date.now() };
+      const outcome = await pushChanges(pool, await addCaller(body, user));
+      return { ...outcome, serverTime: Date.now() };
     },
   );
 
@@ -32,9 +33,11 @@ export async function registerSyncRoutes(server) {
   });
 
   server.post('/sync/wait', { schema: waitSchema }, async ({ body, user }, reply) => {
-    const changedHerdIds = await waitForChanges(pool, changeFeed, { ...body, userId: user.id });
+    const query = { ...body, userId: user.id };
+    const changedHerdIds = await waitForChanges(pool, changeFeed, query);
+    const pages = await loadShortPages(pool, changedHerdIds, query);
     // A connection that is kept alive after this reply would hold up the shutdown.
     if (changeFeed.isClosed()) reply.header('Connection', 'close');
-    return { changedHerdIds };
+    return { changedHerdIds, pages };
   });
 }

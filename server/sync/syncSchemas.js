@@ -27,15 +27,19 @@ export const changeSchema = z.object({
 
 const malformedChangeSchema = z
   .looseObject({ actionId: idSchema })
-  .describe('Any other change gets the verdict "invalid", so that it holds up no other action');
+  .describe('Any other change gets the verdict "invalid", so that it holds up no other action')
+  .transform((change) => ({ ...change, isMalformed: true }));
+
+const pushBodySchema = z.object({
+  herdId: herdIdParameter,
+  lastReceipt: lastReceiptParameter,
+  since: timeSchema.optional().describe('The since of the caller’s next pull'),
+  changes: z.array(z.union([changeSchema, malformedChangeSchema])).max(MAX_PUSH_CHANGES),
+});
 
 export const pushSchema = {
   summary: 'Apply actions in order, each whole or not at all',
-  body: z.object({
-    herdId: herdIdParameter,
-    lastReceipt: lastReceiptParameter,
-    changes: z.array(z.union([changeSchema, malformedChangeSchema])).max(MAX_PUSH_CHANGES),
-  }),
+  body: z.compile(pushBodySchema),
   response: {
     200: z.object({
       verdicts: z.array(
@@ -53,10 +57,33 @@ export const pushSchema = {
           }),
         ]),
       ),
+      since: timeSchema
+        .optional()
+        .describe(
+          'Set when the accepted changes are the only writes after the request’s since. A caller that merges them into its own rows can pull from here. An action that is not in verdicts was then accepted, with its updatedAt as its stamp.',
+        ),
       serverTime: serverTimeSchema,
     }),
   },
 };
+
+const pageSchema = z.object({
+  records: z.array(
+    z.object({
+      id: idSchema,
+      table: nameSchema,
+      fields: fieldsSchema,
+      stamps: stampsSchema.describe('A field that is not listed has stamp 0'),
+      updatedAt: timeSchema,
+      updatedBy: idSchema.nullable(),
+      receipt: timeSchema,
+    }),
+  ),
+  since: timeSchema.describe('The value of since for the next pull'),
+  hasMore: z.boolean(),
+  remainingCount: z.int().nonnegative().optional(),
+  serverTime: serverTimeSchema,
+});
 
 export const pullSchema = {
   summary: 'List the rows written after a receipt, deleted ones included',
@@ -65,26 +92,12 @@ export const pullSchema = {
     since: receiptParameter,
     lastReceipt: lastReceiptParameter,
     limit: z.coerce.number().int().min(1).max(PULL_PAGE_SIZE).optional(),
+    skipCount: z
+      .stringbool()
+      .optional()
+      .describe('Leaves out remainingCount, which reads every later row'),
   }),
-  response: {
-    200: z.object({
-      records: z.array(
-        z.object({
-          id: idSchema,
-          table: nameSchema,
-          fields: fieldsSchema,
-          stamps: stampsSchema.describe('A field that is not listed has stamp 0'),
-          updatedAt: timeSchema,
-          updatedBy: idSchema.nullable(),
-          receipt: timeSchema,
-        }),
-      ),
-      since: timeSchema.describe('The value of since for the next pull'),
-      hasMore: z.boolean(),
-      remainingCount: z.int().nonnegative(),
-      serverTime: serverTimeSchema,
-    }),
-  },
+  response: { 200: pageSchema },
 };
 
 export const waitSchema = {
@@ -93,6 +106,11 @@ export const waitSchema = {
     cursors: z.record(idSchema, timeSchema).describe('The since of each herd, by herd id'),
   }),
   response: {
-    200: z.object({ changedHerdIds: z.array(idSchema).describe('Empty after a timeout') }),
+    200: z.object({
+      changedHerdIds: z.array(idSchema).describe('Empty after a timeout'),
+      pages: z
+        .record(idSchema, pageSchema)
+        .describe('By herd id: what a pull from its cursor returns, if that is one short page'),
+    }),
   },
 };

@@ -1,7 +1,10 @@
 import { union } from 'es-toolkit';
+import { HttpError } from '../errors.js';
+import { pullRecords } from './pull.js';
 
 // Shorter than the idle timeout of common proxies and carrier gateways.
 const LONG_POLL_TIMEOUT_MS = 25_000;
+const MAX_PAGE_SIZE = 20;
 
 /** Includes a herd that was restored to a lower receipt, and one that the user joined or left. */
 async function listChangedHerdIds(pool, { userId, cursors }) {
@@ -30,4 +33,21 @@ export async function waitForChanges(pool, changeFeed, query) {
     clearTimeout(timer);
     subscription.cancel();
   }
+}
+
+/** Returns, by herd id, the pages that are short enough to save the caller a pull. */
+export async function loadShortPages(pool, herdIds, { userId, cursors }) {
+  const pages = {};
+  for (const herdId of herdIds.filter((id) => cursors[id] > 0)) {
+    const since = cursors[herdId];
+    const query = { herdId, userId, since, lastReceipt: since, limit: MAX_PAGE_SIZE };
+    try {
+      const page = JSON.parse(await pullRecords(pool, { ...query, skipCount: true }));
+      if (!page.hasMore) pages[herdId] = page;
+    } catch (error) {
+      // The caller's own pull gets the not_member or the reset.
+      if (!(error instanceof HttpError)) throw error;
+    }
+  }
+  return pages;
 }

@@ -54,3 +54,23 @@ export function mergeChange(row, change, stamp) {
   }
   return row && mergeEdit(row, change, stamp);
 }
+
+/** Whether `change` edits `row`, as opposed to creating it or repeating its create. */
+export function isEditOf(row, change) {
+  return Boolean(row && (change.stamps || !change.create));
+}
+
+/** A restored row names who last changed it, who need not be the user that pushes it. */
+export function getAuthorId(change, userId) {
+  return change.stamps ? (change.updatedBy ?? null) : userId;
+}
+
+/** The whole row that the server stores when it accepts `change` from `userId` at `stamp`. */
+export function mergeRow(row, change, { stamp, userId, receipt }) {
+  const { fields, stamps } = mergeChange(row, change, stamp);
+  const isNewest = !row || (isEditOf(row, change) && stamp > row.updatedAt);
+  const { updatedAt, updatedBy } = isNewest
+    ? { updatedAt: stamp, updatedBy: getAuthorId(change, userId) }
+    : row;
+  return { id: change.id, table: change.table, fields, stamps, updatedAt, updatedBy, receipt };
+}

@@ -56,13 +56,19 @@ export async function selectJson(sql, query, parameters = []) {
   return JSON.parse(`[${row.items ?? ''}]`);
 }
 
+/**
+ * A table with one column, `value`, for one parameter that holds a JSON array. OFFSET keeps SQLite
+ * from flattening the subquery, which would render an item again for each use of `value`.
+ */
+export const JSON_ITEMS = '(SELECT value FROM json_each(?) LIMIT -1 OFFSET 0)';
+
 /** Inserts `rows`, whose keys are column names, with one statement. */
 export async function insertRows(sql, tableName, rows, conflictClause = '') {
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0]);
   await sql.runAsync(
     `INSERT INTO ${tableName} (${columns})
-     SELECT ${columns.map((column, index) => `value ->> ${index}`)} FROM json_each(?)
+     SELECT ${columns.map((column, index) => `value ->> '$[${index}]'`)} FROM ${JSON_ITEMS}
      WHERE true ${conflictClause}`,
     [JSON.stringify(rows.map(Object.values))],
   );

@@ -4,8 +4,8 @@ import { MAX_ACTION_CHANGES, MAX_PUSH_CHANGES } from '../herd/limits.js';
 import { insertRows, selectJson } from './database.js';
 import { replayOutbox } from './replay.js';
 
-// No change is shorter, so this bounds how many are read for one batch.
-const MIN_CHANGE_CHARACTERS = 64;
+// Bounds how many changes are read for one batch.
+const TYPICAL_CHANGE_CHARACTERS = 256;
 
 /** The lowest stamp that is later than everything this phone has seen or written. */
 export async function getNextStamp(sql, herdState, time) {
@@ -52,7 +52,7 @@ export async function enqueueActions(sql, herdState, actions, time) {
 /** The changes of the next push, in wire format: whole actions, oldest first, at least one. */
 export async function listPendingChanges(sql, herdKey, maxCharacters = Infinity) {
   const maxChangeCount = clamp(
-    Math.ceil(maxCharacters / MIN_CHANGE_CHARACTERS),
+    Math.ceil(maxCharacters / TYPICAL_CHANGE_CHARACTERS),
     MAX_ACTION_CHANGES,
     MAX_PUSH_CHANGES,
   );
@@ -71,9 +71,17 @@ export async function listPendingChanges(sql, herdKey, maxCharacters = Infinity)
     if (isFull && actionId !== rows[0][0]) {
       return changes.filter((included) => included.actionId !== actionId);
     }
-    changes.push({ ...change, actionId, updatedAt });
+    changes.push(Object.assign(change, { actionId, updatedAt }));
   }
   return changes;
+}
+
+export async function hasPendingActions(sql, herdKey) {
+  const row = await sql.getFirstAsync(
+    "SELECT 1 FROM outbox WHERE herd_key = ? AND state = 'pending' LIMIT 1",
+    [herdKey],
+  );
+  return row !== null;
 }
 
 export function countActions(sql, herdKey) {

@@ -1,36 +1,40 @@
-import { uniq } from 'es-toolkit';
 import { mergeChange } from '../herd/merge.js';
 import { insertRows, JSON_LIST, selectJson } from './database.js';
 
-async function loadPulledRows(sql, parameters) {
+/** Returns the rows as the server last sent them, by id. */
+export async function loadPulledRows(sql, herdKey, recordIds) {
   const rows = await selectJson(
     sql,
-    `SELECT '[' || json_quote(id) || ',' || json_quote(table_name) || ','
+    `SELECT '[' || json_array(id, table_name, updated_at, updated_by) || ','
        || coalesce(pulled_fields, fields) || ',' || stamps || ']' AS json
      FROM records WHERE herd_key = ? AND id IN ${JSON_LIST} AND stamps IS NOT NULL`,
-    parameters,
+    [herdKey, JSON.stringify(recordIds)],
   );
-  return new Map(rows.map(([id, table, fields, stamps]) => [id, { table, fields, stamps }]));
+  return new Map(
+    rows.map(([[id, table, updatedAt, updatedBy], fields, stamps]) => [
+      id,
+      { table, fields, stamps, updatedAt, updatedBy },
+    ]),
+  );
 }
 
-function loadReplayedChanges(sql, parameters) {
+function loadReplayedChanges(sql, herdKey, recordIds) {
   return selectJson(
     sql,
     `SELECT '[' || change || ',' || stamp || ']' AS json
      FROM outbox_changes CROSS JOIN outbox USING (sequence)
      WHERE herd_key = ? AND record_id IN ${JSON_LIST} AND state <> 'refused'
      ORDER BY sequence, position`,
-    parameters,
+    [herdKey, JSON.stringify(recordIds)],
   );
 }
 
 /** Restores the invariant for `recordIds`: `fields` is the pulled row with the outbox on top. */
 export async function replayOutbox(sql, herdKey, recordIds) {
   if (recordIds.length === 0) return;
-  const parameters = [herdKey, JSON.stringify(uniq(recordIds))];
-  const pulledRows = await loadPulledRows(sql, parameters);
+  const pulledRows = await loadPulledRows(sql, herdKey, recordIds);
   const replayedRows = new Map(pulledRows);
-  for (const [change, stamp] of await loadReplayedChanges(sql, parameters)) {
+  for (const [change, stamp] of await loadReplayedChanges(sql, herdKey, recordIds)) {
     const row = mergeChange(replayedRows.get(change.id), change, stamp);
     if (row) replayedRows.set(change.id, { ...row, table: change.table });
   }

@@ -1,56 +1,32 @@
 import { clamp, difference } from 'es-toolkit';
-import { JSON_LIST, selectJson } from './database.js';
+import { insertRows, JSON_LIST, selectJson } from './database.js';
 import { replayOutbox } from './replay.js';
 
-// `herdState` is the state from which the request was built. Both functions run in a transaction,
-// and return false without writing when another reply has been applied since. `requestTime` and
-// `time` are the phone's clock when the request was sent and when its reply arrived.
+// `herdState` is the state from which a request was built. An exchange is `{ reply, requestTime,
+// time }`, with the phone's clock when the request was sent and when its reply arrived.
 
 /**
  * The server read its clock between `requestTime` and `time`. An offset that fits this interval is
  * kept, so that a reply which waited while the app was suspended does not distort it.
  */
-function getClockOffset(herdState, { reply, time, requestTime = time }) {
+export function getClockOffset(herdState, { reply, time, requestTime = time }) {
   return clamp(herdState.clockOffset, reply.serverTime - time, reply.serverTime - requestTime);
 }
 
-export async function claimReply(sql, herdState, { receipt, clockOffset }) {
+/** Returns false, and writes nothing, when another reply has been applied since `herdState`. */
+export async function claimReply(sql, herdState, claim) {
+  const { receipt, clockOffset, cursor = herdState.cursor, syncedAt = herdState.syncedAt } = claim;
   const { changes } = await sql.runAsync(
-    `UPDATE herds
-     SET reply_count = reply_count + 1, highest_receipt = max(highest_receipt, ?), clock_offset = ?
+    `UPDATE herds SET reply_count = reply_count + 1, highest_receipt = max(highest_receipt, ?),
+       clock_offset = ?, cursor = ?, synced_at = ?
      WHERE key = ? AND reply_count = ?`,
-    [receipt, clockOffset, herdState.key, herdState.replyCount],
+    [receipt, clockOffset, cursor, syncedAt, herdState.key, herdState.replyCount],
   );
   return changes === 1;
 }
 
-export async function applyPushReply(sql, herdState, exchange) {
-  const { changes } = exchange;
-  const { verdicts } = exchange.reply;
-  const receipt = verdicts.reduce((highest, verdict) => Math.max(highest, verdict.receipt ?? 0), 0);
-  const clockOffset = getClockOffset(herdState, exchange);
-  if (!(await claimReply(sql, herdState, { receipt, clockOffset }))) return false;
-  await sql.runAsync(
-    `UPDATE outbox SET
-       state = iif(value ->> 'status' = 'accepted', 'accepted', 'refused'),
-       stamp = coalesce(value ->> 'stamp', stamp),
-       receipt = value ->> 'receipt',
-       reason = nullif(value ->> 'status', 'accepted'),
-       message = value ->> 'message'
-     FROM json_each(?) WHERE action_id = value ->> 'actionId'`,
-    [JSON.stringify(verdicts)],
-  );
-  // The replay changes only for an action that was refused or given an earlier stamp.
-  const stampsByActionId = new Map(verdicts.map((verdict) => [verdict.actionId, verdict.stamp]));
-  const recordIds = changes
-    .filter((change) => change.updatedAt !== stampsByActionId.get(change.actionId))
-    .map((change) => change.id);
-  await replayOutbox(sql, herdState.key, recordIds);
-  return true;
-}
-
 /** Deletes the accepted actions that `cursor` covers, and returns the ids of their records. */
-async function retireAcceptedActions(sql, herdKey, cursor) {
+export async function retireAcceptedActions(sql, herdKey, cursor) {
   const condition = "state = 'accepted' AND receipt <= ?";
   const recordIds = await selectJson(
     sql,
@@ -58,12 +34,14 @@ async function retireAcceptedActions(sql, herdKey, cursor) {
      WHERE herd_key = ? AND ${condition}`,
     [herdKey, cursor],
   );
+  if (recordIds.length === 0) return [];
   await sql.runAsync(`DELETE FROM outbox WHERE herd_key = ? AND ${condition}`, [herdKey, cursor]);
   return recordIds;
 }
 
 /** Those of `recordIds` that the outbox changes. */
-function listQueuedIds(sql, recordIds) {
+export async function listQueuedIds(sql, recordIds) {
+  if (recordIds.length === 0) return [];
   return selectJson(
     sql,
     `SELECT json_quote(record_id) AS json FROM outbox_changes WHERE record_id IN ${JSON_LIST}`,
@@ -71,25 +49,49 @@ function listQueuedIds(sql, recordIds) {
   );
 }
 
+/** The state that `applyPullReply` leaves after a page that is not the last. */
+export function getStateAfterPage(herdState, exchange) {
+  const { since: cursor } = exchange.reply;
+  return {
+    ...herdState,
+    cursor,
+    highestReceipt: Math.max(herdState.highestReceipt, cursor),
+    replyCount: herdState.replyCount + 1,
+    clockOffset: getClockOffset(herdState, exchange),
+  };
+}
+
+function storePulledRows(sql, herdKey, records) {
+  return insertRows(
+    sql,
+    'records',
+    records.map((record) => ({
+      herd_key: herdKey,
+      id: record.id,
+      table_name: record.table,
+      fields: record.fields,
+      stamps: record.stamps,
+      updated_at: record.updatedAt,
+      updated_by: record.updatedBy,
+    })),
+    `ON CONFLICT DO UPDATE SET table_name = excluded.table_name, fields = excluded.fields,
+       pulled_fields = NULL, stamps = excluded.stamps,
+       updated_at = excluded.updated_at, updated_by = excluded.updated_by`,
+  );
+}
+
+/** Runs in a transaction. Returns false, as `claimReply` does, for a reply that is dropped. */
 export async function applyPullReply(sql, herdState, exchange) {
   const { records, since: cursor, hasMore, serverTime } = exchange.reply;
   const herdKey = herdState.key;
-  const claim = { receipt: cursor, clockOffset: getClockOffset(herdState, exchange) };
-  if (!(await claimReply(sql, herdState, claim))) return false;
-  await sql.runAsync(
-    `INSERT INTO records (herd_key, id, table_name, fields, stamps, updated_at, updated_by)
-     SELECT ?, value ->> 'id', value ->> 'table', value -> 'fields', value -> 'stamps',
-       value ->> 'updatedAt', value ->> 'updatedBy'
-     FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET table_name = excluded.table_name, fields = excluded.fields,
-       pulled_fields = NULL, stamps = excluded.stamps,
-       updated_at = excluded.updated_at, updated_by = excluded.updated_by`,
-    [herdKey, JSON.stringify(records)],
-  );
-  await sql.runAsync(
-    'UPDATE herds SET cursor = ?, synced_at = coalesce(?, synced_at) WHERE key = ?',
-    [cursor, hasMore ? null : serverTime, herdKey],
-  );
+  const isClaimed = await claimReply(sql, herdState, {
+    cursor,
+    receipt: cursor,
+    clockOffset: getClockOffset(herdState, exchange),
+    ...(!hasMore && { syncedAt: serverTime }),
+  });
+  if (!isClaimed) return false;
+  await storePulledRows(sql, herdKey, records);
   const pulledIds = records.map((record) => record.id);
   const retiredIds = hasMore ? [] : await retireAcceptedActions(sql, herdKey, cursor);
   const queuedIds = await listQueuedIds(sql, pulledIds);

@@ -3,8 +3,8 @@ const RESIZE_FACTOR = 4;
 const FAST_REQUEST_MS = 5000;
 
 /** A request size that adapts to the link: it shrinks on failure and grows on a fast success. */
-export function createBatchLimit({ min, max }) {
-  let limit = max;
+export function createBatchLimit({ min, max, initial = max }) {
+  let limit = initial;
   let ceiling = max;
 
   function shrinkLimit(failedSize = limit) {

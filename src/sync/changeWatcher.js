@@ -5,6 +5,12 @@ import { getRetryDelayMs } from './retryDelay.js';
 // A long poll that lasts this long without a change has timed out normally.
 const MIN_POLL_DURATION_MS = 10_000;
 
+function getCursors(herdStates) {
+  return Object.fromEntries(
+    herdStates.filter(({ isRemoved }) => !isRemoved).map(({ id, cursor }) => [id, cursor]),
+  );
+}
+
 /** Holds one long poll open for all of the user's herds. */
 export function createChangeWatcher({ store, client, engine }) {
   let previousCursors = null;
@@ -12,21 +18,25 @@ export function createChangeWatcher({ store, client, engine }) {
   let idlePollCount = 0;
   let hasReportedChange = false;
 
-  async function loadCursors() {
-    const herdStates = await store.database.runExclusive(listHerdStates);
-    return Object.fromEntries(
-      herdStates.filter(({ isRemoved }) => !isRemoved).map(({ id, cursor }) => [id, cursor]),
-    );
-  }
-
-  /** Returns the ids of the changed herds, or none when the server ended the poll early. */
+  /** Returns `{ reply, requestTime, time }` on a change, or when the server ends the poll early. */
   async function pollServer(cursors, signal) {
     for (;;) {
-      const startTime = Date.now();
-      const { changedHerdIds } = await client.callApi('waitForChanges', { cursors }, signal);
-      const isEarly = Date.now() - startTime < MIN_POLL_DURATION_MS;
-      if (changedHerdIds.length > 0 || isEarly) return changedHerdIds;
+      const requestTime = store.getTime();
+      const reply = await client.callApi('waitForChanges', { cursors }, signal);
+      const time = store.getTime();
+      const isEarly = time - requestTime < MIN_POLL_DURATION_MS;
+      if (reply.changedHerdIds.length > 0 || isEarly) return { reply, requestTime, time };
       resetBackoff();
+    }
+  }
+
+  async function storePages(herdStates, exchange) {
+    for (const herdState of herdStates) {
+      const page = exchange.reply.pages[herdState.id];
+      // The server checked only the cursor for a reset, and not any receipt above it.
+      if (page && herdState.highestReceipt === herdState.cursor) {
+        await engine.storePage(herdState, { ...exchange, reply: page });
+      }
     }
   }
 
@@ -46,10 +56,13 @@ export function createChangeWatcher({ store, client, engine }) {
    */
   async function waitForChanges(signal) {
     try {
-      const cursors = await loadCursors();
+      const herdStates = await store.database.runExclusive(listHerdStates);
+      const cursors = getCursors(herdStates);
       if (!isEqual(cursors, previousCursors)) resetBackoff();
       previousCursors = cursors;
-      const changedHerdIds = await pollServer(cursors, signal);
+      const exchange = await pollServer(cursors, signal);
+      await storePages(herdStates, exchange);
+      const { changedHerdIds } = exchange.reply;
       if (changedHerdIds.some((herdId) => !(herdId in cursors))) await engine.refreshHerdList();
       if (changedHerdIds.length === 0 || hasReportedChange) return { delayMs: getNextDelayMs() };
       hasReportedChange = true;

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { ApiError, createUnreachableError } from './apiError.js';
+import { encodeRequestBody } from './requestBody.js';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 const UPLOAD_TIMEOUT_MS = 600_000;
@@ -15,8 +16,10 @@ function getRetryAfterMs({ headers }) {
 }
 
 /** One action cannot be split, so a large one needs the time that a slow link takes to send it. */
-function getPushTimeoutMs(data) {
-  return REQUEST_TIMEOUT_MS + Math.ceil(JSON.stringify(data).length / SLOW_LINK_BYTES_PER_MS);
+function buildPushRequest(body) {
+  const { data, headers } = encodeRequestBody(body);
+  const timeout = REQUEST_TIMEOUT_MS + Math.ceil(data.length / SLOW_LINK_BYTES_PER_MS);
+  return { method: 'POST', url: '/sync/push', data, headers, timeout };
 }
 
 /**
@@ -31,7 +34,10 @@ export function createHttpApi(baseUrl) {
   });
 
   async function sendRequest(request, { accessToken, signal } = {}) {
-    const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+    const headers = {
+      ...request.headers,
+      ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+    };
     const response = await client.request({ ...request, headers, signal }).catch(() => {
       throw createUnreachableError();
     });
@@ -96,12 +102,7 @@ export function createHttpApi(baseUrl) {
       url: `/herds/${herdId}/history/${recordId}`,
     })),
 
-    pushChanges: defineCall((data) => ({
-      method: 'POST',
-      url: '/sync/push',
-      data,
-      timeout: getPushTimeoutMs(data),
-    })),
+    pushChanges: defineCall(buildPushRequest),
     pullRecords: defineCall((params) => ({ url: '/sync/pull', params })),
     waitForChanges: definePost('/sync/wait'),
   };

@@ -1,6 +1,6 @@
 import { getHerdState } from '../store/herds.js';
 import { listPendingChanges } from '../store/outbox.js';
-import { applyPushReply } from '../store/syncReplies.js';
+import { applyPushReply } from '../store/pushReplies.js';
 import { createBatchLimit } from './batchLimit.js';
 
 // At the minimum a batch is one action. The maximum finishes on a weak signal.
@@ -12,7 +12,10 @@ const REJECTION_MESSAGES = {
   413: 'This change is too large for the server',
 };
 
-/** Returns `pushOutbox(herdId)`, which sends a herd's pending actions until none is left. */
+/**
+ * Returns `pushOutbox(herdId)`, which sends a herd's pending actions until none is left. It resolves
+ * to true when its last reply showed that there is nothing to pull.
+ */
 export function createPusher({ store, sendRequest }) {
   const { database } = store;
   const batchLimit = createBatchLimit(BATCH_CHARACTERS);
@@ -28,7 +31,10 @@ export function createPusher({ store, sendRequest }) {
   /** Returns null when the batch was rejected and a smaller one must be sent. */
   async function sendBatch(herdState, changes) {
     try {
-      const exchange = await sendRequest('pushChanges', herdState, { changes });
+      const exchange = await sendRequest('pushChanges', herdState, {
+        changes,
+        since: herdState.cursor,
+      });
       batchLimit.recordSuccess(exchange.time - exchange.requestTime);
       return exchange;
     } catch (error) {
@@ -46,17 +52,19 @@ export function createPusher({ store, sendRequest }) {
 
   async function pushBatch(herdState, changes) {
     const exchange = await sendBatch(herdState, changes);
-    if (!exchange) return;
-    const { verdicts } = exchange.reply;
+    if (!exchange) return false;
+    const { verdicts, since } = exchange.reply;
     // Without this check the same batch would be sent in an endless loop.
-    if (verdicts[0]?.actionId !== changes[0].actionId) {
+    if (since === undefined && verdicts[0]?.actionId !== changes[0].actionId) {
       throw new Error('The push reply has no verdict for the first action of the batch');
     }
-    await database.runTransaction((sql) =>
-      applyPushReply(sql, herdState, { ...exchange, changes }),
+    const isApplied = await database.runTransaction((sql) =>
+      applyPushReply(sql, herdState, { ...exchange, changes, userId: store.userId }),
     );
-    const hasRefusals = verdicts.some((verdict) => verdict.status !== 'accepted');
-    store.notifyListeners({ herdId: herdState.id, hasRecordChanges: hasRefusals });
+    const isCurrent = isApplied && since !== undefined;
+    const hasRecordChanges = isCurrent || verdicts.some(({ status }) => status !== 'accepted');
+    store.notifyListeners({ herdId: herdState.id, hasRecordChanges });
+    return isCurrent;
   }
 
   function loadBatch(herdId) {
@@ -68,12 +76,14 @@ export function createPusher({ store, sendRequest }) {
   }
 
   return async function pushOutbox(herdId) {
+    let isCurrent = false;
     for (;;) {
       const { herdState, changes } = await loadBatch(herdId);
       if (changes.length === 0) break;
-      await pushBatch(herdState, changes);
+      isCurrent = await pushBatch(herdState, changes);
     }
     // The next sync may take a network without the proxy that set the ceiling.
     batchLimit.clearCeiling();
+    return isCurrent;
   };
 }

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { applyHerdList, listHerdStates, markHerdRemoved } from '../store/herds.js';
 import { applyReset } from '../store/reset.js';
+import { applyPullReply } from '../store/syncReplies.js';
 import { createPuller } from './puller.js';
 import { createPusher } from './pusher.js';
 
@@ -26,17 +27,14 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
     }
   }
 
-  /** Returns `{ reply, requestTime, time }`. A reset is applied, and then thrown. */
+  /** Returns `{ reply, requestTime, time }`. A thrown error carries the request's `herdState`. */
   async function sendRequest(name, herdState, parameters) {
     const requestTime = store.getTime();
     try {
       const reply = await callHerdApi(name, herdState, parameters);
       return { reply, requestTime, time: store.getTime() };
     } catch (error) {
-      if (error.code === 'reset') {
-        await database.runTransaction((sql) => applyReset(sql, herdState, store.userId));
-      }
-      throw error;
+      throw Object.assign(error, { herdState });
     }
   }
 
@@ -44,12 +42,15 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
   async function syncHerd(herdId, resetHerdIds) {
     let hasMore = false;
     try {
-      await pushOutbox(herdId);
-      hasMore = await puller.pullPage(herdId);
+      // A page that is already on its way is stored first, since a push's reply would void it.
+      const isCurrent = !puller.isPrefetching(herdId) && (await pushOutbox(herdId));
+      hasMore = !isCurrent && (await puller.pullPage(herdId));
       return hasMore;
     } catch (error) {
-      // A second reset in one sync is thrown, so that the scheduler backs off.
-      if (error.code === 'reset' && !resetHerdIds.has(herdId)) {
+      if (error.code === 'reset') {
+        await database.runTransaction((sql) => applyReset(sql, error.herdState, store.userId));
+        // A second reset in one sync is thrown, so that the scheduler backs off.
+        if (resetHerdIds.has(herdId)) throw error;
         resetHerdIds.add(herdId);
         return true;
       }
@@ -57,7 +58,7 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
       await database.runTransaction((sql) => markHerdRemoved(sql, herdId));
       return false;
     } finally {
-      if (!hasMore) puller.finishDownload(herdId);
+      if (!hasMore) await puller.finishDownload(herdId);
     }
   }
 
@@ -92,5 +93,15 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
     return reply;
   }
 
-  return { syncAllHerds: () => mutex.runExclusive(runRounds), refreshHerdList };
+  /** Stores a last page that came with a long poll, unless another reply was applied meanwhile. */
+  function storePage(herdState, exchange) {
+    return mutex.runExclusive(async () => {
+      const isApplied = await database.runTransaction((sql) =>
+        applyPullReply(sql, herdState, exchange),
+      );
+      store.notifyListeners({ herdId: herdState.id, hasRecordChanges: isApplied });
+    });
+  }
+
+  return { syncAllHerds: () => mutex.runExclusive(runRounds), storePage, refreshHerdList };
 }

@@ -48,7 +48,7 @@ test('on SIGTERM the server answers an open long poll and exits with code 0', as
   await waitForLog(/sync\/wait/);
 
   const exitCode = await killProcess('SIGTERM');
-  assert.deepEqual(await (await longPoll).json(), { changedHerdIds: [] });
+  assert.deepEqual(await (await longPoll).json(), { changedHerdIds: [], pages: {} });
   assert.equal(exitCode, 0);
 });
 

@@ -30,15 +30,15 @@ export function createFaultyNetwork({ api, random, runStep, onPush }) {
     return reply;
   }
 
+  async function interleaveSteps() {
+    while (drawFault(INTERLEAVE_PROBABILITY)) await runStep();
+  }
+
   async function sendSyncRequest(sendRequest) {
     if (drawFault()) throw new ApiError({ code: 'unauthorized', status: 401 });
     if (drawFault()) delayedRequests.push(sendRequest);
     if (drawFault(INTERLEAVE_PROBABILITY)) await runStep();
-    try {
-      return await sendUnreliably(sendRequest);
-    } finally {
-      while (drawFault(INTERLEAVE_PROBABILITY)) await runStep();
-    }
+    return sendUnreliably(sendRequest).finally(interleaveSteps);
   }
 
   function createUserApi(userId) {
@@ -48,9 +48,11 @@ export function createFaultyNetwork({ api, random, runStep, onPush }) {
       pushChanges: (parameters, options) =>
         sendSyncRequest(async () => {
           const reply = await api.pushChanges(parameters, options);
-          onPush(userId, parameters.changes, reply.verdicts);
+          await onPush(userId, parameters.changes, reply);
           return reply;
         }),
+      waitForChanges: (parameters, options) =>
+        sendUnreliably(() => api.waitForChanges(parameters, options)).finally(interleaveSteps),
       pullRecords(parameters, options) {
         const limit = isFaulty ? random.drawInteger(1, MAX_PAGE_SIZE) : parameters.limit;
         return sendSyncRequest(() => api.pullRecords({ ...parameters, limit }, options));

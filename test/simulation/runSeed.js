@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { uniqBy } from 'es-toolkit';
 import { createRandom } from '../../dev/sample-herd/random.js';
 import { listRefusedActions } from '../../src/store/refusals.js';
 import { createHttpApi } from '../../src/sync/httpApi.js';
-import { readServerRecords } from '../support/serverHerd.js';
+import { assertPulledRowsEqual } from '../support/nodePhone.js';
+import { readServerRecords, readServerRows, readServerVerdicts } from '../support/serverHerd.js';
 import { createFaultyNetwork } from './faultyNetwork.js';
 import { createModel } from './model.js';
 import { addMember, STEPS } from './steps.js';
@@ -10,6 +12,17 @@ import { createStoppablePhone } from './stoppablePhone.js';
 import { createWorkload } from './workload.js';
 
 const STEP_COUNT = 60;
+
+/** A reply with `since` implies the verdicts that it leaves out, all but their receipts. */
+async function listAllVerdicts(pool, { herdId, changes, reply }) {
+  if (!reply.since) return reply.verdicts;
+  const storedVerdicts = await readServerVerdicts(pool, herdId);
+  return uniqBy(changes, (change) => change.actionId).map(({ actionId, updatedAt: stamp }) => {
+    const { receipt } = storedVerdicts[actionId];
+    const listedVerdict = reply.verdicts.find((verdict) => verdict.actionId === actionId);
+    return listedVerdict ?? { actionId, status: 'accepted', stamp, receipt };
+  });
+}
 
 async function createWorld(testServer, seed) {
   const random = createRandom(seed);
@@ -25,7 +38,10 @@ async function createWorld(testServer, seed) {
     api: createHttpApi(testServer.url),
     random,
     runStep: () => runStep(world),
-    onPush: model.recordPush,
+    async onPush(userId, changes, reply) {
+      const verdicts = await listAllVerdicts(testServer.pool, { herdId: herd.id, changes, reply });
+      model.recordPush(userId, changes, verdicts);
+    },
   });
   const phones = await Promise.all(
     [owner, ...helpers].map(async (user) =>
@@ -75,11 +91,13 @@ async function clearFaults(world) {
 
 async function checkOutcome({ testServer, herd, model, phones }) {
   const serverRecords = await readServerRecords(testServer.pool, herd.id);
+  const serverRows = await readServerRows(testServer.pool, herd.id);
   const refusedActions = [];
   for (const phone of phones) {
     await phone.runInApp(async (app) => {
       assert.equal((await app.countActions()).pendingCount, 0, 'An outbox did not empty');
       assert.deepEqual(await app.readRecords(), serverRecords, 'A phone differs from the server');
+      await assertPulledRowsEqual(app, serverRows);
       refusedActions.push(...(await app.runQuery(listRefusedActions)));
     });
   }

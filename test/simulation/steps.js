@@ -1,8 +1,15 @@
 import { PLANS } from '../../src/herd/plans.js';
 import { FeatureLockedError } from '../../src/store/errors.js';
 import { discardAction, listRefusedActions, retryAction } from '../../src/store/refusals.js';
+import { createChangeWatcher } from '../../src/sync/changeWatcher.js';
 import { createSyncEngine } from '../../src/sync/syncEngine.js';
-import { backUpHerd, deleteHelper, insertHelper, restoreHerd } from '../support/serverHerd.js';
+import {
+  backUpHerd,
+  deleteHelper,
+  insertHelper,
+  readLastReceipt,
+  restoreHerd,
+} from '../support/serverHerd.js';
 
 const YEAR_MS = 365 * 86_400_000;
 const CLOCK_ERRORS_MS = [0, 60_000, -60_000, 5 * YEAR_MS, -5 * YEAR_MS, -200 * YEAR_MS];
@@ -32,6 +39,16 @@ function syncPhone(world, phone) {
     } catch (error) {
       if (!RETRIED_ERROR_CODES.includes(error.code)) throw error;
     }
+  });
+}
+
+function runLongPoll({ testServer, herd }, phone) {
+  return phone.runInApp(async (app) => {
+    const { cursor, isRemoved } = await app.getHerdState();
+    // With nothing to report, the poll would stay open until its timeout.
+    if (isRemoved || cursor === (await readLastReceipt(testServer.pool, herd.id))) return;
+    const { error } = await createChangeWatcher(app).waitForChanges(new AbortController().signal);
+    if (error && !RETRIED_ERROR_CODES.includes(error.code)) throw error;
   });
 }
 
@@ -99,6 +116,7 @@ const STEP_WEIGHTS = [
   [saveAction, 28],
   [saveAndSync, 20],
   [syncPhone, 14],
+  [runLongPoll, 8],
   [resolveRefusal, 8],
   [scheduleStop, 6],
   [setClock, 6],

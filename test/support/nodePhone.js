@@ -1,6 +1,9 @@
+import assert from 'node:assert/strict';
+import { mapValues, omit } from 'es-toolkit';
 import { openNodeDatabase } from '../../dev/nodeSqlite.js';
 import { getHerdState } from '../../src/store/herds.js';
 import { countActions } from '../../src/store/outbox.js';
+import { loadPulledRows } from '../../src/store/replay.js';
 import { openStore } from '../../src/store/store.js';
 import { createAuthorizedClient, saveCredentials } from '../../src/sync/credentials.js';
 import { createHttpApi } from '../../src/sync/httpApi.js';
@@ -86,6 +89,16 @@ export async function openCrewPhones(testServer, options) {
   const ownerPhone = await openNodePhone(testServer, { user: owner, herd });
   const helperPhone = await openNodePhone(testServer, { user: helper, herd });
   return { herd, owner, helper, ownerPhone, helperPhone };
+}
+
+/** Compares stamps and authors too. `serverRows` is the result of `readServerRows`. */
+export async function assertPulledRowsEqual(phone, serverRows) {
+  const { key } = await phone.getHerdState();
+  const pulledRows = await phone.store.database.runExclusive((sql) =>
+    loadPulledRows(sql, key, Object.keys(serverRows)),
+  );
+  const expectedRows = mapValues(serverRows, (row) => omit(row, ['id', 'receipt']));
+  assert.deepEqual(Object.fromEntries(pulledRows), expectedRows);
 }
 
 export async function syncInOrder(...phones) {

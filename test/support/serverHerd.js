@@ -29,6 +29,16 @@ export async function readServerRecords(pool, herdId) {
   return Object.fromEntries(rows.map(({ id, fields }) => [id, fields]));
 }
 
+export async function readServerVerdicts(pool, herdId) {
+  const { rows } = await pool.query('SELECT * FROM verdicts WHERE herd_id = $1', [herdId]);
+  return Object.fromEntries(rows.map((row) => [row.action_id, JSON.parse(row.body)]));
+}
+
+export async function readLastReceipt(pool, herdId) {
+  const { rows } = await pool.query('SELECT last_receipt FROM herds WHERE id = $1', [herdId]);
+  return rows[0].last_receipt;
+}
+
 function writeHerd(pool, herdId, write) {
   return runTransaction(pool, async (client) => {
     const writer = await openHerdWriter(client, herdId, null);

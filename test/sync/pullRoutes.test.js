@@ -58,11 +58,27 @@ test('a page of large rows ends at the byte limit', async () => {
   assert.ok(JSON.stringify(page.records.slice(0, -1)).length < PULL_PAGE_BYTES + 1000);
 });
 
-test('a wait ends when the herd is written', async () => {
+test('a wait ends with the row that was written', async () => {
   const { herd, client } = await openHerdClient(testServer);
   const { reply } = await startWait(client, herd);
-  await client.pushActions(buildCreateAction(buildCow('101')));
-  assert.deepEqual(await reply, { changedHerdIds: [herd.id] });
+  const cow = buildCow('101');
+  await client.pushActions(buildCreateAction(cow));
+  const { changedHerdIds, pages } = await reply;
+  assert.deepEqual(changedHerdIds, [herd.id]);
+  assert.deepEqual(pages[herd.id].records, [await client.pullRow(cow.id)]);
+});
+
+test('a wait ends without a page when many rows are written', async () => {
+  const { herd, client } = await openHerdClient(testServer);
+  const { reply } = await startWait(client, herd);
+  await client.pushActions(buildCreateAction(...range(50).map(() => buildCow('101'))));
+  assert.deepEqual(await reply, { changedHerdIds: [herd.id], pages: {} });
+});
+
+test('a wait from a cursor that was never issued gets no page', async () => {
+  const { herd, client } = await openHerdClient(testServer);
+  const reply = await client.callApi('waitForChanges', { cursors: { [herd.id]: 1 } });
+  assert.deepEqual(reply, { changedHerdIds: [herd.id], pages: {} });
 });
 
 test('a wait ends when the user joins another herd', async () => {
@@ -70,7 +86,7 @@ test('a wait ends when the user joins another herd', async () => {
   const { reply } = await startWait(client, herd);
   const { herd: otherHerd } = await testServer.addHerd();
   await insertHelper(testServer.pool, otherHerd.id, owner);
-  assert.deepEqual(await reply, { changedHerdIds: [otherHerd.id] });
+  assert.deepEqual(await reply, { changedHerdIds: [otherHerd.id], pages: {} });
 });
 
 test('a wait ends when the user is removed', async () => {
@@ -78,7 +94,7 @@ test('a wait ends when the user is removed', async () => {
   const helper = await testServer.addHelper(herd);
   const { reply } = await startWait(await signInClient(testServer, helper, herd), herd);
   await deleteHelper(testServer.pool, herd.id, helper);
-  assert.deepEqual(await reply, { changedHerdIds: [herd.id] });
+  assert.deepEqual(await reply, { changedHerdIds: [herd.id], pages: {} });
 });
 
 test("a wait tells another herd's user nothing about its cursor", async () => {
@@ -89,7 +105,7 @@ test("a wait tells another herd's user nothing about its cursor", async () => {
     const reply = await outsiderClient.callApi('waitForChanges', {
       cursors: { [herd.id]: cursor },
     });
-    assert.deepEqual(reply, { changedHerdIds: [herd.id] });
+    assert.deepEqual(reply, { changedHerdIds: [herd.id], pages: {} });
   }
 });
 
@@ -98,5 +114,5 @@ test('a shutdown answers the open waits', async () => {
   const { herd, client } = await openHerdClient(closingServer);
   const { reply } = await startWait(client, herd);
   await closingServer.stop();
-  assert.deepEqual(await reply, { changedHerdIds: [] });
+  assert.deepEqual(await reply, { changedHerdIds: [], pages: {} });
 });

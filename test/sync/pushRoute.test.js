@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import { createId } from '../../src/herd/ids.js';
 import { MAX_PUSH_BYTES, MAX_PUSH_CHANGES, MAX_RECORD_CHARACTERS } from '../../src/herd/limits.js';
 import { buildBreeding, buildBull, buildCalf, buildCow, buildRecord } from '../support/records.js';
@@ -141,15 +142,26 @@ test('a batch of too many changes gets 400', async () => {
   await assert.rejects(client.pushActions(action), { status: 400 });
 });
 
-test('a body over the size limit gets 413', async () => {
+async function sendPushBody(body, headers) {
   const { owner } = await testServer.addHerd();
-  const response = await testServer.server.inject({
-    method: 'POST',
-    url: '/sync/push',
-    headers: { authorization: `Bearer ${(await testServer.signIn(owner)).accessToken}` },
-    payload: { changes: [], padding: 'x'.repeat(MAX_PUSH_BYTES) },
-  });
-  assert.equal(response.statusCode, 413);
+  return testServer.sendRequest('POST /sync/push', { user: owner, body, headers });
+}
+
+const OVERSIZED_PUSH = { changes: [], padding: 'x'.repeat(MAX_PUSH_BYTES) };
+const GZIP_HEADERS = { 'content-type': 'application/json', 'content-encoding': 'gzip' };
+
+test('a body over the size limit gets 413', async () => {
+  assert.equal((await sendPushBody(OVERSIZED_PUSH)).status, 413);
+});
+
+test('a small gzip body that expands past the size limit gets 413', async () => {
+  const body = gzipSync(JSON.stringify(OVERSIZED_PUSH));
+  assert.equal((await sendPushBody(body, GZIP_HEADERS)).status, 413);
+});
+
+test('a truncated gzip body gets 400', async () => {
+  const body = gzipSync(JSON.stringify({ changes: buildCreateAction(cow) })).subarray(0, -10);
+  assert.equal((await sendPushBody(body, GZIP_HEADERS)).status, 400);
 });
 
 test('concurrent repeats of one action are applied once', async () => {

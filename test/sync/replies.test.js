@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { selectAnimals } from '../../src/store/queries/animals.js';
 import { createUnreachableError } from '../../src/sync/apiError.js';
+import { createChangeWatcher } from '../../src/sync/changeWatcher.js';
 import { createHttpApi } from '../../src/sync/httpApi.js';
 import { createSyncEngine } from '../../src/sync/syncEngine.js';
 import { openNodePhone } from '../support/nodePhone.js';
 import { buildCalf, buildCow } from '../support/records.js';
+import { backUpHerd, readServerRecords, restoreHerd } from '../support/serverHerd.js';
 import { buildCreateAction, openHerdClient } from '../support/syncClient.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -21,7 +23,7 @@ async function openOutdatedPhone(records) {
   const api = { ...httpApi };
   const phone = await openNodePhone(testServer, { user: owner, herd, api });
   await client.pushActions(buildCreateAction(...records));
-  return { api, phone };
+  return { api, client, phone };
 }
 
 async function syncOneRow({ api, phone }) {
@@ -60,4 +62,26 @@ test('a calf that arrives before its dam is listed, and gets her tag later', asy
   assert.equal((await listCalves())[0].tag, '501');
   await phone.syncHerds();
   assert.equal((await listCalves())[0].damTag, '101');
+});
+
+function runLongPoll(phone) {
+  return createChangeWatcher(phone).waitForChanges(new AbortController().signal);
+}
+
+test("a long poll's page is stored with no pull", async () => {
+  const { phone } = await openOutdatedPhone([cow]);
+  await runLongPoll(phone);
+  assert.deepEqual((await phone.readRecords())[cow.id], cow.fields);
+});
+
+test("a long poll's page cannot hide a restore that lost an accepted save", async () => {
+  const { api, client, phone } = await openOutdatedPhone([buildCow('102')]);
+  const backup = await backUpHerd(testServer.pool, phone.herdId);
+  await phone.saveRecords(cow);
+  await syncOneRow({ api, phone });
+  await restoreHerd(testServer.pool, phone.herdId, backup);
+  await client.pushActions(buildCreateAction(buildCow('103')));
+  await runLongPoll(phone);
+  await phone.syncHerds();
+  assert.deepEqual((await readServerRecords(testServer.pool, phone.herdId))[cow.id], cow.fields);
 });

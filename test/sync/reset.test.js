@@ -75,9 +75,12 @@ test("the settings come back from the owner's phone, with no refusal on a helper
 });
 
 test('an action that was accepted but not yet pulled is sent again', async (context) => {
-  const { herd, owner, restoreBackup } = await openBackedUpHerd();
+  const { herd, owner, helperPhone, restoreBackup } = await openBackedUpHerd();
   const api = createHttpApi(testServer.url);
   const phone = await openNodePhone(testServer, { user: owner, herd, api });
+  // Another phone's write makes the pull necessary.
+  await helperPhone.saveRecords(buildCow('102'));
+  await helperPhone.syncHerds();
   await phone.saveRecords(cow);
   context.mock.method(api, 'pullRecords', () => Promise.reject(createUnreachableError()), {
     times: 1,

@@ -135,8 +135,11 @@ test('requests during a sync cause exactly one more', async (context) => {
 
 const FAULTY_LONG_POLLS = {
   'always fails': failAlways(createUnreachableError()),
-  'always ends at once': async () => ({ changedHerdIds: [] }),
-  'reports a change that no sync finds': async (herdId) => ({ changedHerdIds: [herdId] }),
+  'always ends at once': async () => ({ changedHerdIds: [], pages: {} }),
+  'reports a change that no sync finds': async (herdId) => ({
+    changedHerdIds: [herdId],
+    pages: {},
+  }),
 };
 
 for (const [description, waitForChanges] of Object.entries(FAULTY_LONG_POLLS)) {

@@ -1,3 +1,6 @@
+// Compared with OR, because a trigger builds the lookup table of an IN list again for every row.
+const SUMMARIZED_TABLES = ['cows', 'bulls', 'calves', 'breedings', 'healthEvents'];
+
 /** Trigger statements that mark the animals to which `row` (OLD or NEW) belongs. */
 function buildStaleMarkStatements(row) {
   return `
@@ -5,7 +8,7 @@ function buildStaleMarkStatements(row) {
     SELECT ${row}.herd_key,
       ${row}.table_name <> 'healthEvents' OR ${row}.fields ->> '$.animalKind' IS NOT 'calf',
       coalesce(${row}.parent_id, ${row}.id)
-    WHERE ${row}.table_name IN ('cows', 'bulls', 'calves', 'breedings', 'healthEvents')
+    WHERE ${SUMMARIZED_TABLES.map((table) => `${row}.table_name = '${table}'`).join(' OR ')}
     ON CONFLICT DO NOTHING;
     INSERT INTO stale_animals SELECT ${row}.herd_key, 1, ${row}.recipient_id
     WHERE ${row}.recipient_id IS NOT NULL ON CONFLICT DO NOTHING;
