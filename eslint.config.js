@@ -40,4 +40,9 @@ export default defineConfig([
     files: ['server/**', 'dev/**', 'test/**', 'bench/**', '*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },
+  {
+    files: ['bench/**'],
+    // Only `npm run bench` installs the peers.
+    rules: { 'import/no-unresolved': ['error', { ignore: ['pouchdb', 'watermelondb'] }] },
+  },
 ]);
