@@ -1,16 +1,19 @@
-import { useMemo, useReducer } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { SelectList } from 'react-native-dropdown-select-list';
 import { Icon } from './Icon.js';
 import { useInputStyles } from './inputStyles.js';
 import { layoutStyles } from './Layout.js';
 import { Text } from './Text.js';
 import { createStylesHook, SIZES } from './theme.js';
+import { Touchable } from './Touchable.js';
 
 const useStyles = createStylesHook((colors) => ({
   filter: { flexGrow: 1, flexBasis: 112 },
   box: { gap: 0, paddingRight: 6 },
+  hidden: { display: 'none' },
   list: {
+    maxHeight: 290,
     marginTop: 4,
     borderRadius: SIZES.inputRadius,
     borderColor: colors.border,
@@ -21,7 +24,7 @@ const useStyles = createStylesHook((colors) => ({
 
 /**
  * A short list of `options` (`[{ value, label }]`). `isFilter` sizes it for a `FilterBar`.
- * `SelectList` takes no accessibility props, so the roles are set on the text that it renders.
+ * `SelectList` takes no accessibility props, so its own box is hidden and it renders only the list.
  */
 export function Dropdown({
   label,
@@ -43,33 +46,40 @@ export function Dropdown({
       })),
     [options],
   );
-  const [selectionCount, countSelection] = useReducer((count) => count + 1, 0);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function toggleList() {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
 
   function selectOption(index) {
-    countSelection();
+    setIsOpen(false);
     if (options[index]) onChange(options[index].value);
   }
 
   return (
     <View style={isFilter && styles.filter}>
-      {/* Remounting resets its own selection, so that it always shows `value`. */}
-      <SelectList
-        key={selectionCount}
-        data={data}
-        search={false}
-        maxHeight={290}
-        setSelected={selectOption}
-        placeholder={
-          <Text role="button" aria-label={`${label}: ${selectedLabel}`}>
-            {selectedLabel}
-          </Text>
-        }
-        arrowicon={<Icon name="chevron-down" />}
-        boxStyles={[inputStyles.box, styles.box, isInvalid && inputStyles.invalid]}
-        inputStyles={layoutStyles.fill}
-        dropdownStyles={styles.list}
-        dropdownItemStyles={styles.option}
-      />
+      <Touchable
+        aria-label={`${label}: ${selectedLabel}`}
+        aria-expanded={isOpen}
+        onPress={toggleList}
+        style={[inputStyles.box, styles.box, isInvalid && inputStyles.invalid]}
+      >
+        <Text style={layoutStyles.fill}>{selectedLabel}</Text>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+      </Touchable>
+      {isOpen ? (
+        <SelectList
+          dropdownShown
+          data={data}
+          search={false}
+          setSelected={selectOption}
+          boxStyles={styles.hidden}
+          dropdownStyles={styles.list}
+          dropdownItemStyles={styles.option}
+        />
+      ) : null}
     </View>
   );
 }
