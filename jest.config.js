@@ -4,6 +4,8 @@ function buildProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/*.jest.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/nativeModules.js'],
+    // Animations then advance only inside `waitFor`, whatever the machine's speed.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     // These ship ES modules or JSX, which Metro transforms for the phone.
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|@exodus))',

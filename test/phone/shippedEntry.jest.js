@@ -1,15 +1,13 @@
 /* global beforeAll, expect, test */
 import { readFileSync } from 'node:fs';
 import { recordError, setUserId } from '@react-native-firebase/crashlytics';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { createId } from '../../src/herd/ids.js';
 import { saveCow } from '../../src/store/commands/cows.js';
 import { listAnimals } from '../../src/store/queries/animals.js';
 import { loadShippedEntry, prepareSignedInPhone } from './signedInPhone.js';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 let store;
 let herdId;
@@ -66,6 +64,14 @@ test.each(['Cows', 'Calves', 'Breeding', 'Semen Tank', 'Reports'])(
     expect(recordError).not.toHaveBeenCalled();
   },
 );
+
+test('the plans screen says that purchases are unavailable without billing', async () => {
+  render(<RootComponent />);
+  fireEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Plan, Basic' }));
+  await screen.findByText(/^Purchases are unavailable/);
+  expect(screen.queryByRole('button', { name: /^Upgrade|^Restore purchase/ })).toBeNull();
+});
 
 test('a Windows-1252 file is read although the phone decodes only UTF-8', () => {
   const { readCsvRows } = require('../../src/transfer/import/csvReader.js');
