@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './Button.js';
+import { useHasBackButton } from './BackButton.js';
 import { HerdProgress } from './HerdProgress.js';
 import { KeyboardSafeView } from './KeyboardSafeView.js';
 import { layoutStyles } from './Layout.js';
@@ -21,11 +20,12 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: 4,
     minHeight: 56,
-    paddingHorizontal: 4,
+    paddingLeft: SIZES.gutter,
+    paddingRight: 4,
     borderBottomWidth: 0.5,
     borderColor: colors.primary,
   },
-  firstScreenHeader: { paddingLeft: SIZES.gutter },
+  backButtonInset: { paddingLeft: SIZES.touchTarget + 8 },
   progress: { paddingHorizontal: SIZES.gutter, paddingTop: 6 },
   footer: { paddingHorizontal: SIZES.gutter, paddingTop: 8, gap: 8 },
   floating: {
@@ -77,18 +77,14 @@ function ScreenTitle({ variant, children }) {
   );
 }
 
-/** An inner screen: back arrow, title and an optional `action` at the end of the header. */
+/** An inner screen: room for `BackButton`, a title and an optional `action` at the end of the header. */
 export function Screen({ title, action, children, ...pageProps }) {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const canGoBack = navigation.canGoBack();
+  const hasBackButton = useHasBackButton();
   if (!title) return <Page {...pageProps}>{children}</Page>;
   return (
     <Page {...pageProps}>
-      <View style={[styles.innerHeader, !canGoBack && styles.firstScreenHeader]}>
-        {canGoBack ? (
-          <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />
-        ) : null}
+      <View style={[styles.innerHeader, hasBackButton && styles.backButtonInset]}>
         <ScreenTitle variant="heading">{title}</ScreenTitle>
         {action}
       </View>

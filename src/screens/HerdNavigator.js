@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
-import { ErrorBoundary } from '../components/ErrorBoundary.js';
+import { ScreenLayout } from '../components/ScreenLayout.js';
 import { TabBar } from '../components/TabBar.js';
 import { TabBarVisibleContext } from '../components/useBottomClearance.js';
 import { loadDraft } from '../state/drafts.js';
@@ -16,7 +16,7 @@ const Stack = createStackNavigator();
 function renderScreenLayout({ route, navigation, children }) {
   return (
     <TabBarVisibleContext value={!FULL_SCREENS[route.name]}>
-      <ErrorBoundary navigation={navigation}>{children}</ErrorBoundary>
+      <ScreenLayout navigation={navigation}>{children}</ScreenLayout>
     </TabBarVisibleContext>
   );
 }

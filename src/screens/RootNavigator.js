@@ -1,7 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { Button } from '../components/Button.js';
-import { ErrorBoundary } from '../components/ErrorBoundary.js';
 import { Page } from '../components/Screen.js';
+import { ScreenLayout } from '../components/ScreenLayout.js';
 import { EmptyState } from '../components/States.js';
 import { AccountContext, HerdContext, useSession, useSessionActions } from '../state/useSession.js';
 import { useSyncTriggers } from '../state/useSyncTriggers.js';
@@ -11,13 +11,12 @@ import { STACK_OPTIONS } from './stackOptions.js';
 
 const Stack = createStackNavigator();
 
-function renderScreenLayout({ navigation, children }) {
-  return <ErrorBoundary navigation={navigation}>{children}</ErrorBoundary>;
-}
-
 function ScreenStack({ screens }) {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
+    <Stack.Navigator
+      screenOptions={STACK_OPTIONS}
+      screenLayout={(props) => <ScreenLayout {...props} />}
+    >
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
