@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
-export const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
 // By default Expo sends telemetry, checks versions online and advertises on the local network.
 const OFFLINE_ENVIRONMENT = {

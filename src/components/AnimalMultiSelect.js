@@ -46,9 +46,9 @@ function SelectionBar({ filters, selectedIds, onChange }) {
  * scrolls by itself, so put it in a `Screen` or a tall `Sheet`, not in a scroll view.
  *
  * `onChange` receives the new array of `selectedIds`. `filters` are those of `listAnimals`, whose
- * `search` and `pasture` the user can then change. `children` are added to the filter bar.
+ * `search` and `pasture` the user can then change.
  */
-export function AnimalMultiSelect({ kind, filters, selectedIds, onChange, children }) {
+export function AnimalMultiSelect({ kind, filters, selectedIds, onChange }) {
   const [search, setSearch] = useState(filters?.search ?? '');
   const [pasture, setPasture] = useState(filters?.pasture);
   const shownFilters = { isPresent: true, ...filters, kind, search, pasture };
@@ -69,7 +69,6 @@ export function AnimalMultiSelect({ kind, filters, selectedIds, onChange, childr
             onChange={setPasture}
           />
         ) : null}
-        {children}
       </FilterBar>
       <SelectionBar filters={shownFilters} selectedIds={selectedIds} onChange={onChange} />
       <List

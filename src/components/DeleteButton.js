@@ -1,11 +1,10 @@
-import { confirmWithUser, showToast } from '../state/dialogs.js';
-import { useButtonCommand } from '../state/useCommand.js';
-import { undoCommand } from '../store/commands/undo.js';
+import { confirmWithUser } from '../state/dialogs.js';
+import { useUndoableCommand } from '../state/useUndoableCommand.js';
 import { Button } from './Button.js';
 
 /** Asks, runs `command` for the record with `id`, and offers Undo. `noun` is such as "cow 101". */
 export function DeleteButton({ noun, message, command, id, onDeleted }) {
-  const runCommand = useButtonCommand();
+  const runCommand = useUndoableCommand();
 
   async function deleteRecord() {
     const isConfirmed = await confirmWithUser({
@@ -14,11 +13,8 @@ export function DeleteButton({ noun, message, command, id, onDeleted }) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    const outcome = isConfirmed && (await runCommand(command, { id }));
-    if (!outcome) return;
-    const undoInput = { undoChanges: outcome.undoChanges, label: `Restore ${noun}` };
-    showToast(`Deleted ${noun}`, { onUndo: () => runCommand(undoCommand, undoInput) });
-    onDeleted();
+    if (!isConfirmed) return;
+    if (await runCommand(command, { id }, `Deleted ${noun}`, `Restore ${noun}`)) onDeleted();
   }
 
   return (

@@ -30,7 +30,7 @@ function ToastMessage({ tone, icon, text1: message, isVisible, props: { onUndo }
     if (isVisible) AccessibilityInfo.announceForAccessibility(message);
   }, [isVisible, message]);
 
-  function undo() {
+  function undoAction() {
     Toast.hide();
     onUndo();
   }
@@ -42,7 +42,7 @@ function ToastMessage({ tone, icon, text1: message, isVisible, props: { onUndo }
       <Text onPress={Toast.hide} style={[styles.message, { color: text }]}>
         {message}
       </Text>
-      {onUndo ? <Button label="Undo" variant="plain" onPress={undo} /> : null}
+      {onUndo ? <Button label="Undo" variant="plain" onPress={undoAction} /> : null}
     </View>
   );
 }

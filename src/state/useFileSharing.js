@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { showToast } from './dialogs.js';
-import { recordOwnFile } from './savedFiles.js';
 import { useServices } from './services.js';
 import { useBusyAction } from './useBusyAction.js';
-import { useAccount } from './useSession.js';
 
 /**
  * Saves files and opens the share sheet. A failure is shown as a toast, and never thrown. A file
@@ -15,7 +13,6 @@ import { useAccount } from './useSession.js';
  */
 export function useFileSharing() {
   const { files, printing, sharing } = useServices();
-  const { store } = useAccount();
   const [unsharedFile, setUnsharedFile] = useState(null);
 
   async function shareFile(file) {
@@ -28,11 +25,9 @@ export function useFileSharing() {
     }
   }
 
-  const { runAction: saveAndShare, isBusy } = useBusyAction(async (saveFile) => {
-    const file = await saveFile();
-    await recordOwnFile(store, file);
-    await shareFile(file);
-  });
+  const { runAction: saveAndShare, isBusy } = useBusyAction(async (saveFile) =>
+    shareFile(await saveFile()),
+  );
 
   function exportFile(buildFile) {
     return saveAndShare(async () => {

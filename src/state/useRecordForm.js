@@ -1,4 +1,9 @@
-import { useFocusEffect, useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import {
+  useFocusEffect,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { isEqual, omit, pickBy } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -70,16 +75,16 @@ export function useRecordForm({ table, recordId, initialValues: currentValues, o
   // A form opened on top of this one takes over the herd's one draft.
   useFocusEffect(updateDraft);
 
-  /** Drops the draft and lets the screen close without a question. */
-  function finish() {
+  /** Drops the draft, and calls `navigate` to close the screen without a question. */
+  function closeForm(navigate = navigation.goBack) {
     isFinished.current = true;
     discardDraft(store, herdId);
+    navigate();
   }
 
   usePreventRemove(hasEntries, async ({ data }) => {
     if (!isFinished.current && !(await confirmDiscard())) return;
-    finish();
-    navigation.dispatch(data.action);
+    closeForm(() => navigation.dispatch(data.action));
   });
 
   const submission = useSubmit(form, async (values, ...submitArguments) => {
@@ -87,10 +92,9 @@ export function useRecordForm({ table, recordId, initialValues: currentValues, o
     const savedValues = recordId ? getChangedValues(values, initialValues) : values;
     const outcome = await onSave({ id, values: savedValues }, ...submitArguments);
     if (!outcome) return;
-    finish();
-    if (onSaved) onSaved(outcome, ...submitArguments);
-    else navigation.goBack();
+    if (onSaved) closeForm(() => onSaved(outcome, ...submitArguments));
+    else closeForm();
   });
 
-  return { ...submission, form, table, id, isNew: !recordId, finish };
+  return { ...submission, form, table, isNew: !recordId, closeForm };
 }

@@ -1,7 +1,8 @@
 import { addDays, formatDay, getToday } from '../../src/herd/dates.js';
+import { openCowDetail } from '../support/animalScreens.js';
 import { expect, test } from '../support/browserTest.js';
 import { buildBull, buildCalf, buildCow, buildRecord } from '../support/records.js';
-import { openCowDetail, openSettingsLink } from '../support/settingsSteps.js';
+import { openSettingsLink } from '../support/settingsSteps.js';
 
 const cow = buildCow('101');
 

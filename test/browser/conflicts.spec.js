@@ -3,9 +3,9 @@ import { createId } from '../../src/herd/ids.js';
 import { saveBreeding } from '../../src/store/commands/breedings.js';
 import { saveCalf } from '../../src/store/commands/calvings.js';
 import { saveCow } from '../../src/store/commands/cows.js';
+import { openCowDetail } from '../support/animalScreens.js';
 import { test as browserTest, expect } from '../support/browserTest.js';
 import { buildBreeding, buildCalf, buildCow, buildStockedLot } from '../support/records.js';
-import { openCowDetail } from '../support/settingsSteps.js';
 import { openTwoPhoneHerd } from '../support/twoPhoneHerd.js';
 
 const cow = buildCow('101', { name: 'Ada' });

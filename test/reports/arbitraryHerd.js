@@ -5,24 +5,25 @@ import { buildBreeding, buildBull, buildCalf, buildCow } from '../support/record
 const COW_COUNT = 5;
 const FIRST_BIRTH_DAY = '2024-12-31';
 
-const optional = (arbitrary) => fc.option(arbitrary, { freq: 3 });
-const rarely = (arbitrary) => fc.oneof({ arbitrary: fc.constant(null), weight: 6 }, arbitrary);
+const makeNullable = (arbitrary) => fc.option(arbitrary, { freq: 3 });
+const makeMostlyNull = (arbitrary) =>
+  fc.oneof({ arbitrary: fc.constant(null), weight: 6 }, arbitrary);
 const cowIndex = fc.nat(COW_COUNT - 1);
 
 const calfDraft = fc.record({
   damIndex: cowIndex,
-  recipientIndex: rarely(cowIndex),
+  recipientIndex: makeMostlyNull(cowIndex),
   sireIndex: fc.nat(2),
   sex: fc.constantFrom('bull', 'heifer', 'steer'),
   // The narrow range produces twins that were born on both sides of New Year.
   dayOffset: fc.oneof(fc.integer({ min: -400, max: 500 }), fc.integer({ min: -1, max: 2 })),
-  birthWeight: optional(fc.integer({ min: 55, max: 110 })),
-  easeScore: optional(fc.integer({ min: 1, max: 5 })),
+  birthWeight: makeNullable(fc.integer({ min: 55, max: 110 })),
+  easeScore: makeNullable(fc.integer({ min: 1, max: 5 })),
   weaningAgeDays: fc.integer({ min: 140, max: 260 }),
-  weanWeight: optional(fc.integer({ min: 350, max: 750 })),
-  yearlingWeight: optional(fc.integer({ min: 750, max: 1200 })),
-  status: rarely(fc.constantFrom('died', 'stillborn', 'sold')),
-  deleted: rarely(fc.constant(true)),
+  weanWeight: makeNullable(fc.integer({ min: 350, max: 750 })),
+  yearlingWeight: makeNullable(fc.integer({ min: 750, max: 1200 })),
+  status: makeMostlyNull(fc.constantFrom('died', 'stillborn', 'sold')),
+  deleted: makeMostlyNull(fc.constant(true)),
 });
 
 const breedingDraft = fc.record({
@@ -32,14 +33,14 @@ const breedingDraft = fc.record({
   method: fc.constantFrom('natural', 'ai', 'embryo'),
   dayOffset: fc.integer({ min: -350, max: 150 }),
   status: fc.constantFrom('pending', 'confirmed', 'open'),
-  technician: optional(fc.constantFrom('Vet', 'vet', 'constructor')),
-  deleted: rarely(fc.constant(true)),
+  technician: makeNullable(fc.constantFrom('Vet', 'vet', 'constructor')),
+  deleted: makeMostlyNull(fc.constant(true)),
 });
 
 const cowDraft = fc.record({
-  birthDate: optional(fc.constantFrom('2012-03-01', '2018-03-01', '2022-09-01')),
+  birthDate: makeNullable(fc.constantFrom('2012-03-01', '2018-03-01', '2022-09-01')),
   status: fc.constantFrom('active', 'active', 'sold'),
-  deleted: rarely(fc.constant(true)),
+  deleted: makeMostlyNull(fc.constant(true)),
 });
 
 function buildRecords({ cowDrafts, calfDrafts, breedingDrafts }) {

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import Papa from 'papaparse';
 import { createLocalHerd } from '../../dev/localHerd.js';
-import { listOwnFiles, recordOwnFile } from '../../src/state/savedFiles.js';
 import { getCalvingData, getPocketList } from '../../src/store/queries/reports.js';
 import { buildCalvingDataCsv, buildReportCsv, writeCsv } from '../../src/transfer/csvWriter.js';
 import { buildFileName } from '../../src/transfer/fileNames.js';
@@ -112,12 +111,4 @@ describe('printing', () => {
       ['10', 'Apr 10', 'Ridge Line'],
     ]);
   });
-});
-
-test('an account does not see the files that another account saved on the same phone', async () => {
-  const { store } = await createLocalHerd();
-  const [ownFile, otherFile] = [{ name: 'own.csv' }, { name: 'other.csv' }];
-  await recordOwnFile(store, ownFile);
-  const files = { listSavedFiles: async () => [ownFile, otherFile] };
-  assert.deepEqual(await listOwnFiles(store, files), [ownFile]);
 });

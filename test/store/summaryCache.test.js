@@ -14,7 +14,7 @@ const [cowIds, calfIds, breedingIds, eventIds] = [4, 5, 3, 3].map((count) =>
 );
 
 const pickFrom = (values) => fc.constantFrom(...values);
-const sometimes = (arbitrary) => fc.oneof(fc.constant(null), fc.constant(null), arbitrary);
+const makeMostlyNull = (arbitrary) => fc.oneof(fc.constant(null), fc.constant(null), arbitrary);
 const dayFrom = (firstDay, dayCount) => fc.nat(dayCount).map((offset) => addDays(firstDay, offset));
 const deleted = pickFrom([false, false, false, true]);
 
@@ -38,11 +38,11 @@ const writeArbitrary = fc.oneof(
     calfIds,
     fc.record({
       damId: fc.option(pickFrom(cowIds)),
-      recipId: sometimes(pickFrom(cowIds)),
-      fosterId: sometimes(pickFrom(cowIds)),
+      recipId: makeMostlyNull(pickFrom(cowIds)),
+      fosterId: makeMostlyNull(pickFrom(cowIds)),
       sex: fc.constant('heifer'),
       birthDate: dayFrom('2025-03-01', 6),
-      weanDate: sometimes(dayFrom('2025-09-01', 30)),
+      weanDate: makeMostlyNull(dayFrom('2025-09-01', 30)),
       weanWeight: fc.integer({ min: 400, max: 700 }),
       deleted,
     }),

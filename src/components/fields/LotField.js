@@ -38,8 +38,8 @@ function LotPicker({ title, kind, onSelect, onClose }) {
 }
 
 /** The optional id of a lot of one `kind`. `onSelect(lot)` runs after the user has chosen one. */
-export function LotField({ name = 'lotId', kind = 'semen', onSelect }) {
-  const field = useField({ name, label: FIELD_LABELS[kind] });
+export function LotField({ kind = 'semen', onSelect }) {
+  const field = useField({ name: 'lotId', label: FIELD_LABELS[kind] });
   const [isPicking, setIsPicking] = useState(false);
   const { data: lot } = useHerdQuery(getLot, { id: field.value });
 

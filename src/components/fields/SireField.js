@@ -1,17 +1,12 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { getBullLabel, hasDeparted } from '../../herd/animals.js';
 import { getYear } from '../../herd/dates.js';
-import { normalizeTag } from '../../herd/tags.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { getRecord } from '../../store/queries/records.js';
 import { listSireChoices } from '../../store/queries/sires.js';
 import { StatusBadge } from '../Badge.js';
-import { Button } from '../Button.js';
 import { Card, CardTitle, Facts } from '../Card.js';
-import { FIELD_KEYBOARDS } from '../keyboards.js';
-import { List } from '../List.js';
-import { FilterBar, SearchInput } from '../SearchBar.js';
-import { Sheet } from '../Sheet.js';
+import { NamePicker } from '../NamePicker.js';
 import { Text } from '../Text.js';
 import { Field, useField } from './Field.js';
 import { PickerBox } from './PickerBox.js';
@@ -34,45 +29,19 @@ function SireChoice({ choice: { label, bull }, onPress }) {
 }
 
 function SirePicker({ title, onSelect, onClose }) {
-  const searchRef = useRef(null);
-  const [search, setSearch] = useState('');
-  const query = useHerdQuery(listSireChoices);
-  const typedName = search.trim();
-  const searchKey = normalizeTag(search);
-  const isNewName =
-    searchKey !== '' && !query.data?.some(({ label }) => normalizeTag(label) === searchKey);
-  const matchesSearch = ({ label, bull }) =>
-    normalizeTag(`${label} ${bull?.tag ?? ''}`).includes(searchKey);
   return (
-    <Sheet isTall title={title} onClose={onClose} onShow={() => searchRef.current?.focus()}>
-      <FilterBar>
-        <SearchInput
-          ref={searchRef}
-          label="Find or type a name"
-          value={search}
-          onChangeText={setSearch}
-          keyboardType="default"
-          {...FIELD_KEYBOARDS.text}
-        />
-      </FilterBar>
-      <List
-        query={query}
-        isRefreshable={false}
-        selectItems={(choices) => choices.filter(matchesSearch)}
-        keyExtractor={(choice) => choice.sireId ?? choice.sireName}
-        renderItem={(choice) => <SireChoice choice={choice} onPress={() => onSelect(choice)} />}
-        empty={isNewName ? null : <Text variant="muted">Type the sire’s name above.</Text>}
-        ListFooterComponent={
-          isNewName ? (
-            <Button
-              label={`Use “${typedName}”`}
-              variant="outline"
-              onPress={() => onSelect({ sireId: null, sireName: typedName })}
-            />
-          ) : null
-        }
-      />
-    </Sheet>
+    <NamePicker
+      focusesSearch
+      title={title}
+      searchLabel="Find or type a name"
+      query={useHerdQuery(listSireChoices)}
+      getSearchText={({ label, bull }) => `${label} ${bull?.tag ?? ''}`}
+      keyExtractor={(choice) => choice.sireId ?? choice.sireName}
+      renderItem={(choice) => <SireChoice choice={choice} onPress={() => onSelect(choice)} />}
+      empty={<Text variant="muted">Type the sire’s name above.</Text>}
+      onSelectNewName={(sireName) => onSelect({ sireId: null, sireName })}
+      onClose={onClose}
+    />
   );
 }
 

@@ -27,7 +27,7 @@ export function MailedCodeForm({ title, submitLabel, state, secondStepFields, ch
         name="code"
         label="Code"
         hint={`${CODE_LENGTH} digits, good for ${CODE_LIFETIME_MINUTES} minutes`}
-        inputMode="numeric"
+        type="integer"
         autoComplete="one-time-code"
         autoFocus
       />

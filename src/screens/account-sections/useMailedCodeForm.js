@@ -24,7 +24,7 @@ export function useMailedCodeForm({
   const state = useAccountForm({
     schema: recipient ? schema : requestSchema,
     defaultValues: { ...defaultValues, code: '' },
-    onSubmit: (values) => (recipient ? finish(values) : sendCode(values.email)),
+    onSubmit: (values) => (recipient ? submitCode(values) : sendCode(values.email)),
   });
 
   async function sendCode(email) {
@@ -32,7 +32,7 @@ export function useMailedCodeForm({
     setRecipient(email);
   }
 
-  async function finish(values) {
+  async function submitCode(values) {
     const result = await onSubmit(values);
     isFinished.current = true;
     onFinished?.(result);

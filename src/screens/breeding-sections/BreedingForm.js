@@ -12,7 +12,7 @@ import { GroupServiceFields } from './GroupServiceFields.js';
 import { PregnancyCheckFields } from './PregnancyCheckFields.js';
 import { ServiceFields } from './ServiceFields.js';
 
-function BreedingFields({ title, breeding, group, navigation }) {
+function BreedingFields({ title, breeding, group }) {
   const runCommand = useCommand();
   const hasGroups = useHasFeature('breedingGroups');
   const isLocked = Boolean(group) && !hasGroups;
@@ -22,11 +22,6 @@ function BreedingFields({ title, breeding, group, navigation }) {
     initialValues: breeding,
     onSave: (input) => runCommand(saveBreeding, input),
   });
-
-  function leaveDeletedBreeding() {
-    state.finish();
-    navigation.goBack();
-  }
 
   return (
     <FormScreen title={title} state={state}>
@@ -45,21 +40,19 @@ function BreedingFields({ title, breeding, group, navigation }) {
           noun="breeding"
           command={deleteBreeding}
           id={breeding.id}
-          onDeleted={leaveDeletedBreeding}
+          onDeleted={state.closeForm}
         />
       )}
     </FormScreen>
   );
 }
 
-export function BreedingForm({ route, navigation }) {
+export function BreedingForm({ route }) {
   const { id, cowId } = route.params ?? {};
   const title = id ? 'Edit breeding' : 'Add breeding';
   return (
     <FormLoader title={title} query={getBreedingForm} parameters={{ id, cowId }}>
-      {({ values, group }) => (
-        <BreedingFields title={title} breeding={values} group={group} navigation={navigation} />
-      )}
+      {({ values, group }) => <BreedingFields title={title} breeding={values} group={group} />}
     </FormLoader>
   );
 }

@@ -37,11 +37,6 @@ function BreedingGroupFields({ title, group, navigation }) {
     return <Button label="Add bull" icon="plus" variant="outline" onPress={openBullForm} />;
   }
 
-  function leaveDeletedGroup() {
-    state.finish();
-    navigation.popTo('BreedingGroups');
-  }
-
   return (
     <FormScreen title={title} state={state}>
       <TextField name="name" />
@@ -56,7 +51,7 @@ function BreedingGroupFields({ title, group, navigation }) {
           message="Its unchecked breedings are deleted with it. Those with a check or a calf stay."
           command={deleteBreedingGroup}
           id={group.id}
-          onDeleted={leaveDeletedGroup}
+          onDeleted={() => state.closeForm(() => navigation.popTo('BreedingGroups'))}
         />
       )}
     </FormScreen>

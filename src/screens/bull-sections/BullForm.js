@@ -22,12 +22,6 @@ function BullFields({ title, bull, sireName, navigation }) {
   });
   const status = useWatch({ control: state.form.control, name: 'status' });
 
-  function leaveDeletedBull() {
-    state.finish();
-    // Closes this form and the bull's page below it.
-    navigation.pop(2);
-  }
-
   return (
     <FormScreen title={title} state={state}>
       <TextField name="tag" autoFocus={state.isNew} hint="For an AI sire, use his stud code." />
@@ -45,7 +39,8 @@ function BullFields({ title, bull, sireName, navigation }) {
           noun={`bull ${bull.tag}`}
           command={deleteBull}
           id={bull.id}
-          onDeleted={leaveDeletedBull}
+          // Closes this form and the bull's page below it.
+          onDeleted={() => state.closeForm(() => navigation.pop(2))}
         />
       )}
     </FormScreen>

@@ -5,10 +5,7 @@ import { Card } from '../../components/Card.js';
 import { Field, useField } from '../../components/fields/Field.js';
 import { PickerBox } from '../../components/fields/PickerBox.js';
 import { TextField } from '../../components/fields/TextField.js';
-import { FIELD_KEYBOARDS } from '../../components/keyboards.js';
-import { List } from '../../components/List.js';
-import { FilterBar, SearchInput } from '../../components/SearchBar.js';
-import { Sheet } from '../../components/Sheet.js';
+import { NamePicker } from '../../components/NamePicker.js';
 import { Text } from '../../components/Text.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
@@ -40,46 +37,21 @@ const COMMON_BREEDS = [
 ];
 
 function BreedPicker({ onSelect, onClose }) {
-  const [search, setSearch] = useState('');
   const query = useHerdQuery(listHerdBreeds);
-  const searchKey = normalizeTag(search);
-  const breeds = uniqBy([...(query.data ?? []), ...COMMON_BREEDS], normalizeTag).filter((breed) =>
-    normalizeTag(breed).includes(searchKey),
-  );
-  const isNewBreed = searchKey !== '' && !breeds.map(normalizeTag).includes(searchKey);
-  const typedBreed = search.trim();
+  const breeds = uniqBy([...(query.data ?? []), ...COMMON_BREEDS], normalizeTag);
   return (
-    <Sheet isTall title="Breed" onClose={onClose}>
-      <FilterBar>
-        <SearchInput
-          label="Find or type a breed"
-          value={search}
-          onChangeText={setSearch}
-          keyboardType="default"
-          {...FIELD_KEYBOARDS.text}
-        />
-      </FilterBar>
-      <List
-        query={query}
-        isRefreshable={false}
-        selectItems={() => breeds}
-        keyExtractor={normalizeTag}
-        renderItem={(breed) => (
-          <Card onPress={() => onSelect(breed)}>
-            <Text variant="strong">{breed}</Text>
-          </Card>
-        )}
-        ListFooterComponent={
-          isNewBreed ? (
-            <Button
-              label={`Use “${typedBreed}”`}
-              variant="outline"
-              onPress={() => onSelect(typedBreed)}
-            />
-          ) : null
-        }
-      />
-    </Sheet>
+    <NamePicker
+      title="Breed"
+      searchLabel="Find or type a breed"
+      query={{ ...query, data: breeds.map((label) => ({ id: label, label })) }}
+      renderItem={({ label }) => (
+        <Card onPress={() => onSelect(label)}>
+          <Text variant="strong">{label}</Text>
+        </Card>
+      )}
+      onSelectNewName={onSelect}
+      onClose={onClose}
+    />
   );
 }
 

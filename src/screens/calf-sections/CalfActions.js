@@ -4,11 +4,9 @@ import { AnimalPicker } from '../../components/AnimalPicker.js';
 import { Button } from '../../components/Button.js';
 import { layoutStyles, Row } from '../../components/Layout.js';
 import { Heading } from '../../components/Text.js';
-import { showToast } from '../../state/dialogs.js';
-import { useButtonCommand } from '../../state/useCommand.js';
+import { useUndoableCommand } from '../../state/useUndoableCommand.js';
 import { saveCalf } from '../../store/commands/calvings.js';
 import { promoteCalf } from '../../store/commands/promotions.js';
-import { undoCommand } from '../../store/commands/undo.js';
 
 function ActionButton(props) {
   return <Button variant="outline" style={[layoutStyles.grow, layoutStyles.shrink]} {...props} />;
@@ -17,34 +15,26 @@ function ActionButton(props) {
 /** `needsCowTag` is true for a heifer that cannot join the cows under her calf tag. */
 export function CalfActions({ calf, needsCowTag }) {
   const navigation = useNavigation();
-  const runCommand = useButtonCommand();
+  const runCommand = useUndoableCommand();
   const [isPickingFosterCow, setIsPickingFosterCow] = useState(false);
   const { id } = calf;
 
-  async function runUndoableCommand(command, input, message) {
-    const outcome = await runCommand(command, { id, ...input });
-    if (!outcome || outcome.undoChanges.length === 0) return;
-    showToast(message, {
-      onUndo: () => runCommand(undoCommand, { undoChanges: outcome.undoChanges }),
-    });
-  }
-
   function graftCalf(cow) {
     setIsPickingFosterCow(false);
-    runUndoableCommand(saveCalf, { values: { fosterId: cow.id } }, `Grafted to cow ${cow.tag}`);
+    runCommand(saveCalf, { id, values: { fosterId: cow.id } }, `Grafted to cow ${cow.tag}`);
   }
 
   function removeGraft() {
-    runUndoableCommand(saveCalf, { values: { fosterId: null } }, 'Graft removed');
+    runCommand(saveCalf, { id, values: { fosterId: null } }, 'Graft removed');
   }
 
   function changeToSteer() {
-    runUndoableCommand(saveCalf, { values: { sex: 'steer' } }, 'Changed to a steer');
+    runCommand(saveCalf, { id, values: { sex: 'steer' } }, 'Changed to a steer');
   }
 
   function addToCows() {
     if (needsCowTag) navigation.navigate('PromotionForm', { id, calfTag: calf.tag });
-    else runUndoableCommand(promoteCalf, {}, `Added cow ${calf.tag}`);
+    else runCommand(promoteCalf, { id }, `Added cow ${calf.tag}`);
   }
 
   return (

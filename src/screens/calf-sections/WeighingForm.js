@@ -33,7 +33,7 @@ function WeighingDateFields({ calf, weighing }) {
   );
 }
 
-function WeighingFields({ calf, weighing, navigation }) {
+function WeighingFields({ calf, weighing }) {
   const runCommand = useCommand();
   const { label, dateField, weightField } = WEIGHINGS[weighing];
   const dateValue = { [dateField]: calf[dateField] ?? getToday() };
@@ -46,11 +46,6 @@ function WeighingFields({ calf, weighing, navigation }) {
       runCommand(saveWeighing, { id, weighing, values: { ...dateValue, ...values } }),
   });
 
-  function closeForm() {
-    state.finish();
-    navigation.goBack();
-  }
-
   return (
     <FormScreen title={`${label}: ${getTagLabel(calf)}`} state={state}>
       <TextField name={weightField} autoFocus selectTextOnFocus />
@@ -61,7 +56,7 @@ function WeighingFields({ calf, weighing, navigation }) {
           message="Its date goes too. The calf stays."
           command={(context, { id }) => removeWeighing(context, { id, weighing })}
           id={calf.id}
-          onDeleted={closeForm}
+          onDeleted={state.closeForm}
         />
       ) : null}
     </FormScreen>
@@ -69,11 +64,11 @@ function WeighingFields({ calf, weighing, navigation }) {
 }
 
 /** The route parameter `weighing` is a key of `WEIGHINGS`. */
-export function WeighingForm({ route, navigation }) {
+export function WeighingForm({ route }) {
   const { id, weighing } = route.params;
   return (
     <FormLoader title={WEIGHINGS[weighing].label} query={getRecord} parameters={{ id }}>
-      {(calf) => <WeighingFields calf={calf} weighing={weighing} navigation={navigation} />}
+      {(calf) => <WeighingFields calf={calf} weighing={weighing} />}
     </FormLoader>
   );
 }

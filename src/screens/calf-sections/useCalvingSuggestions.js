@@ -2,7 +2,7 @@ import { union } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
-import { useAccount, useHerd } from '../../state/useSession.js';
+import { useQueryRunner } from '../../state/useQueryRunner.js';
 import { getCalvingSuggestions } from '../../store/queries/calvingSuggestions.js';
 
 /** Keeps the names of the fields that the user has set in a form value, so that a draft has them. */
@@ -40,8 +40,7 @@ function applySuggestions(form, suggestions) {
  * form's values once any suggestions that are still loading have been applied.
  */
 export function useCalvingSuggestions({ form, isNew }, breedingId) {
-  const { store } = useAccount();
-  const herdId = useHerd().id;
+  const runQuery = useQueryRunner();
   const [damId, recipId, birthDate, isStillborn] = useWatch({
     control: form.control,
     name: ['damId', 'recipId', 'birthDate', 'isStillborn'],
@@ -62,7 +61,7 @@ export function useCalvingSuggestions({ form, isNew }, breedingId) {
   async function getSettledValues() {
     const values = form.getValues();
     if (getInputKey(values) !== appliedInputKey.current) {
-      const currentSuggestions = await store.runQuery(herdId, getCalvingSuggestions, {
+      const currentSuggestions = await runQuery(getCalvingSuggestions, {
         ...values,
         breedingId,
       });

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button.js';
+import { ErrorText } from '../../components/ErrorText.js';
 import { layoutStyles, Row } from '../../components/Layout.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Screen } from '../../components/Screen.js';
-import { Text } from '../../components/Text.js';
 import { SIZES } from '../../components/theme.js';
 import {
   deleteCharacter,
@@ -93,11 +93,7 @@ export function ChuteEntry({ progress }) {
           style={[layoutStyles.fill, styles.matches]}
           contentContainerStyle={styles.matchesContent}
         >
-          {input.error ? (
-            <Text role="alert" variant="error">
-              {input.error}
-            </Text>
-          ) : null}
+          <ErrorText message={input.error} />
           {isCompact && isIdle ? <LastEntry entry={lastEntry} /> : null}
           {matches ? (
             <ChuteMatches

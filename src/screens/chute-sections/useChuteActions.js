@@ -5,7 +5,7 @@ import { splitReaderInput } from '../../herd/chute/tagReader.js';
 import { normalizeElectronicId } from '../../herd/tags.js';
 import { askUser, showToast } from '../../state/dialogs.js';
 import { useCommand, useErrorDescriber } from '../../state/useCommand.js';
-import { useAccount, useHerd } from '../../state/useSession.js';
+import { useQueryRunner } from '../../state/useQueryRunner.js';
 import { saveChuteEntry } from '../../store/chute/entryCommands.js';
 import { findChuteMatches } from '../../store/chute/matching.js';
 import { NO_STRAWS_MESSAGE } from '../../store/commands/breedings.js';
@@ -29,15 +29,14 @@ function describeMissingAnimal({ candidates }) {
 /** Each action looks the tag up again, because the card on screen can lag behind the last key. */
 export function useChuteActions(job, inputStore) {
   const navigation = useNavigation();
-  const { store } = useAccount();
-  const herdId = useHerd().id;
+  const runQuery = useQueryRunner();
   const runCommand = useCommand();
   const describeError = useErrorDescriber();
   const { getState: getInput, setState: setInput } = inputStore;
   const { weighing } = JOB_TYPES[job.type];
 
   function findMatches({ tag, animalId }) {
-    return store.runQuery(herdId, findChuteMatches, { text: tag, animalId });
+    return runQuery(findChuteMatches, { text: tag, animalId });
   }
 
   function selectAnimal(animal) {

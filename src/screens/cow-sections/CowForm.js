@@ -53,11 +53,6 @@ function CowFields({ title, cow, savedTag, navigation }) {
     />
   );
 
-  function leaveDeletedCow() {
-    state.finish();
-    navigation.popToTop();
-  }
-
   return (
     <FormScreen title={title} state={state} secondaryAction={state.isNew ? nextCowButton : null}>
       {savedTag ? (
@@ -81,7 +76,7 @@ function CowFields({ title, cow, savedTag, navigation }) {
           noun={`cow ${cow.tag}`}
           command={deleteCow}
           id={cow.id}
-          onDeleted={leaveDeletedCow}
+          onDeleted={() => state.closeForm(navigation.popToTop)}
         />
       )}
     </FormScreen>

@@ -36,7 +36,7 @@ function AnimalKindField() {
   );
 }
 
-function HealthEventFields({ title, event, navigation }) {
+function HealthEventFields({ title, event }) {
   const runCommand = useCommand();
   const state = useRecordForm({
     table: 'healthEvents',
@@ -45,11 +45,6 @@ function HealthEventFields({ title, event, navigation }) {
     onSave: (input) => runCommand(saveHealthEvent, input),
   });
   const animalKind = useWatch({ control: state.form.control, name: 'animalKind' });
-
-  function leaveDeletedEvent() {
-    state.finish();
-    navigation.goBack();
-  }
 
   return (
     <FormScreen title={title} state={state}>
@@ -65,7 +60,7 @@ function HealthEventFields({ title, event, navigation }) {
             noun="health event"
             command={deleteHealthEvent}
             id={event.id}
-            onDeleted={leaveDeletedEvent}
+            onDeleted={state.closeForm}
           />
         </>
       )}
@@ -73,7 +68,7 @@ function HealthEventFields({ title, event, navigation }) {
   );
 }
 
-export function HealthEventForm({ route, navigation }) {
+export function HealthEventForm({ route }) {
   const { id, animalId, animalKind } = route.params ?? {};
   const title = id ? 'Edit health event' : 'Add health event';
   return (
@@ -82,7 +77,7 @@ export function HealthEventForm({ route, navigation }) {
       query={getHealthEventFormValues}
       parameters={{ id, animalId, animalKind }}
     >
-      {(event) => <HealthEventFields title={title} event={event} navigation={navigation} />}
+      {(event) => <HealthEventFields title={title} event={event} />}
     </FormLoader>
   );
 }

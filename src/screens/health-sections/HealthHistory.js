@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { Badge, LockBadge } from '../../components/Badge.js';
-import { Button } from '../../components/Button.js';
 import { Card, Facts } from '../../components/Card.js';
-import { Column, layoutStyles, Row } from '../../components/Layout.js';
-import { QueryContent } from '../../components/States.js';
-import { Heading, Text } from '../../components/Text.js';
+import { HistorySection } from '../../components/HistorySection.js';
+import { layoutStyles, Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
 import { useFeatureGate } from '../../components/useFeatureGate.js';
 import { formatDay } from '../../herd/dates.js';
 import { getChoiceLabel } from '../../herd/records.js';
@@ -48,35 +46,18 @@ function HealthEventCard({ event }) {
   );
 }
 
-function HealthEventList({ events }) {
-  const [isExpanded, setIsExpanded] = useState(false);
-  if (events.length === 0) return <Text variant="muted">No health events yet</Text>;
-  const visibleEvents = isExpanded ? events : events.slice(0, COLLAPSED_EVENT_COUNT);
-  return (
-    <>
-      {visibleEvents.map((event) => (
-        <HealthEventCard key={event.id} event={event} />
-      ))}
-      {visibleEvents.length < events.length ? (
-        <Button
-          label={`Show all ${events.length} health events`}
-          variant="plain"
-          onPress={() => setIsExpanded(true)}
-        />
-      ) : null}
-    </>
-  );
-}
-
 /** An animal's health events under a heading. Without the plan it shows only existing events. */
 export function HealthHistory({ animalId }) {
   const query = useHerdQuery(listAnimalHealthEvents, { animalId });
   const hasHealth = useHasFeature('health');
   if (!hasHealth && !query.data?.length) return null;
   return (
-    <Column>
-      <Heading>Health</Heading>
-      <QueryContent query={query}>{(events) => <HealthEventList events={events} />}</QueryContent>
-    </Column>
+    <HistorySection
+      title="Health"
+      pluralNoun="health events"
+      query={query}
+      collapsedCount={COLLAPSED_EVENT_COUNT}
+      renderItem={(event) => <HealthEventCard key={event.id} event={event} />}
+    />
   );
 }

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen.js';
 import { Heading, Text } from '../../components/Text.js';
 import { formatDay, toLocalDay } from '../../herd/dates.js';
 import { useFileSharing } from '../../state/useFileSharing.js';
-import { useAccount, useHerd } from '../../state/useSession.js';
+import { useQueryRunner } from '../../state/useQueryRunner.js';
 import { getCalvingData, getPocketList } from '../../store/queries/reports.js';
 import { buildCalvingDataCsv } from '../../transfer/csvWriter.js';
 import { buildPocketListDocument } from '../../transfer/htmlWriter.js';
@@ -31,20 +31,17 @@ function SavedFileCard({ file, onShare, onDelete }) {
 }
 
 export function Exports() {
-  const { store } = useAccount();
-  const herdId = useHerd().id;
+  const runQuery = useQueryRunner();
   const { exportFile, exportPdf, shareFile, isBusy } = useFileSharing();
   const { savedFiles, reloadFiles, deleteFile } = useSavedFiles();
 
   async function exportCalvingData() {
-    await exportFile(async () => buildCalvingDataCsv(await store.runQuery(herdId, getCalvingData)));
+    await exportFile(async () => buildCalvingDataCsv(await runQuery(getCalvingData)));
     reloadFiles();
   }
 
   async function printPocketList() {
-    await exportPdf(async () =>
-      buildPocketListDocument(await store.runQuery(herdId, getPocketList)),
-    );
+    await exportPdf(async () => buildPocketListDocument(await runQuery(getPocketList)));
     reloadFiles();
   }
 

@@ -1,15 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { orderBy } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 import { confirmWithUser, showToast } from '../../state/dialogs.js';
-import { listOwnFiles } from '../../state/savedFiles.js';
 import { useServices } from '../../state/services.js';
 import { useErrorDescriber } from '../../state/useCommand.js';
-import { useAccount } from '../../state/useSession.js';
 
 /** The user's exported files that are kept on this phone, newest first. */
 export function useSavedFiles() {
   const { files } = useServices();
-  const { store } = useAccount();
   const describeError = useErrorDescriber();
   const [savedFiles, setSavedFiles] = useState([]);
 
@@ -19,8 +17,8 @@ export function useSavedFiles() {
   );
 
   const reloadFiles = useCallback(() => {
-    listOwnFiles(store, files).then(setSavedFiles, showError);
-  }, [store, files, showError]);
+    files.listSavedFiles().then(setSavedFiles, showError);
+  }, [files, showError]);
   useFocusEffect(reloadFiles);
 
   async function deleteFile({ name }) {
@@ -33,5 +31,5 @@ export function useSavedFiles() {
     if (isConfirmed) await files.deleteSavedFile(name).then(reloadFiles, showError);
   }
 
-  return { savedFiles, reloadFiles, deleteFile };
+  return { savedFiles: orderBy(savedFiles, ['savedAt'], ['desc']), reloadFiles, deleteFile };
 }

@@ -6,13 +6,12 @@ import { FilterBar, SearchInput } from '../../components/SearchBar.js';
 import { EmptyState } from '../../components/States.js';
 import { splitReaderInput } from '../../herd/chute/tagReader.js';
 import { usePagedQuery } from '../../state/usePagedQuery.js';
-import { useAccount, useHerd } from '../../state/useSession.js';
+import { useQueryRunner } from '../../state/useQueryRunner.js';
 import { findOnlyAnimal, searchAnimals } from '../../store/queries/search.js';
 import { openAnimal } from '../animalRoutes.js';
 
 export function Search({ navigation }) {
-  const { store } = useAccount();
-  const herdId = useHerd().id;
+  const runQuery = useQueryRunner();
   const [search, setSearch] = useState('');
   const query = usePagedQuery(searchAnimals, { search });
 
@@ -20,7 +19,7 @@ export function Search({ navigation }) {
   async function submitSearch({ nativeEvent }) {
     const text = splitReaderInput(nativeEvent.text).electronicId ?? nativeEvent.text;
     setSearch(text);
-    const animal = await store.runQuery(herdId, findOnlyAnimal, { text });
+    const animal = await runQuery(findOnlyAnimal, { text });
     if (animal) openAnimal(navigation, animal);
   }
 

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { truncate } from 'es-toolkit/compat';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Column, layoutStyles } from '../../components/Layout.js';
@@ -12,32 +13,26 @@ import { getRecordType } from '../../herd/records.js';
 import { showToast } from '../../state/dialogs.js';
 import { useButtonCommand } from '../../state/useCommand.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
-import { useAccount, useHerd, useSession } from '../../state/useSession.js';
+import { useServerData } from '../../state/useServerData.js';
+import { useAccount, useHerd } from '../../state/useSession.js';
 import { restoreRecord } from '../../store/commands/restoration.js';
 import { getRecordHistory } from '../../store/queries/recordHistory.js';
 import { describeAuthorship } from './LastChange.js';
 
 const MAX_BUTTON_VALUE_LENGTH = 30;
 
-/** Fetches the server's edits of a record, and again after each sync. A failure keeps the last ones. */
+/** Fetches the server's edits of a record, and again whenever the stored herd changes. */
 function useServerEdits(recordId) {
-  const { client } = useAccount();
+  const { client, store } = useAccount();
   const herdId = useHerd().id;
-  const syncedAt = useSession((session) => session.outboxes[herdId]?.syncedAt);
-  const [state, setState] = useState({ edits: [], isLoading: true });
-
-  useEffect(() => {
-    const controller = new AbortController();
-    client.callApi('getRecordHistory', { herdId, recordId }, controller.signal).then(
-      ({ edits }) => setState({ edits }),
-      (error) => {
-        if (!controller.signal.aborted) setState(({ edits }) => ({ edits, error }));
-      },
-    );
-    return () => controller.abort();
-  }, [client, herdId, recordId, syncedAt]);
-
-  return state;
+  const { data, isLoading, error, reload } = useServerData(
+    useCallback(
+      () => client.callApi('getRecordHistory', { herdId, recordId }),
+      [client, herdId, recordId],
+    ),
+  );
+  useFocusEffect(useCallback(() => store.subscribe(reload), [store, reload]));
+  return { edits: data?.edits ?? [], isLoading, error };
 }
 
 function FieldChange({ change, recordId, table }) {

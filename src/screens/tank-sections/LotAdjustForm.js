@@ -18,7 +18,7 @@ const COUNT_HINTS = {
   discarded: 'How many were thrown out',
 };
 
-function LotAdjustFields({ title, lot, movementId, initialValues, navigation }) {
+function LotAdjustFields({ title, lot, movementId, initialValues }) {
   const runCommand = useCommand();
   const state = useRecordForm({
     table: 'tankMovements',
@@ -30,11 +30,6 @@ function LotAdjustFields({ title, lot, movementId, initialValues, navigation }) 
   });
   const reason = useWatch({ control: state.form.control, name: 'reason' });
 
-  function leaveDeletedMovement() {
-    state.finish();
-    navigation.goBack();
-  }
-
   return (
     <FormScreen title={title} state={state}>
       <LotCard showsCanister lot={lot} />
@@ -45,26 +40,20 @@ function LotAdjustFields({ title, lot, movementId, initialValues, navigation }) 
           noun="entry"
           command={deleteMovement}
           id={movementId}
-          onDeleted={leaveDeletedMovement}
+          onDeleted={state.closeForm}
         />
       )}
     </FormScreen>
   );
 }
 
-export function LotAdjustForm({ route, navigation }) {
+export function LotAdjustForm({ route }) {
   const { lotId, id } = route.params;
   const title = id ? 'Edit entry' : 'Adjust count';
   return (
     <FormLoader title={title} query={getLotAdjustForm} parameters={{ lotId, id }}>
       {({ lot, values }) => (
-        <LotAdjustFields
-          title={title}
-          lot={lot}
-          movementId={id}
-          initialValues={values}
-          navigation={navigation}
-        />
+        <LotAdjustFields title={title} lot={lot} movementId={id} initialValues={values} />
       )}
     </FormLoader>
   );

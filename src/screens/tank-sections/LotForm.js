@@ -20,11 +20,6 @@ function LotFields({ title, lot, navigation }) {
   });
   const kind = useWatch({ control: state.form.control, name: 'kind' });
 
-  function leaveDeletedLot() {
-    state.finish();
-    navigation.popToTop();
-  }
-
   return (
     <FormScreen title={title} state={state}>
       <SireField idName="bullId" textName="bullLabel" />
@@ -39,7 +34,7 @@ function LotFields({ title, lot, navigation }) {
           noun={`lot ${lot.bullLabel}`}
           command={deleteLot}
           id={lot.id}
-          onDeleted={leaveDeletedLot}
+          onDeleted={() => state.closeForm(navigation.popToTop)}
         />
       )}
     </FormScreen>

@@ -9,7 +9,7 @@ import { ScrollBody } from '../../components/ScrollBody.js';
 import { Heading, Text } from '../../components/Text.js';
 import { useServices } from '../../state/services.js';
 import { useBusyAction } from '../../state/useBusyAction.js';
-import { useAccount, useHerd } from '../../state/useSession.js';
+import { useQueryRunner } from '../../state/useQueryRunner.js';
 import { getInitialMapping } from '../../store/queries/imports.js';
 import { checkFileSize, ImportFileError } from '../../transfer/import/fileLimits.js';
 import { readSheet } from '../../transfer/import/sheet.js';
@@ -17,8 +17,7 @@ import { RecentImports } from './RecentImports.js';
 
 export function ImportFileStep({ expectedTable, onFileRead }) {
   const { files } = useServices();
-  const { store } = useAccount();
-  const herdId = useHerd().id;
+  const runQuery = useQueryRunner();
   const [refusal, setRefusal] = useState(null);
 
   const { runAction: chooseFile, isBusy } = useBusyAction(async () => {
@@ -27,7 +26,7 @@ export function ImportFileStep({ expectedTable, onFileRead }) {
     try {
       checkFileSize(file.size);
       const sheet = readSheet(await file.readBytes());
-      const initialMapping = await store.runQuery(herdId, getInitialMapping, {
+      const initialMapping = await runQuery(getInitialMapping, {
         sheet,
         expectedTable,
       });

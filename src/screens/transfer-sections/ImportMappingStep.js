@@ -10,7 +10,7 @@ import { Segments } from '../../components/Segments.js';
 import { Text } from '../../components/Text.js';
 import { formatCount } from '../../herd/numbers.js';
 import { useBusyAction } from '../../state/useBusyAction.js';
-import { useAccount, useHerd } from '../../state/useSession.js';
+import { useQueryRunner } from '../../state/useQueryRunner.js';
 import { getInitialMapping } from '../../store/queries/imports.js';
 import { IMPORT_TABLES } from '../../transfer/import/importFields.js';
 import { assignColumn, findMappingError, listSampleValues } from '../../transfer/import/mapping.js';
@@ -40,8 +40,7 @@ function ColumnCard({ column, ...dropdownProps }) {
 
 export function ImportMappingStep({ request, onChange, onContinue }) {
   const { fileName, sheet, table, mapping } = request;
-  const { store } = useAccount();
-  const herdId = useHerd().id;
+  const runQuery = useQueryRunner();
   const fieldOptions = useMemo(() => listFieldOptions(table), [table]);
   const mappingError = findMappingError(table, mapping);
   const columns = sheet.columns.filter((column) => column.values.length > 0);
@@ -53,7 +52,7 @@ export function ImportMappingStep({ request, onChange, onContinue }) {
 
   const { runAction: selectTable } = useBusyAction(async (selectedTable) => {
     const parameters = { sheet, table: selectedTable };
-    onChange({ fileName, sheet, ...(await store.runQuery(herdId, getInitialMapping, parameters)) });
+    onChange({ fileName, sheet, ...(await runQuery(getInitialMapping, parameters)) });
   });
 
   const header = (
