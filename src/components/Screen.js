@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasBackButton } from './BackButton.js';
 import { HerdProgress } from './HerdProgress.js';
@@ -11,10 +11,16 @@ import { Text } from './Text.js';
 import { CONTENT_COLUMN, createStylesHook, SHADOW, SIZES } from './theme.js';
 import { useBottomClearance } from './useBottomClearance.js';
 
+const NARROW_SCREEN_WIDTH = 375;
+// The characters of the `title` text variant that fit beside the sync chip and an action.
+const MAX_TITLE_LENGTHS = { narrow: 9, regular: 12 };
+
 const useStyles = createStylesHook((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   column: { flex: 1, ...CONTENT_COLUMN },
   tabHeader: { paddingHorizontal: SIZES.gutter, paddingTop: 12, paddingBottom: 2, gap: 6 },
+  // Cancels an icon button's inner space, which aligns its icon with the gutter.
+  tabAction: { marginHorizontal: -SIZES.gap },
   innerHeader: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -94,16 +100,22 @@ export function Screen({ title, action, children, ...pageProps }) {
   );
 }
 
-/** The first screen of a tab: logo, title and the sync chip. */
+/**
+ * The first screen of a tab: logo, title and the sync chip. On a narrow screen, `action` leaves no
+ * width for the logo.
+ */
 export function TabScreen({ title, action, children, ...pageProps }) {
+  const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH && Boolean(action);
+  const isLongTitle = title.length > MAX_TITLE_LENGTHS[isNarrow ? 'narrow' : 'regular'];
   return (
     <Page {...pageProps}>
-      <View style={useStyles().tabHeader}>
+      <View style={styles.tabHeader}>
         <View style={layoutStyles.row}>
-          <Logo />
-          <ScreenTitle variant="title">{title}</ScreenTitle>
+          {isNarrow ? null : <Logo />}
+          <ScreenTitle variant={isLongTitle ? 'heading' : 'title'}>{title}</ScreenTitle>
           <SyncChip />
-          {action}
+          {action ? <View style={styles.tabAction}>{action}</View> : null}
         </View>
         <SyncNotice />
       </View>
