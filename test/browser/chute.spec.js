@@ -47,7 +47,7 @@ test('a correction from the day’s list can be undone', async ({ openHerd }) =>
   await phone.tapButton('Save and next');
   await expectLastSave(phone, '501 saved: 584 lb');
   await phone.tapButton('Undo');
-  await expectLastSave(phone, '501 saved: 548 lb');
+  await expectLastSave(phone, 'Undid 501. 501 saved: 548 lb');
 });
 
 test('a tag read neither discards a typed weight nor moves it', async ({ openHerd }) => {

@@ -12,7 +12,8 @@ const PREGNANT_LABELS = {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch', gap: 6 },
-  result: { flex: 1, paddingHorizontal: 4, paddingVertical: 0 },
+  // A full pill's corners would cut into a label of two lines.
+  result: { flex: 1, paddingHorizontal: 4, paddingVertical: 0, borderRadius: 16 },
   wideResult: { flex: 2 },
 });
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card, Facts } from '../../components/Card.js';
@@ -8,7 +9,6 @@ import { SIZES } from '../../components/theme.js';
 import { UndoRow } from '../../components/UndoRow.js';
 import { formatDay } from '../../herd/dates.js';
 import { formatLotCount } from '../../herd/tank.js';
-import { showToast } from '../../state/dialogs.js';
 import { useButtonCommand } from '../../state/useCommand.js';
 import { undoChuteEntry } from '../../store/chute/entryCommands.js';
 
@@ -16,12 +16,16 @@ const styles = StyleSheet.create({
   prompt: { minHeight: SIZES.touchTarget, paddingVertical: 0, justifyContent: 'center' },
 });
 
+/** An undo is confirmed in this row, because a toast would cover the tag as it is typed again. */
 export function LastEntry({ entry }) {
   const runCommand = useButtonCommand();
+  const [undoneEntry, setUndoneEntry] = useState(null);
+  const isUndoLatest = undoneEntry !== null && undoneEntry.sequence > (entry?.sequence ?? 0);
+  const undoMessage = isUndoLatest ? `Undid ${undoneEntry.tag}. ` : '';
   if (!entry) {
     return (
-      <Card style={styles.prompt}>
-        <Text variant="muted">Type or read the first tag</Text>
+      <Card aria-live="polite" style={styles.prompt}>
+        <Text variant="muted">{undoMessage}Type or read the first tag</Text>
       </Card>
     );
   }
@@ -31,11 +35,12 @@ export function LastEntry({ entry }) {
       animalId: entry.id,
       sequence: entry.sequence,
     });
-    if (outcome?.warnings.length === 0) showToast(`Undid the entry for ${entry.tag}`);
+    if (outcome?.warnings.length === 0) setUndoneEntry(entry);
   }
 
   return (
     <UndoRow onUndo={undoEntry}>
+      {undoMessage}
       <Text variant="strong">{entry.tag}</Text> saved: {entry.description}
     </UndoRow>
   );
