@@ -5,7 +5,7 @@ import { AnimalCard } from './AnimalCard.js';
 import { List } from './List.js';
 import { FilterBar, SearchInput } from './SearchBar.js';
 import { Sheet } from './Sheet.js';
-import { EmptyState } from './States.js';
+import { Text } from './Text.js';
 
 /**
  * A searchable sheet of animals of one `kind`. Those that have left appear only in a search.
@@ -25,12 +25,11 @@ export function AnimalPicker({ title, kind, onSelect, onClose, renderFooter }) {
         query={query}
         isRefreshable={false}
         renderItem={(animal) => <AnimalCard animal={animal} onPress={() => onSelect(animal)} />}
+        // One line, so that the footer's choices stay above the keyboard.
         empty={
-          <EmptyState
-            icon="magnify"
-            title={`No ${kind} found`}
-            message={search ? 'Check the tag.' : `Type the ${kind}’s tag.`}
-          />
+          <Text variant="muted">
+            {search ? `No ${kind} has that tag.` : `Type the ${kind}’s tag above.`}
+          </Text>
         }
         ListFooterComponent={renderFooter?.(search.trim())}
       />

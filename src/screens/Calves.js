@@ -15,7 +15,12 @@ import { usePagedQuery } from '../state/usePagedQuery.js';
 import { useHerd } from '../state/useSession.js';
 import { countCalves, getCalfFilterChoices, listCalves } from '../store/queries/calves.js';
 import { openAnimal } from './animalRoutes.js';
-import { CalfFilters, DEFAULT_SELECTION, toCalfFilters } from './calf-sections/CalfFilters.js';
+import {
+  CalfFilters,
+  DEFAULT_SELECTION,
+  hasActiveFilter,
+  toCalfFilters,
+} from './calf-sections/CalfFilters.js';
 import { ListSummary } from './cow-sections/ListControls.js';
 
 /** The route parameter `selection` is `{ view, season, pasture, breed }`. */
@@ -31,6 +36,8 @@ export function Calves({ route, navigation }) {
   const query = usePagedQuery(listCalves, { search, readyFor, ...filters });
   const hasNoCalves = choices?.seasons.length === 0;
   const hasCalves = choices?.seasons.length > 0;
+  // Unused filters would push the results of a search under the keyboard.
+  const showsFilters = !search || hasActiveFilter(selection);
   const seasonOptions = [
     { value: null, label: 'All seasons' },
     ...(choices?.seasons ?? []).map((season) => ({
@@ -49,7 +56,9 @@ export function Calves({ route, navigation }) {
   );
   const header = hasCalves ? (
     <>
-      <CalfFilters choices={choices} selection={selection} onChange={setSelection} />
+      {showsFilters ? (
+        <CalfFilters choices={choices} selection={selection} onChange={setSelection} />
+      ) : null}
       {matchCount > 0 ? (
         <ListSummary
           summary={formatCount(matchCount, 'calf', 'calves')}

@@ -51,23 +51,25 @@ export function Cows({ route, navigation }) {
   );
   const header = (
     <>
-      <FilterRow>
-        <NameFilter
-          label="Pasture"
-          allLabel="All pastures"
-          names={overview?.pastures}
-          value={pasture}
-          onChange={setPasture}
-        />
-        <Button
-          label="Bulls"
-          icon="gender-male"
-          variant="outline"
-          feature={bullListFeature}
-          onPress={() => navigation.navigate('Bulls')}
-          style={layoutStyles.grow}
-        />
-      </FilterRow>
+      {search && !pasture ? null : (
+        <FilterRow>
+          <NameFilter
+            label="Pasture"
+            allLabel="All pastures"
+            names={overview?.pastures}
+            value={pasture}
+            onChange={setPasture}
+          />
+          <Button
+            label="Bulls"
+            icon="gender-male"
+            variant="outline"
+            feature={bullListFeature}
+            onPress={() => navigation.navigate('Bulls')}
+            style={layoutStyles.grow}
+          />
+        </FilterRow>
+      )}
       {query.data?.length > 0 ? (
         <ListSummary
           summary={overview && formatCount(overview.matchCount, 'cow')}

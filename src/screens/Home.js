@@ -55,7 +55,7 @@ export function Home({ navigation }) {
             <AttentionNotice />
             {summary.cowCount === 0 ? <GettingStarted /> : null}
             <CountTiles summary={summary} />
-            <MainActions hasCows={summary.cowCount > 0} navigation={navigation} />
+            <MainActions hasCows={summary.cowCount !== 0} navigation={navigation} />
             {summary.cowCount > 0 ? <WatchLists summary={summary} /> : null}
           </ScrollBody>
         )}

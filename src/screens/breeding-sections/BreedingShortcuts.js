@@ -7,7 +7,7 @@ import { hasBreedingGroups } from '../../store/queries/breedingGroups.js';
 
 const styles = StyleSheet.create({
   row: { gap: 6 },
-  shortcut: { flexGrow: 1, paddingHorizontal: 8 },
+  shortcut: { flexGrow: 1, paddingHorizontal: 4 },
 });
 
 function Shortcut({ routeName, ...buttonProps }) {

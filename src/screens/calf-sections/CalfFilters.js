@@ -21,6 +21,11 @@ export function toCalfFilters({ view, ...filters }) {
   return { ...filters, ...VIEWS.find(({ value }) => value === view).conditions };
 }
 
+/** True when one of the controls of `CalfFilters` narrows the list. */
+export function hasActiveFilter({ view, pasture, breed }) {
+  return view !== DEFAULT_SELECTION.view || Boolean(pasture || breed);
+}
+
 /** `choices` is the result of `getCalfFilterChoices`. `onChange` receives the whole selection. */
 export function CalfFilters({ choices, selection, onChange }) {
   const hasBreedFilter = useHasFeature('calfBreed');
