@@ -8,15 +8,13 @@ import { listAnimals, listPastures } from '../store/queries/animals.js';
 import { listAnimalIds } from '../store/queries/selection.js';
 import { AnimalCard } from './AnimalCard.js';
 import { Button } from './Button.js';
-import { Dropdown } from './Dropdown.js';
 import { layoutStyles, Row } from './Layout.js';
 import { List } from './List.js';
+import { NameFilter } from './NameFilter.js';
 import { FilterBar, SearchInput } from './SearchBar.js';
 import { EmptyState } from './States.js';
 import { Text } from './Text.js';
 import { SIZES } from './theme.js';
-
-const ALL_PASTURES = { value: null, label: 'All pastures' };
 
 const styles = StyleSheet.create({ selectionBar: { paddingLeft: SIZES.gutter, paddingRight: 2 } });
 
@@ -53,22 +51,19 @@ export function AnimalMultiSelect({ kind, filters, selectedIds, onChange }) {
   const [pasture, setPasture] = useState(filters?.pasture);
   const shownFilters = { isPresent: true, ...filters, kind, search, pasture };
   const query = usePagedQuery(listAnimals, shownFilters);
-  const { data: pastures = [] } = useHerdQuery(listPastures);
+  const { data: pastures } = useHerdQuery(listPastures);
   const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
   return (
     <>
       <FilterBar>
         <SearchInput value={search} onChangeText={setSearch} />
-        {pastures.length > 0 ? (
-          <Dropdown
-            isFilter
-            label="Pasture"
-            placeholder="Pasture"
-            options={[ALL_PASTURES, ...pastures.map((name) => ({ value: name, label: name }))]}
-            value={pasture}
-            onChange={setPasture}
-          />
-        ) : null}
+        <NameFilter
+          label="Pasture"
+          allLabel="All pastures"
+          names={pastures}
+          value={pasture}
+          onChange={setPasture}
+        />
       </FilterBar>
       <SelectionBar filters={shownFilters} selectedIds={selectedIds} onChange={onChange} />
       <List

@@ -3,7 +3,7 @@ import { listBorneCalves } from './calvings.js';
 import { addDays, countDaysBetween } from './dates.js';
 import { getSeason } from './seasons.js';
 
-export const EMBRYO_AGE_DAYS = 7;
+const EMBRYO_AGE_DAYS = 7;
 export const MATCHING_GESTATION_DAYS = { min: 150, max: 330 };
 // Most calves arrive within this many days of the projected date.
 export const GESTATION_TOLERANCE_DAYS = 10;
@@ -21,12 +21,12 @@ export function getLastServiceDay(breeding) {
   return hasExposureWindow(breeding) ? breeding.exposureEnd : breeding.date;
 }
 
-export function getProjectedCalving(breeding, { gestationDays }) {
+function getProjectedCalving(breeding, { gestationDays }) {
   return addDays(getLastServiceDay(breeding), gestationDays);
 }
 
 /** The first expected day. It equals the projected date for a single service. */
-export function getWatchFrom(breeding, { gestationDays }) {
+function getWatchFrom(breeding, { gestationDays }) {
   const embryoAgeDays = breeding.method === 'embryo' ? EMBRYO_AGE_DAYS : 0;
   return addDays(breeding.date, gestationDays - embryoAgeDays);
 }

@@ -55,7 +55,7 @@ function sortEvents(events) {
 }
 
 /** A cow's pregnancy checks and calvings as `{ id, date, status }`, oldest first. */
-export function listRecordedEvents(herd, cowId) {
+function listRecordedEvents(herd, cowId) {
   return sortEvents([...listCheckEvents(herd, cowId), ...listCalvingEvents(herd, cowId)]);
 }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 // Each function returns a field description: `{ type, label, schema, ...options }`.
 // Options: `isRequired`, `feature` (the plan feature needed to set it), `isPast` (days only).
 
-export const MAX_TAG_LENGTH = 40;
+const MAX_TAG_LENGTH = 40;
 export const MAX_TEXT_LENGTH = 120;
 export const MAX_NOTES_LENGTH = 4000;
 const MAX_WEIGHT = 9999;

@@ -1,9 +1,9 @@
 import { mean } from 'es-toolkit';
 import { computeAdjustedWeights } from './weights.js';
 
-export const MIN_GROUP_SIZE = 2;
+const MIN_GROUP_SIZE = 2;
 export const REPEATABILITY = 0.4;
-export const TRAITS = ['weaning', 'damAdjusted', 'yearling'];
+const TRAITS = ['weaning', 'damAdjusted', 'yearling'];
 
 /**
  * The weight that a calf contributes to its contemporary group for each trait, or null.

@@ -16,7 +16,7 @@ const DAM_AGE_ADDITIONS = [
   { maxAgeDays: Infinity, male: 20, heifer: 18 },
 ];
 
-export function getStandardBirthWeight(sex) {
+function getStandardBirthWeight(sex) {
   return sex === 'heifer' ? 70 : 75;
 }
 

@@ -30,7 +30,7 @@ export function Calves({ route, navigation }) {
   const selection = route.params?.selection ?? DEFAULT_SELECTION;
   const setSelection = (nextSelection) => navigation.setParams({ selection: nextSelection });
   const { readyFor, ...filters } = toCalfFilters(selection);
-  // Queries resolve in order: the header is in place before a card can be tapped.
+  // Queries resolve in order: the header has rendered before a card can be tapped.
   const { data: choices } = useHerdQuery(getCalfFilterChoices, { season: selection.season });
   const { data: matchCount } = useHerdQuery(countCalves, { search, readyFor, ...filters });
   const query = usePagedQuery(listCalves, { search, readyFor, ...filters });

@@ -5,6 +5,7 @@ import { Button } from '../components/Button.js';
 import { Dropdown } from '../components/Dropdown.js';
 import { layoutStyles } from '../components/Layout.js';
 import { List } from '../components/List.js';
+import { NameFilter } from '../components/NameFilter.js';
 import { TabScreen } from '../components/Screen.js';
 import { FilterBar, SearchInput } from '../components/SearchBar.js';
 import { EmptyState } from '../components/States.js';
@@ -16,7 +17,7 @@ import { listAnimals } from '../store/queries/animals.js';
 import { getCowListOverview } from '../store/queries/cows.js';
 import { openAnimal } from './animalRoutes.js';
 import { useBullListFeature } from './bull-sections/useBullListFeature.js';
-import { FilterRow, ListSummary, NameFilter } from './cow-sections/ListControls.js';
+import { FilterRow, ListSummary } from './cow-sections/ListControls.js';
 
 const STATUS_FILTERS = [
   { value: 'present', label: 'In herd', conditions: { isPresent: true } },
@@ -34,7 +35,7 @@ export function Cows({ route, navigation }) {
   const setStatusFilter = (filter) => navigation.setParams({ filter });
   const { conditions } = STATUS_FILTERS.find(({ value }) => value === statusFilter);
   const filters = { pasture, ...conditions };
-  // Queries resolve in order: the header is in place before a card can be tapped.
+  // Queries resolve in order: the header has rendered before a card can be tapped.
   const { data: overview } = useHerdQuery(getCowListOverview, { search, ...filters });
   const query = usePagedQuery(listAnimals, { kind: 'cow', search, ...filters });
   const bullListFeature = useBullListFeature();

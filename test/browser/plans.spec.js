@@ -1,7 +1,8 @@
 import { getToday } from '../../src/herd/dates.js';
+import { openCowDetail } from '../support/animalScreens.js';
 import { expect, test } from '../support/browserTest.js';
 import { buildBull, buildCow, buildRecord } from '../support/records.js';
-import { openCowDetail, openSettingsLink, upgradePlan } from '../support/settingsSteps.js';
+import { openSettingsLink, upgradePlan } from '../support/settingsSteps.js';
 
 async function addBull(phone, tag) {
   await phone.tapButton('Add bull');

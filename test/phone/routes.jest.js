@@ -45,6 +45,7 @@ const ROUTE_PARAMETERS = {
   CalvingForm: [{}, { id: calfId }],
   ChuteAnimalForm: [{ kind: 'calf', values: { tag: '999' } }],
   ChuteJobForm: Object.keys(JOB_TYPES).map((jobType) => ({ jobType })),
+  CowDepartureForm: [{ id: cowId, tag: '101' }],
   CowDetail: [{ id: cowId }],
   CowForm: [{}, { id: cowId }],
   CreateAccount: [{ email }],
@@ -63,11 +64,13 @@ const ROUTE_PARAMETERS = {
 };
 
 const logError = jest.spyOn(console, 'error');
+let store;
 let RootComponent;
 
 beforeAll(async () => {
-  const { store, herdId } = await prepareSignedInPhone(herd);
-  await store.runCommand(herdId, saveChuteJob, {
+  const phone = await prepareSignedInPhone(herd);
+  store = phone.store;
+  await store.runCommand(phone.herdId, saveChuteJob, {
     jobType: 'pregnancyCheck',
     values: { date: getToday() },
   });
@@ -76,9 +79,9 @@ beforeAll(async () => {
 
 beforeEach(() => jest.clearAllMocks());
 
-/** The test database answers in microtasks, so one asynchronous `act` settles every query. */
+/** Resolves once the store's queue has run what is in it now. */
 function flushQueries() {
-  return act(async () => {});
+  return act(() => store.database.runExclusive(() => {}));
 }
 
 async function renderApp() {

@@ -12,8 +12,3 @@ export async function upgradePlan(phone, planLabel) {
   await phone.tapButton(`Upgrade to ${planLabel}`);
   await expect(phone.getByTestId(`plan-${planLabel.toLowerCase()}`)).toContainText('Current plan');
 }
-
-export async function openCowDetail(phone, tag) {
-  await phone.openTab('Cows');
-  await phone.getByTestId(`cow-${tag}`).click();
-}

@@ -29,7 +29,6 @@ export function AnimalField({
   feature,
   isOptional,
   opensWhenEmpty,
-  hint,
   renderFooter,
 }) {
   const field = useField({ name, label });
@@ -54,7 +53,7 @@ export function AnimalField({
   }
 
   return (
-    <Field field={field} hint={hint}>
+    <Field field={field}>
       <PickerBox
         field={field}
         title={animal && getTagLabel(animal)}

@@ -1,10 +1,11 @@
 import { Button } from '../../components/Button.js';
 import { Dropdown } from '../../components/Dropdown.js';
 import { Column } from '../../components/Layout.js';
+import { NameFilter } from '../../components/NameFilter.js';
 import { Notice } from '../../components/Notice.js';
 import { formatCount } from '../../herd/numbers.js';
 import { useHasFeature } from '../../state/useSession.js';
-import { FilterRow, NameFilter } from '../cow-sections/ListControls.js';
+import { FilterRow } from '../cow-sections/ListControls.js';
 
 const VIEWS = [
   { value: 'all', label: 'All calves', conditions: {} },

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
-import { Dropdown } from '../../components/Dropdown.js';
 import { layoutStyles, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 
@@ -13,25 +12,6 @@ export function FilterRow({ children }) {
     <Row wraps style={styles.filters}>
       {children}
     </Row>
-  );
-}
-
-/** Narrows a list to one of `names`. While `value` is undefined it shows `label`. */
-export function NameFilter({ label, allLabel, names = [], value, onChange }) {
-  if (names.length === 0 && !value) return null;
-  const options = [
-    { value: null, label: allLabel },
-    ...names.map((name) => ({ value: name, label: name })),
-  ];
-  return (
-    <Dropdown
-      isFilter
-      label={label}
-      placeholder={value ?? label}
-      options={options}
-      value={value}
-      onChange={(name) => onChange(name ?? undefined)}
-    />
   );
 }
 
