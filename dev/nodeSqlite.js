@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { memoize } from 'es-toolkit';
+import { asyncNoop, memoize } from 'es-toolkit';
 
 /** The part of expo-sqlite's connection that the store uses, on better-sqlite3, for Node. */
 export function openNodeDatabase(path = ':memory:') {
@@ -20,7 +20,24 @@ export function openNodeDatabase(path = ':memory:') {
     }
   }
 
+  async function prepareAsync(source) {
+    const statement = prepare(source);
+
+    async function executeAsync(parameters) {
+      if (!statement.reader) return statement.run(parameters);
+      const rows = statement.all(parameters);
+      return {
+        getFirstAsync: async () => rows[0] ?? null,
+        getAllAsync: async () => rows,
+        resetAsync: asyncNoop,
+      };
+    }
+
+    return { executeAsync, finalizeAsync: asyncNoop };
+  }
+
   return {
+    prepareAsync,
     execAsync: async (source) => void database.exec(source),
     runAsync: async (source, parameters = []) => prepare(source).run(parameters),
     getAllAsync: async (source, parameters = []) => prepare(source).all(parameters),

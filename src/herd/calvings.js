@@ -6,13 +6,14 @@ import { getBirthCowId } from './animals.js';
 export const TWIN_WINDOW_DAYS = 2;
 export const MIN_CALVING_INTERVAL_DAYS = 280;
 
+function listUnsortedBorneCalves(herd, cowId) {
+  const ownCalves = herd.listLinked('calves', 'damId', cowId).filter((calf) => !calf.recipId);
+  return ownCalves.concat(herd.listLinked('calves', 'recipId', cowId));
+}
+
 /** The calves that a cow carried, oldest first: her own, and embryos that she received. */
 export function listBorneCalves(herd, cowId) {
-  const ownCalves = herd.listLinked('calves', 'damId', cowId).filter((calf) => !calf.recipId);
-  return sortBy(
-    [...ownCalves, ...herd.listLinked('calves', 'recipId', cowId)],
-    ['birthDate', 'id'],
-  );
+  return sortBy(listUnsortedBorneCalves(herd, cowId), ['birthDate', 'id']);
 }
 
 /** A donor's calves that other cows carried, oldest first. */
@@ -51,10 +52,9 @@ export function computeCalvingInterval(calvings) {
 
 /** The other calves of the cow that bore `calf`. */
 export function listSiblings(herd, calf) {
-  const birthCowId = getBirthCowId(calf);
-  return ['damId', 'recipId']
-    .flatMap((fieldName) => herd.listLinked('calves', fieldName, birthCowId))
-    .filter((sibling) => sibling.id !== calf.id && getBirthCowId(sibling) === birthCowId);
+  return listUnsortedBorneCalves(herd, getBirthCowId(calf)).filter(
+    (sibling) => sibling.id !== calf.id,
+  );
 }
 
 export function listTwins(herd, calf) {

@@ -1,5 +1,6 @@
 import { listHerdStates } from '../store/herds.js';
 import { countActions } from '../store/outbox.js';
+import { cacheStatements } from '../store/statementCache.js';
 import { openStore } from '../store/store.js';
 import { createAuthorizedClient } from '../sync/credentials.js';
 import { createSyncEngine } from '../sync/syncEngine.js';
@@ -17,10 +18,8 @@ export async function openAccount(
 ) {
   const { api, secureStorage } = services;
   const userId = credentials.user.id;
-  const store = await openStore(await services.openDatabase(getDatabaseName(userId)), {
-    userId,
-    onError,
-  });
+  const connection = cacheStatements(await services.openDatabase(getDatabaseName(userId)));
+  const store = await openStore(connection, { userId, onError });
   const client = createAuthorizedClient({ api, secureStorage, credentials });
   const engine = createSyncEngine({ store, client, onProgress: onSyncProgress });
   const scheduler = createSyncScheduler({

@@ -23,11 +23,14 @@ export function createReader(sql, herdState, today) {
       conditions.flatMap(() => [herdState.key, ...parameters]),
     );
     // A record already in the view may hold a command's unsaved changes.
-    const newRecords = rows
-      .filter(([id]) => !herd.getRecord(id))
-      .map(([id, table, fields]) => Object.assign(fields, { id, table }));
+    const newRecords = [];
+    const records = rows.map(([id, table, fields]) => {
+      const loadedRecord = herd.getRecord(id);
+      if (!loadedRecord) newRecords.push(Object.assign(fields, { id, table }));
+      return loadedRecord ?? fields;
+    });
     herd.putRecords(newRecords);
-    return rows.map(([id]) => herd.getRecord(id));
+    return records;
   }
 
   /** Returns the records that exist, deleted ones included. Null ids are ignored. */

@@ -4,7 +4,16 @@ import { getBreedingDisplayStatus, getBreedingSeason } from '../herd/breedings.j
 import { ANIMAL_KINDS } from '../herd/records.js';
 import { summarizeAnimal } from '../herd/summaries.js';
 import { getTagSortKey, normalizeElectronicId, normalizeTag } from '../herd/tags.js';
+import { WEIGHINGS } from '../herd/weighings.js';
 import { insertRows, JSON_LIST } from './database.js';
+
+/** The weights that a living calf has not had yet. */
+function listMissingWeightFields(summary) {
+  if (summary.status !== 'alive') return [];
+  return Object.values(WEIGHINGS)
+    .map(({ weightField }) => weightField)
+    .filter((weightField) => summary[weightField] == null);
+}
 
 function toAnimalRow(herdKey, summary) {
   const electronicId = normalizeElectronicId(summary.electronicId);
@@ -23,12 +32,15 @@ function toAnimalRow(herdKey, summary) {
     breed: summary.breed,
     sire_key: getSireKey(summary),
     birth_date: summary.birthDate,
+    birth_cow_id: summary.birthCowId,
+    is_dam_mature: summary.isDamMature,
     season: summary.season,
     pending_ai_day: summary.pendingAiDay,
     group_key: summary.groupKey,
     weaning_weight: summary.traitWeights?.weaning,
     dam_adjusted_weight: summary.traitWeights?.damAdjusted,
     yearling_weight: summary.traitWeights?.yearling,
+    missing_weights: listMissingWeightFields(summary).join(),
     is_possible_duplicate: summary.isPossibleDuplicate,
     summary: JSON.stringify(summary),
   };
@@ -49,7 +61,7 @@ async function loadAffectedAnimals({ herd, loadFamilies }, staleIds) {
   return uniq([...staleIds, ...dependentIds]);
 }
 
-function listBreedingRows({ herd, herdKey }, cowId) {
+function listBreedingRows({ herd, herdKey }, { id: cowId, tag }) {
   return herd.listLinked('breedings', 'cowId', cowId).map((breeding) => ({
     herd_key: herdKey,
     cow_id: cowId,
@@ -57,6 +69,8 @@ function listBreedingRows({ herd, herdKey }, cowId) {
     status: getBreedingDisplayStatus(herd, breeding),
     date: breeding.date,
     season: getBreedingSeason(breeding, herd.settings),
+    sort_key: getTagSortKey(tag),
+    group_id: breeding.groupId,
   }));
 }
 
@@ -109,7 +123,7 @@ async function writeSummaries(reader, animalIds) {
     tableName: 'breeding_summaries',
     keyColumns: ['cow_id', 'id'],
     animalIds,
-    rows: summaries.flatMap(({ id }) => listBreedingRows(reader, id)),
+    rows: summaries.flatMap((summary) => listBreedingRows(reader, summary)),
   });
   await replaceRows(reader, {
     tableName: 'due_spans',

@@ -57,11 +57,16 @@ const CONCEPTION_COLUMNS = [
 
 function buildRow(herd, exposure, breeding) {
   const outcome = getBreedingOutcome(exposure, breeding);
+  const { sireKey, sire } = getSireCells(herd, breeding);
+  const { projectedCalving, watchFrom, vetEstimate } = getProjection(breeding, herd.settings);
   return {
     id: breeding.id,
     animal: { kind: 'cow', id: exposure.cow.id },
-    ...getSireCells(herd, breeding),
-    ...getProjection(breeding, herd.settings),
+    sireKey,
+    sire,
+    projectedCalving,
+    watchFrom,
+    vetEstimate,
     cow: exposure.cow.tag,
     method: getChoiceLabel('breedings', 'method', breeding.method),
     date: breeding.date,

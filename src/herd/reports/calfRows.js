@@ -65,11 +65,13 @@ function buildCalfRow(herd, calf, groupTotals) {
   const marks = listCalfMarks(herd, calf)
     .map((mark) => CALF_MARK_LABELS[mark])
     .join(', ');
+  const { sireKey, sire } = getSireCells(herd, calf);
   return {
     id: calf.id,
     animal: { kind: 'calf', id: calf.id },
     calf,
-    ...getSireCells(herd, calf),
+    sireKey,
+    sire,
     tag: calf.tag,
     dam: herd.getRecord(calf.damId)?.tag,
     donorTag: calf.donorTag,

@@ -39,25 +39,38 @@ function getSortKey(value) {
   return getTagSortKey(value) || null;
 }
 
-/** Sorts stably by `sort` (`{ key, isDescending }`), with blank values last in both directions. */
-export function sortRows(rows, sort) {
+/** Blank values come last in both directions. */
+function compareSortKeys(first, second, direction = 1) {
+  if (first === second) return 0;
+  if (first === null || second === null) return first === null ? 1 : -1;
+  return first < second ? -direction : direction;
+}
+
+/** Sorts stably by `sort` (`{ key, isDescending }`). `compareTies` optionally orders equal rows. */
+export function sortRows(rows, sort, compareTies = () => 0) {
   if (!sort) return rows;
   const direction = sort.isDescending ? -1 : 1;
   const getCachedSortKey = memoize(getSortKey);
   return rows
     .map((row) => ({ row, sortKey: getCachedSortKey(row[sort.key]) }))
-    .sort(({ sortKey: first }, { sortKey: second }) => {
-      if (first === second) return 0;
-      if (first === null || second === null) return first === null ? 1 : -1;
-      return first < second ? -direction : direction;
-    })
+    .sort(
+      (first, second) =>
+        compareSortKeys(first.sortKey, second.sortKey, direction) ||
+        compareTies(first.row, second.row),
+    )
     .map(({ row }) => row);
 }
 
 /** Sorts ascending by each of `keys` in turn, then by id, so that entry order has no effect. */
-export function orderRows(rows, keys) {
-  const rowsById = [...rows].sort((first, second) => compareText(first.id, second.id));
-  return keys.reduceRight((sortedRows, key) => sortRows(sortedRows, { key }), rowsById);
+export function orderRows(rows, [firstKey, ...otherKeys]) {
+  const getCachedSortKey = memoize(getSortKey);
+  return sortRows(rows, { key: firstKey }, (first, second) => {
+    for (const key of otherKeys) {
+      const order = compareSortKeys(getCachedSortKey(first[key]), getCachedSortKey(second[key]));
+      if (order !== 0) return order;
+    }
+    return compareText(first.id, second.id);
+  });
 }
 
 /** The sort after a tap on `column`: numbers start from the highest, and a second tap reverses. */

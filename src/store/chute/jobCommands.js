@@ -16,7 +16,7 @@ function listRosterConditions(job) {
     [`kind IN ${JSON_LIST}`, JSON.stringify(getJobKinds(job))],
     weighing
       ? [
-          "status = 'alive' AND season = ? AND summary ->> ? IS NULL",
+          "status = 'alive' AND season = ? AND instr(missing_weights, ?)",
           job.season,
           weighing.weightField,
         ]

@@ -58,20 +58,26 @@ export function buildAnimalFilter({
 }
 
 /** Newest season first, then in tag order. A search puts exact tags first, then tag prefixes. */
-export function listAnimals(reader, { limit = -1, ...filters }) {
-  const { where, parameters } = buildAnimalFilter(filters);
+export function buildAnimalOrder(filters) {
   const search = normalizeTag(filters.search);
   // `search_text` is the tag, a line feed and the name.
   const ranking = search ? 'instr(search_text, ?) = 1 DESC, instr(search_text, ?) = 1 DESC,' : '';
-  const rankingParameters = search ? [`${search}\n`, search] : [];
-  const order = `ORDER BY ${ranking} season DESC, sort_key, is_present DESC`;
+  return {
+    order: `ORDER BY ${ranking} season DESC, sort_key, is_present DESC`,
+    orderParameters: search ? [`${search}\n`, search] : [],
+  };
+}
+
+export function listAnimals(reader, { limit = -1, ...filters }) {
+  const { where, parameters } = buildAnimalFilter(filters);
+  const { order, orderParameters } = buildAnimalOrder(filters);
   // The inner query sorts on the covering index, so only the returned summaries are read.
   return selectSummaries(
     reader,
     `SELECT summary AS json FROM animals WHERE rowid IN (
        SELECT rowid FROM animals WHERE herd_key = ? AND ${where} ${order} LIMIT ?
      ) ${order}`,
-    [reader.herdKey, ...parameters, ...rankingParameters, limit, ...rankingParameters],
+    [reader.herdKey, ...parameters, ...orderParameters, limit, ...orderParameters],
   );
 }
 
@@ -130,12 +136,23 @@ export function listPastures({ sql, herdKey }) {
   );
 }
 
-/** Seasons that have calves, newest first. */
-export function listCalfSeasons({ sql, herdKey }) {
+/**
+ * The distinct seasons of `rows`, a table and a condition that takes the herd's key, newest first.
+ * It seeks from one season to the next, where DISTINCT would read every row.
+ */
+export function selectSeasons({ sql, herdKey }, rows) {
   return selectJson(
     sql,
-    `SELECT DISTINCT season AS json FROM animals WHERE herd_key = ? AND kind = 'calf'
-     ORDER BY season DESC`,
-    [herdKey],
+    `WITH RECURSIVE seasons (json) AS (
+       SELECT max(season) FROM ${rows}
+       UNION ALL
+       SELECT (SELECT max(season) FROM ${rows} AND season < json) FROM seasons WHERE json IS NOT NULL
+     ) SELECT json FROM seasons WHERE json IS NOT NULL`,
+    [herdKey, herdKey],
   );
+}
+
+/** Seasons that have calves, newest first. */
+export function listCalfSeasons(reader) {
+  return selectSeasons(reader, "animals WHERE herd_key = ? AND kind = 'calf'");
 }

@@ -7,17 +7,12 @@ import { listBreedingsById } from './breedings.js';
 const GROUPS = `records
   WHERE herd_key = ? AND table_name = 'breedingGroups' AND fields ->> 'deleted' IS NOT TRUE`;
 
-// `breeding_summaries` has no row for a deleted breeding, or for any breeding of a deleted cow.
-const GROUP_BREEDINGS = `records AS breeding CROSS JOIN breeding_summaries AS summary
-  ON (summary.herd_key, summary.cow_id, summary.id) = (breeding.herd_key, breeding.parent_id, breeding.id)`;
-
-/** The breedings that make up a group's cows. */
+/** A group's breedings. `breeding_summaries` omits deleted ones, and those of a deleted cow. */
 export async function loadGroupBreedings(reader, groupId) {
   requireCompleteCache(reader);
   const ids = await selectJson(
     reader.sql,
-    `SELECT json_quote(breeding.id) AS json FROM ${GROUP_BREEDINGS}
-     WHERE breeding.herd_key = ? AND breeding.group_id = ?`,
+    `SELECT json_quote(id) AS json FROM breeding_summaries WHERE herd_key = ? AND group_id = ?`,
     [reader.herdKey, groupId],
   );
   return reader.loadRecords(ids);
@@ -45,8 +40,7 @@ export async function hasBreedingGroups({ sql, herdKey }) {
 export async function listBreedingGroups(reader, { limit = -1 } = {}) {
   const rows = await reader.sql.getAllAsync(
     `SELECT id, (
-       SELECT count(*) FROM ${GROUP_BREEDINGS}
-       WHERE breeding.herd_key = page.herd_key AND breeding.group_id = page.id
+       SELECT count(*) FROM breeding_summaries WHERE herd_key = page.herd_key AND group_id = page.id
      ) AS cowCount
      FROM (
        SELECT herd_key, id FROM ${GROUPS}

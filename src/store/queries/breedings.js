@@ -5,7 +5,7 @@ import { isDueFromOtherBreeding } from '../../herd/due.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { JSON_LIST, selectJson } from '../database.js';
 import { refreshAnimals } from '../incompleteCache.js';
-import { buildAnimalFilter, listAnimalsById } from './animals.js';
+import { buildAnimalFilter, buildAnimalOrder, listAnimalsById } from './animals.js';
 
 // Takes one parameter: a status, or null for any.
 const STATUS_CONDITION = 'summary.status = coalesce(?, summary.status)';
@@ -44,31 +44,29 @@ export async function listBreedingsById(reader, ids) {
 function listLatestIds({ sql, herdKey }, { status, limit }) {
   return selectJson(
     sql,
-    `SELECT json_quote(summary.id) AS json FROM breeding_summaries AS summary
-     CROSS JOIN animals AS cow ON (cow.herd_key, cow.id) = (summary.herd_key, cow_id)
-     WHERE summary.herd_key = ? AND ${STATUS_CONDITION}
-     ORDER BY summary.season DESC, date DESC, sort_key LIMIT ?`,
+    `SELECT json_quote(id) AS json FROM breeding_summaries AS summary
+     WHERE herd_key = ? AND ${STATUS_CONDITION} ORDER BY season DESC, date DESC, sort_key LIMIT ?`,
     [herdKey, status, limit],
   );
 }
 
-/** Exact tags first, then tag prefixes. The cows are limited first, so that few rows are sorted. */
-function listMatchingIds({ sql, herdKey }, { search, status, limit }) {
+/** In the order of a search for cows, which are sorted first so that only a page of them is joined. */
+async function listMatchingIds({ sql, herdKey }, { search, status, limit }) {
   const { where, parameters } = buildAnimalFilter({ kind: 'cow', search });
-  const tagKey = normalizeTag(search);
-  return selectJson(
+  const { order, orderParameters } = buildAnimalOrder({ search });
+  const idsByCow = await selectJson(
     sql,
-    `SELECT json_quote(summary.id) AS json FROM (
-       SELECT herd_key, id, sort_key, (tag_key = ?) + (instr(tag_key, ?) = 1) AS relevance
-       FROM animals WHERE herd_key = ? AND ${where} AND EXISTS (
-         SELECT 1 FROM breeding_summaries AS summary
-         WHERE (summary.herd_key, cow_id) = (animals.herd_key, animals.id) AND ${STATUS_CONDITION}
-       ) ORDER BY relevance DESC, sort_key LIMIT ?
-     ) AS cow
-     CROSS JOIN breeding_summaries AS summary ON (summary.herd_key, cow_id) = (cow.herd_key, cow.id)
-     WHERE ${STATUS_CONDITION} ORDER BY relevance DESC, sort_key, date DESC LIMIT ?`,
-    [tagKey, tagKey, herdKey, ...parameters, status, limit, status, limit],
+    `SELECT (
+       SELECT json_group_array(summary.id ORDER BY date DESC)
+       FROM animals AS cow CROSS JOIN breeding_summaries AS summary
+         ON (summary.herd_key, cow_id) = (cow.herd_key, cow.id)
+       WHERE cow.rowid = cow_rowid AND ${STATUS_CONDITION}
+     ) AS json
+     FROM (SELECT rowid AS cow_rowid FROM animals WHERE herd_key = ? AND ${where} ${order} LIMIT -1)
+     WHERE json <> '[]' LIMIT ?`,
+    [status, herdKey, ...parameters, ...orderParameters, limit],
   );
+  return idsByCow.flat().slice(0, limit < 0 ? undefined : limit);
 }
 
 /** Newest first, or by cow for a `search`. */

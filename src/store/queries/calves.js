@@ -18,9 +18,9 @@ function buildCalfFilter({ settings, today }, { readyFor, ...filters }) {
   const { firstDay, lastDay } = getReadyBirthRange(readyFor, settings, today);
   const seasons = [firstDay, lastDay].map((day) => getSeason(day, settings));
   return {
-    // The season is redundant with the birth date, but only the season is indexed.
+    // The season is redundant with the birth date, but precedes it in the index.
     where: `${where} AND status = 'alive' AND season BETWEEN ? AND ?
-      AND birth_date BETWEEN ? AND ? AND summary ->> ? IS NULL`,
+      AND birth_date BETWEEN ? AND ? AND instr(missing_weights, ?)`,
     parameters: [...parameters, ...seasons, firstDay, lastDay, WEIGHINGS[readyFor].weightField],
   };
 }
@@ -43,7 +43,7 @@ export async function countCalves(reader, filters) {
   return calfCount;
 }
 
-/** Most used first. `breed` has no index, so `filters` should narrow calves to one season. */
+/** Most used first. `filters` should narrow calves to one season. */
 function listBreeds({ sql, herdKey }, filters) {
   const { where, parameters } = buildAnimalFilter(filters);
   return selectJson(

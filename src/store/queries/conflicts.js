@@ -30,7 +30,7 @@ async function listDuplicateCalvings(reader) {
   const { sql, herd, herdKey } = reader;
   const birthCowIds = await selectJson(
     sql,
-    `SELECT summary -> 'birthCowId' AS json FROM animals
+    `SELECT json_quote(birth_cow_id) AS json FROM animals
      WHERE herd_key = ? AND is_possible_duplicate = 1`,
     [herdKey],
   );

@@ -19,7 +19,11 @@ import { loadGroupTotals } from './groupTotals.js';
 /** The cows and bulls that `records` (calves and breedings) name. */
 export function loadParents(reader, records) {
   const linkNames = ['damId', 'recipId', 'fosterId', 'cowId', 'sireId'];
-  return reader.loadRecords(linkNames.flatMap((name) => records.map((record) => record[name])));
+  const ids = new Set();
+  for (const record of records) {
+    for (const name of linkNames) ids.add(record[name]);
+  }
+  return reader.loadRecords(ids);
 }
 
 /** The birth dates of the season, widened to every calf that `breedings` can explain, and twins. */
@@ -93,7 +97,7 @@ export async function loadRankingSource(reader) {
   const births = await selectJson(
     sql,
     `SELECT json_object('season', season, 'birthDate', birth_date,
-       'birthCowId', summary -> 'birthCowId', 'isDamMature', summary -> 'isDamMature') AS json
+       'birthCowId', birth_cow_id, 'isDamMature', is_dam_mature) AS json
      FROM animals WHERE herd_key = ? AND kind = 'calf' AND season IN ${JSON_LIST}`,
     [herdKey, JSON.stringify(seasons.slice(0, RECENT_SEASON_COUNT))],
   );

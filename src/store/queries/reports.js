@@ -5,9 +5,8 @@ import { sortRows } from '../../herd/reports/cells.js';
 import { buildPocketList } from '../../herd/reports/pocketList.js';
 import { buildReport, REPORT_TYPES } from '../../herd/reports/reportTypes.js';
 import { formatSeason, getSeason } from '../../herd/seasons.js';
-import { selectJson } from '../database.js';
 import { requireCompleteCache } from '../incompleteCache.js';
-import { listCalfSeasons } from './animals.js';
+import { listCalfSeasons, selectSeasons } from './animals.js';
 import { loadGroupTotals } from './groupTotals.js';
 import {
   listPresentCows,
@@ -29,12 +28,8 @@ export async function getReport(reader, { type, season, sireKey }) {
   return buildReport(type, source, sireKey);
 }
 
-function listBreedingSeasons({ sql, herdKey }) {
-  return selectJson(
-    sql,
-    'SELECT DISTINCT season AS json FROM breeding_summaries WHERE herd_key = ? ORDER BY season DESC',
-    [herdKey],
-  );
+function listBreedingSeasons(reader) {
+  return selectSeasons(reader, 'breeding_summaries WHERE herd_key = ?');
 }
 
 /** The newer of the two latest calf crops that has weaning weights, if either has. */

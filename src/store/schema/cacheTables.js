@@ -33,12 +33,15 @@ export const CACHE_TABLES = `
     breed TEXT,
     sire_key TEXT,
     birth_date TEXT,
+    birth_cow_id TEXT,
+    is_dam_mature INTEGER,
     season INTEGER,
     pending_ai_day TEXT,
     group_key TEXT,
     weaning_weight REAL,
     dam_adjusted_weight REAL,
     yearling_weight REAL,
+    missing_weights TEXT,
     is_possible_duplicate INTEGER,
     summary TEXT NOT NULL,
     UNIQUE (herd_key, id)
@@ -46,7 +49,10 @@ export const CACHE_TABLES = `
   CREATE INDEX animals_by_kind
     ON animals (herd_key, kind, season DESC, sort_key, is_present, status, pasture, search_text,
       electronic_id, breed);
-  CREATE INDEX animals_by_status ON animals (herd_key, kind, status, season);
+  CREATE INDEX animals_by_status
+    ON animals (herd_key, kind, status, season, birth_date, missing_weights);
+  CREATE INDEX calves_by_birth
+    ON animals (herd_key, kind, season, birth_date, id, birth_cow_id, is_dam_mature) WHERE kind = 'calf';
   CREATE INDEX animals_by_tag ON animals (herd_key, tag_key, kind, is_present);
   CREATE INDEX animals_by_sire ON animals (herd_key, sire_key, kind, season DESC, sort_key, is_present)
     WHERE sire_key IS NOT NULL;
@@ -55,6 +61,8 @@ export const CACHE_TABLES = `
   CREATE INDEX animals_by_ai_day ON animals (herd_key, pending_ai_day) WHERE pending_ai_day IS NOT NULL;
   CREATE INDEX animals_by_possible_duplicate
     ON animals (herd_key, is_possible_duplicate) WHERE is_possible_duplicate = 1;
+  -- Includes a heifer that was added to the cows, who is still weighed on her calf record.
+  CREATE INDEX workable_animals ON animals (herd_key, id, is_present, status) WHERE is_present OR status = 'alive';
   CREATE INDEX animals_by_adult_tag
     ON animals (herd_key, is_present, tag_key, kind) WHERE kind <> 'calf' AND is_present = 1;
 
@@ -87,9 +95,14 @@ export const CACHE_TABLES = `
     status TEXT NOT NULL,
     date TEXT NOT NULL,
     season INTEGER NOT NULL,
+    sort_key TEXT NOT NULL,
+    group_id TEXT,
     PRIMARY KEY (herd_key, cow_id, id)
   ) WITHOUT ROWID;
-  CREATE INDEX breeding_summaries_by_season ON breeding_summaries (herd_key, season, date, status);
+  CREATE INDEX breeding_summaries_by_season
+    ON breeding_summaries (herd_key, season DESC, date DESC, sort_key, status);
+  CREATE INDEX breeding_summaries_by_group
+    ON breeding_summaries (herd_key, group_id) WHERE group_id IS NOT NULL;
 
   CREATE TABLE due_spans (
     herd_key INTEGER NOT NULL,
