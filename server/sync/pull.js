@@ -2,24 +2,29 @@ import { PULL_PAGE_BYTES, PULL_PAGE_SIZE } from '../../src/herd/limits.js';
 import { createNotMemberError } from '../herds/membership.js';
 import { buildIssuedCondition, createResetError } from './receipts.js';
 
-// One statement, so that the checks, the page and the count of what follows use one snapshot.
+// One statement, so that the checks, the page and the count of what follows use one snapshot. $4
+// and $6 are subqueries to hide their values from the planner. It would otherwise plan each call
+// again, and sort every later row of a herd that it estimates at less than a page.
 const PULL_STATEMENT = `
-  SELECT page.*, ${buildIssuedCondition('$1', '$5')} AS is_issued,
-    (SELECT max(receipt) FROM records WHERE herd_id = $1) > page.since AS has_more,
-    (SELECT count(*) FROM records WHERE NOT $6 AND herd_id = $1 AND receipt > page.since) AS remaining_count
-  FROM members, LATERAL (
-    SELECT string_agg(body, ',' ORDER BY receipt) AS bodies, coalesce(max(receipt), $3) AS since
+  SELECT page.*, herd.last_receipt > page.since AS has_more,
+    ${buildIssuedCondition('$1', '$5')} AS is_issued,
+    CASE WHEN (SELECT $6::boolean) THEN NULL WHEN herd.last_receipt <= page.since THEN 0
+      ELSE (SELECT count(*) FROM records WHERE herd_id = $1 AND receipt > page.since)
+    END AS remaining_count
+  FROM members, (SELECT max(receipt) AS last_receipt FROM records WHERE herd_id = $1) AS herd, LATERAL (
+    SELECT string_agg(body, ',') AS bodies, coalesce(max(receipt), $3) AS since
     FROM (
       SELECT body, receipt,
         sum(octet_length(body)) OVER (ORDER BY receipt ROWS UNBOUNDED PRECEDING)
           - octet_length(body) AS preceding_bytes
-      FROM records WHERE herd_id = $1 AND receipt > $3 ORDER BY receipt LIMIT $4
+      FROM records WHERE herd_id = members.herd_id AND receipt > $3
+      ORDER BY receipt LIMIT (SELECT $4::integer)
     ) AS page_rows
     WHERE preceding_bytes < ${PULL_PAGE_BYTES}
   ) AS page
   WHERE herd_id = $1 AND user_id = $2`;
 
-/** Returns the reply as JSON text, built from the stored bodies without parsing them. */
+/** Returns the reply as a buffer of JSON, built from the stored bodies without parsing them. */
 export async function pullRecords(pool, query) {
   const { herdId, userId, since, lastReceipt, limit = PULL_PAGE_SIZE, skipCount = false } = query;
   const { rows } = await pool.query({
@@ -33,8 +38,10 @@ export async function pullRecords(pool, query) {
   const envelope = JSON.stringify({
     since: page.since,
     hasMore: page.has_more,
-    remainingCount: skipCount ? undefined : page.remaining_count,
+    remainingCount: page.remaining_count ?? undefined,
     serverTime: Date.now(),
   });
-  return `{"records":[${page.bodies ?? ''}],${envelope.slice(1)}`;
+  // Joining these as strings would put a second copy of the page on the heap.
+  const parts = ['{"records":[', page.bodies ?? '', `],${envelope.slice(1)}`];
+  return Buffer.concat(parts.map((part) => Buffer.from(part)));
 }

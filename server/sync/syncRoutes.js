@@ -28,7 +28,7 @@ export async function registerSyncRoutes(server) {
 
   server.get('/sync/pull', { schema: pullSchema }, async ({ query, user }, reply) => {
     const json = await pullRecords(pool, await addCaller(query, user));
-    // Fastify sends a string of this type as it is, without the response schema's serializer.
+    // Fastify sends a buffer as it is, without the response schema's serializer.
     return reply.type('application/json').send(json);
   });
 
