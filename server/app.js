@@ -8,7 +8,7 @@ import { registerAccountRoutes } from './accounts/accountRoutes.js';
 import { registerAuthRoutes } from './accounts/authRoutes.js';
 import { authenticateRequest } from './accounts/sessions.js';
 import { scheduleCleanup } from './cleanup.js';
-import { COMPRESSION_OPTIONS } from './compression.js';
+import { COMPRESSION_OPTIONS, normalizeGzipHeaders } from './compression.js';
 import { createPool, migrateDatabase } from './database.js';
 import { handleError, handleUnknownRoute, serializeError } from './errors.js';
 import { registerHealthRoutes } from './healthRoutes.js';
@@ -69,6 +69,7 @@ export async function buildServer({ settings, mailer, receiptChecker, logger }) 
     exposedHeaders: ['Calfside-Api', 'Retry-After'],
     maxAge: 7200,
   });
+  server.addHook('onRequest', normalizeGzipHeaders);
   await server.register(fastifyCompress, COMPRESSION_OPTIONS);
   await server.register(fastifyJwt, { secret: settings.tokenSecret });
   await server.register(fastifySwagger, OPENAPI_OPTIONS);

@@ -6,7 +6,7 @@ export function createNotMemberError() {
 }
 
 /** Returns the user's role. A herd that does not exist gets the same error as another's herd. */
-export async function requireMember(pool, herdId, userId) {
+async function requireMember(pool, herdId, userId) {
   const { rows } = await pool.query(
     'SELECT role FROM members WHERE herd_id = $1 AND user_id = $2',
     [herdId, userId],

@@ -8,7 +8,7 @@ import { replayOutbox } from './replay.js';
 const TYPICAL_CHANGE_CHARACTERS = 256;
 
 /** The lowest stamp that is later than everything this phone has seen or written. */
-export async function getNextStamp(sql, herdState, time) {
+async function getNextStamp(sql, herdState, time) {
   const { stamp } = await sql.getFirstAsync(
     'SELECT max(stamp) AS stamp FROM outbox WHERE herd_key = ?',
     [herdState.key],

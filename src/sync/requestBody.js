@@ -7,11 +7,13 @@ const GZIP_OPTIONS = { level: 1, mtime: 0 };
 
 /** Returns the `data` and `headers` of a request whose body is the text `json`. */
 export function compressJson(json) {
-  const headers = { 'Content-Type': 'application/json' };
-  if (json.length < MIN_COMPRESSED_CHARACTERS) return { data: json, headers };
+  if (json.length < MIN_COMPRESSED_CHARACTERS) {
+    return { data: json, headers: { 'Content-Type': 'application/json' } };
+  }
+  // React Native on Android removes Content-Encoding from a request with a binary body.
   return {
     data: gzipSync(strToU8(json), GZIP_OPTIONS),
-    headers: { ...headers, 'Content-Encoding': 'gzip' },
+    headers: { 'Content-Type': 'application/gzip' },
   };
 }
 
