@@ -1,9 +1,15 @@
 import { FlatList } from 'react-native';
+import { FIRST_PAGE_SIZE } from '../state/usePagedQuery.js';
 import { QueryContent } from './States.js';
 import { useScrollProps } from './useScrollProps.js';
 
 function getItemId(item) {
   return item.id;
+}
+
+/** The second page waits until the user scrolls. Later pages load well ahead of a fling. */
+function getPreloadScreenCount(items) {
+  return items.length > FIRST_PAGE_SIZE ? 2 : 0.5;
 }
 
 /**
@@ -31,6 +37,7 @@ export function List({
           ListHeaderComponent={header}
           ListEmptyComponent={empty}
           onEndReached={query.loadMore}
+          onEndReachedThreshold={getPreloadScreenCount(selectItems(data))}
           initialNumToRender={8}
           windowSize={5}
           keyboardDismissMode="on-drag"

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { getToday } from '../herd/dates.js';
+import { resolveInBatch } from './queryBatch.js';
 import { useServices } from './services.js';
 import { useAccount, useHerd } from './useSession.js';
 
@@ -32,7 +33,7 @@ export function useHerdQuery(query, parameters = {}) {
     }
 
     try {
-      const data = await store.runQuery(herdId, runIfNeeded);
+      const data = await resolveInBatch(store.runQuery(herdId, runIfNeeded));
       if (isLatest()) setState({ data, parametersJson });
     } catch (error) {
       if (!isLatest()) return;

@@ -2,7 +2,8 @@ import { identity } from 'es-toolkit';
 import { useState } from 'react';
 import { useHerdQuery } from './useHerdQuery.js';
 
-const FIRST_PAGE_SIZE = 30;
+// Under two screens of cards, since each search keystroke loads and renders a first page.
+export const FIRST_PAGE_SIZE = 12;
 
 /**
  * As `useHerdQuery`, for a list query that takes `limit`. Adds `loadMore`. `selectItems` picks the

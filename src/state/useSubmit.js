@@ -1,6 +1,9 @@
 import { useRef, useState } from 'react';
 import { useErrorDescriber } from './useCommand.js';
 
+// A local save ends sooner than this, and rendering a spinner first would only delay it.
+const BUSY_DELAY_MS = 150;
+
 /**
  * Wraps `onSubmit(values)` for a react-hook-form `form`: a second tap during a submit is ignored,
  * and a thrown error is shown under its fields, or above the button when it has none on screen.
@@ -20,13 +23,14 @@ export function useSubmit(form, onSubmit) {
   async function submit(...extraArguments) {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
-    setIsSubmitting(true);
+    const busyTimer = setTimeout(() => setIsSubmitting(true), BUSY_DELAY_MS);
     form.clearErrors();
     try {
       await onSubmit(form.getValues(), ...extraArguments);
     } catch (error) {
       showError(error);
     } finally {
+      clearTimeout(busyTimer);
       isSubmittingRef.current = false;
       setIsSubmitting(false);
     }

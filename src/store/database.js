@@ -25,11 +25,16 @@ export async function createDatabase(connection) {
   const mutex = new Mutex();
   let accessCount = 0;
 
-  function runExclusive(work) {
+  function runExclusive(work, priority = 0) {
     return mutex.runExclusive(() => {
       accessCount += 1;
       return work(connection);
-    });
+    }, priority);
+  }
+
+  /** As `runExclusive`, but ahead of any queued sync or rebuild work. */
+  function runInteractive(work) {
+    return runExclusive(work, 1);
   }
 
   function runTransaction(work) {
@@ -38,6 +43,7 @@ export async function createDatabase(connection) {
 
   return {
     runExclusive,
+    runInteractive,
     runTransaction,
     getAccessCount: () => accessCount,
     close: () => runExclusive((sql) => sql.closeAsync()),

@@ -12,14 +12,14 @@ const HERD_TABLES_QUERY = `
 /** Erases this phone's copy of a herd. Refuses while the herd has unsent work. */
 export async function eraseHerd(store, herdId) {
   await store.database.runTransaction(async (sql) => {
-    const { key } = await getHerdState(sql, herdId);
+    const { key, settings } = await getHerdState(sql, herdId);
     const { pendingCount, refusedCount } = await countActions(sql, key);
     if (pendingCount + refusedCount > 0) {
       throw new ValidationError({
         form: 'This herd has work that was never sent, so it stays on this phone. It is sent if the owner invites you again.',
       });
     }
-    await finishChuteJob({ sql, herdKey: key });
+    await finishChuteJob({ sql, settings });
     for (const { name } of await sql.getAllAsync(HERD_TABLES_QUERY)) {
       await sql.runAsync(`DELETE FROM ${name} WHERE herd_key = ?`, [key]);
     }

@@ -75,7 +75,7 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
   /** Runs `work(reader, herdState)` exclusively, and again later if it needs a complete cache. */
   async function runWithReader(herdId, work) {
     try {
-      return await database.runExclusive(async (sql) => {
+      return await database.runInteractive(async (sql) => {
         const { herdState, isCacheComplete } = await prepareHerd(sql, herdId);
         return work({ ...createReaderAtNow(sql, herdState), isCacheComplete }, herdState);
       });

@@ -80,7 +80,7 @@ export async function saveChuteEntry(context, { animalId, isCorrection, ...input
     replacedEntry,
   };
   await writePreference(sql, getEntryName(job, animalId), entry);
-  await writePreference(sql, await getJobName(context), { ...job, lastSequence: entry.sequence });
+  await writePreference(sql, getJobName(context), { ...job, lastSequence: entry.sequence });
   await removePreference(sql, getInputName(job));
   return entry;
 }

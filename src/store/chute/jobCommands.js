@@ -7,6 +7,7 @@ import { JSON_LIST, selectJson } from '../database.js';
 import { throwIfInvalid } from '../errors.js';
 import { requireCompleteCache } from '../incompleteCache.js';
 import { removePreference, writePreference } from '../preferences.js';
+import { WORKABLE_ANIMALS } from '../queries/animals.js';
 import { getJobName, getJobPrefix, getPrefixRange, getRosterName, readJob } from './jobStorage.js';
 
 /** A heifer that was added to the cows is still weighed on her calf record. */
@@ -33,8 +34,8 @@ async function writeRoster(context, job) {
   const conditions = listRosterConditions(job);
   const animalIds = await selectJson(
     sql,
-    `SELECT json_quote(id) AS json FROM animals
-     WHERE herd_key = ? AND ${conditions.map(([condition]) => condition).join(' AND ')}`,
+    `SELECT json_quote(id) AS json FROM ${WORKABLE_ANIMALS}
+     AND ${conditions.map(([condition]) => condition).join(' AND ')}`,
     [herdKey, ...conditions.flatMap(([, ...parameters]) => parameters)],
   );
   await writePreference(sql, getRosterName(job), animalIds);
@@ -75,7 +76,7 @@ export async function saveChuteJob(context, { jobType, values }) {
       : null,
   };
   validateJob(context, job);
-  await writePreference(context.sql, await getJobName(context), job);
+  await writePreference(context.sql, getJobName(context), job);
   await writeRoster(context, job);
   return job;
 }
@@ -83,14 +84,14 @@ export async function saveChuteJob(context, { jobType, values }) {
 /** Continues a job from an earlier day. Its later entries are dated `date`. */
 export async function resumeChuteJob(context, { date }) {
   const job = { ...(await readJob(context)), date, dateConfirmedOn: context.today };
-  await writePreference(context.sql, await getJobName(context), job);
+  await writePreference(context.sql, getJobName(context), job);
 }
 
 /** Removes the job and its list. The records that it saved stay. */
 export async function finishChuteJob(context) {
   const job = await readJob(context);
   if (!job) return;
-  await removePreference(context.sql, await getJobName(context));
+  await removePreference(context.sql, getJobName(context));
   await context.sql.runAsync(
     'DELETE FROM preferences WHERE name BETWEEN ? AND ?',
     getPrefixRange(getJobPrefix(job)),

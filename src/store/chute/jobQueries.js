@@ -5,7 +5,12 @@ import { hasFeature } from '../../herd/plans.js';
 import { getSeason } from '../../herd/seasons.js';
 import { requireCompleteCache } from '../incompleteCache.js';
 import { readPreference } from '../preferences.js';
-import { listCalfSeasons, listPastures, selectAnimals } from '../queries/animals.js';
+import {
+  listCalfSeasons,
+  listPastures,
+  selectAnimals,
+  WORKABLE_ANIMALS,
+} from '../queries/animals.js';
 import { getLot } from '../queries/lots.js';
 import {
   countEntries,
@@ -17,9 +22,8 @@ import {
   readJob,
 } from './jobStorage.js';
 
-const REMAINING_CONDITION = `
-  id IN (SELECT value FROM json_each((SELECT value FROM preferences WHERE name = ?)))
-  AND (is_present OR status = 'alive')
+const REMAINING_ANIMALS = `${WORKABLE_ANIMALS}
+  AND id IN (SELECT value FROM json_each((SELECT value FROM preferences WHERE name = ?)))
   AND NOT EXISTS (SELECT 1 FROM preferences WHERE name = ? || animals.id)`;
 
 function getRemainingParameters(job) {
@@ -31,7 +35,7 @@ export async function getChuteProgress(reader) {
   const job = await readJob(reader);
   if (!job) return { job: null };
   const { remainingCount } = await reader.sql.getFirstAsync(
-    `SELECT count(*) AS remainingCount FROM animals WHERE herd_key = ? AND ${REMAINING_CONDITION}`,
+    `SELECT count(*) AS remainingCount FROM ${REMAINING_ANIMALS}`,
     [reader.herdKey, ...getRemainingParameters(job)],
   );
   const entryCount = await countEntries(reader, job);
@@ -70,10 +74,11 @@ export async function countCheckResults(reader) {
 export async function listRemainingAnimals(reader, { limit = -1 } = {}) {
   const job = await readJob(reader);
   if (!job) return [];
-  return selectAnimals(reader, `${REMAINING_CONDITION} ORDER BY sort_key LIMIT ?`, [
-    ...getRemainingParameters(job),
-    limit,
-  ]);
+  return selectAnimals(
+    reader,
+    `rowid IN (SELECT rowid FROM ${REMAINING_ANIMALS} ORDER BY sort_key LIMIT ?) ORDER BY sort_key`,
+    [reader.herdKey, ...getRemainingParameters(job), limit],
+  );
 }
 
 /** The newest season with a calf that is old enough for the weighing and has not had it. */
@@ -81,7 +86,7 @@ async function findSeasonToWeigh({ sql, herdKey, today }, jobType) {
   const row = await sql.getFirstAsync(
     `SELECT season FROM animals
      WHERE herd_key = ? AND kind = 'calf' AND status = 'alive' AND birth_date <= ?
-       AND summary ->> ? IS NULL
+       AND instr(missing_weights, ?)
      ORDER BY season DESC LIMIT 1`,
     [herdKey, addDays(today, -getMinWeighingAge(jobType)), JOB_TYPES[jobType].weighing.weightField],
   );

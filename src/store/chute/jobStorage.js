@@ -4,9 +4,8 @@ import { readPreference } from '../preferences.js';
 // A job lives in `preferences`, so it stays on this phone and is written in the same transaction as
 // its records. Each entry has its own row, which keeps the cost of a save independent of job size.
 
-export async function getJobName({ sql, herdKey }) {
-  const { id } = await sql.getFirstAsync('SELECT id FROM herds WHERE key = ?', [herdKey]);
-  return `chuteJob:${id}`;
+export function getJobName({ settings }) {
+  return `chuteJob:${settings.id}`;
 }
 
 export function getJobPrefix(job) {
@@ -33,7 +32,7 @@ export function getPrefixRange(prefix) {
 }
 
 export async function readJob(reader) {
-  return readPreference(reader.sql, await getJobName(reader));
+  return readPreference(reader.sql, getJobName(reader));
 }
 
 export function readEntry({ sql }, job, animalId) {

@@ -6,6 +6,10 @@ import { findIdsByIdentifier, refreshAnimals } from '../incompleteCache.js';
 // Fewer digits would match the tail of unrelated 15-digit ids.
 const MIN_ELECTRONIC_ID_SEARCH_LENGTH = 5;
 
+/** The animals that can go through the chute, from an index that has their ids. Takes the herd's key. */
+export const WORKABLE_ANIMALS = `animals INDEXED BY workable_animals
+  WHERE herd_key = ? AND (is_present OR status = 'alive')`;
+
 async function selectSummaries(reader, query, parameters) {
   const summaries = await selectJson(reader.sql, query, parameters);
   await reader.loadRecords(summaries.map((summary) => summary.sireId));

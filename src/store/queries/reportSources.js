@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range, without } from 'es-toolkit';
 import {
   canExplainBirth,
   getLastServiceDay,
@@ -39,14 +39,19 @@ function getBirthRange(settings, season, breedings) {
   return [addDays(days[0], -TWIN_WINDOW_DAYS), addDays(days.at(-1), TWIN_WINDOW_DAYS)];
 }
 
-function loadCalvesBornIn(reader, [firstDay, lastDay]) {
+// Takes the herd's key and a season.
+const SEASON_CALVES = "animals WHERE herd_key = ? AND kind = 'calf' AND season = ?";
+
+/** Loads the calves of seasons other than `season` that were born from `firstDay` to `lastDay`. */
+async function loadAdjacentCalves(reader, season, [firstDay, lastDay]) {
   const { herdKey, settings } = reader;
   const seasons = range(getSeason(firstDay, settings), getSeason(lastDay, settings) + 1);
-  return reader.loadWhere(
-    `id IN (SELECT id FROM animals WHERE herd_key = ? AND kind = 'calf'
-       AND season IN ${JSON_LIST} AND birth_date BETWEEN ? AND ?)`,
-    [herdKey, JSON.stringify(seasons), firstDay, lastDay],
-  );
+  for (const adjacentSeason of without(seasons, season)) {
+    await reader.loadWhere(
+      `id IN (SELECT id FROM ${SEASON_CALVES} AND birth_date BETWEEN ? AND ?)`,
+      [herdKey, adjacentSeason, firstDay, lastDay],
+    );
+  }
 }
 
 /** A calf that closed none of the season's breedings is matched against its dam's whole history. */
@@ -71,14 +76,16 @@ function loadDistantlyLinkedFamilies({ herd, loadFamilies }, breedings) {
 
 export async function loadSeasonSource(reader, { season, usesBreedings }) {
   const { herd, herdKey, settings, today } = reader;
-  const breedings = usesBreedings
-    ? await reader.loadWhere(
-        'id IN (SELECT id FROM breeding_summaries WHERE herd_key = ? AND season = ?)',
-        [herdKey, season],
-      )
-    : [];
-  const nearbyCalves = await loadCalvesBornIn(reader, getBirthRange(settings, season, breedings));
-  const calves = nearbyCalves.filter((calf) => getSeason(calf.birthDate, settings) === season);
+  const loadSeasonRecords = (idQuery) => reader.loadWhere(`id IN (${idQuery})`, [herdKey, season]);
+  // SQLite reads the next set on its own thread while this one parses the last.
+  const [calves, breedings] = await Promise.all([
+    loadSeasonRecords(`SELECT id FROM ${SEASON_CALVES}`),
+    usesBreedings
+      ? loadSeasonRecords('SELECT id FROM breeding_summaries WHERE herd_key = ? AND season = ?')
+      : [],
+    loadSeasonRecords(`SELECT birth_cow_id FROM ${SEASON_CALVES}`),
+  ]);
+  await loadAdjacentCalves(reader, season, getBirthRange(settings, season, breedings));
   await loadParents(reader, [...calves, ...breedings]);
   await loadDistantlyLinkedFamilies(reader, breedings);
   await loadUnlinkedFamilies(reader, breedings);
@@ -88,7 +95,7 @@ export async function loadSeasonSource(reader, { season, usesBreedings }) {
 }
 
 export function listPresentCows(reader) {
-  return selectAnimals(reader, "kind = 'cow' AND is_present = 1");
+  return selectAnimals(reader, "kind = 'cow' AND season IS NULL AND is_present = 1");
 }
 
 export async function loadRankingSource(reader) {

@@ -1,15 +1,15 @@
 import { selectJson } from '../database.js';
 import { requireCompleteCache } from '../incompleteCache.js';
-import { buildAnimalFilter } from './animals.js';
+import { buildAnimalFilter, WORKABLE_ANIMALS } from './animals.js';
 
 /** The ids of all animals that match `filters`, without reading their summaries. */
 export function listAnimalIds(reader, filters) {
   requireCompleteCache(reader);
   const { sql, herdKey } = reader;
   const { where, parameters } = buildAnimalFilter(filters);
-  return selectJson(
-    sql,
-    `SELECT json_quote(id) AS json FROM animals WHERE herd_key = ? AND ${where}`,
-    [herdKey, ...parameters],
-  );
+  const animals = filters.isPresent ? WORKABLE_ANIMALS : 'animals WHERE herd_key = ?';
+  return selectJson(sql, `SELECT json_quote(id) AS json FROM ${animals} AND ${where}`, [
+    herdKey,
+    ...parameters,
+  ]);
 }

@@ -62,7 +62,10 @@ export const CACHE_TABLES = `
   CREATE INDEX animals_by_possible_duplicate
     ON animals (herd_key, is_possible_duplicate) WHERE is_possible_duplicate = 1;
   -- Includes a heifer that was added to the cows, who is still weighed on her calf record.
-  CREATE INDEX workable_animals ON animals (herd_key, id, is_present, status) WHERE is_present OR status = 'alive';
+  CREATE INDEX workable_animals
+    ON animals (herd_key, id, kind, is_present, status, pasture, season, missing_weights, sort_key,
+      search_text)
+    WHERE is_present OR status = 'alive';
   CREATE INDEX animals_by_adult_tag
     ON animals (herd_key, is_present, tag_key, kind) WHERE kind <> 'calf' AND is_present = 1;
 
