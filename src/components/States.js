@@ -1,4 +1,6 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { BUSY_DELAY_MS } from '../state/useSubmit.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { layoutStyles } from './Layout.js';
@@ -26,9 +28,15 @@ export function EmptyState({ icon, title, message, children }) {
 }
 
 export function LoadingState() {
+  const colors = useColors();
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), BUSY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <View style={styles.state}>
-      <ActivityIndicator aria-label="Loading" size="large" color={useColors().primary} />
+    <View accessible role="progressbar" aria-label="Loading" style={styles.state}>
+      {isSlow ? <ActivityIndicator aria-hidden size="large" color={colors.primary} /> : null}
     </View>
   );
 }

@@ -54,7 +54,9 @@ function VirtualizedRows({ rows, header, headerRow, totalsRow, renderRow }) {
       stickyHeaderIndices={STICKY_INDICES}
       // Android clips by untransformed position, which would remove the pinned views.
       removeClippedSubviews={false}
-      initialNumToRender={10}
+      // The header fills most of the first screen, and a row has up to twenty cells.
+      initialNumToRender={4}
+      maxToRenderPerBatch={4}
       windowSize={5}
       style={layoutStyles.fill}
       contentContainerStyle={{ paddingBottom }}

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useErrorDescriber } from './useCommand.js';
 
-// A local save ends sooner than this, and rendering a spinner first would only delay it.
-const BUSY_DELAY_MS = 150;
+// Most local saves and queries end sooner, and a spinner would only flash and delay them.
+export const BUSY_DELAY_MS = 150;
 
 /**
  * Wraps `onSubmit(values)` for a react-hook-form `form`: a second tap during a submit is ignored,

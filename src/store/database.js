@@ -50,6 +50,11 @@ export async function createDatabase(connection) {
   };
 }
 
+/** Two equal results mean that no row was written between the two calls. */
+export async function getWriteCount(sql) {
+  return (await sql.getFirstAsync('SELECT total_changes() AS writeCount')).writeCount;
+}
+
 /**
  * Runs a query that selects one column of JSON text named `json`, and returns the parsed values.
  * One concatenated string crosses to the JavaScript thread much faster than a result set does.

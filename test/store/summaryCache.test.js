@@ -5,9 +5,12 @@ import fc from 'fast-check';
 import { createLocalHerd } from '../../dev/localHerd.js';
 import { addDays } from '../../src/herd/dates.js';
 import { createId } from '../../src/herd/ids.js';
+import { roundNumber } from '../../src/herd/numbers.js';
+import { computeGroupTotals } from '../../src/herd/ratios.js';
 import { ANIMAL_KINDS } from '../../src/herd/records.js';
 import { summarizeAnimal } from '../../src/herd/summaries.js';
 import { selectJson } from '../../src/store/database.js';
+import { loadGroupTotals } from '../../src/store/queries/groupTotals.js';
 
 const [cowIds, calfIds, breedingIds, eventIds] = [4, 5, 3, 3].map((count) =>
   range(count).map(() => createId()),
@@ -114,4 +117,29 @@ test('after any sequence of writes, the cache equals summaries computed from eve
     },
   );
   await fc.assert(property, { seed: 1, numRuns: 40 });
+});
+
+/** The heifers' totals, from the cache and from the records, without floating-point error. */
+async function loadBothGroupTotals(reader) {
+  await reader.loadWhere('true', []);
+  const groupKey = '2025:heifer';
+  const toRoundedTotals = (groupTotals) =>
+    ['weaning', 'damAdjusted', 'yearling'].map((trait) => {
+      const { sum = 0, count = 0 } = groupTotals.get(groupKey)?.[trait] ?? {};
+      return { sum: Math.abs(roundNumber(sum, 6)), count };
+    });
+  return {
+    cached: toRoundedTotals(await loadGroupTotals(reader, [groupKey])),
+    computed: toRoundedTotals(computeGroupTotals(reader.herd, reader.herd.listRecords('calves'))),
+  };
+}
+
+test('after any sequence of writes, the running group totals equal computed ones', async () => {
+  const property = fc.asyncProperty(fc.array(writeArbitrary, { minLength: 30 }), async (writes) => {
+    const herd = await createLocalHerd();
+    for (const write of writes) await herd.runCommand(writeUnvalidated, write);
+    const { cached, computed } = await herd.runQuery(loadBothGroupTotals);
+    assert.deepEqual(cached, computed);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 15 });
 });

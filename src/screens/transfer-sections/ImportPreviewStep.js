@@ -5,6 +5,7 @@ import { ProgressBar } from '../../components/ProgressBar.js';
 import { Screen } from '../../components/Screen.js';
 import { QueryContent } from '../../components/States.js';
 import { Table } from '../../components/Table.js';
+import { createId } from '../../herd/ids.js';
 import { useBusyAction } from '../../state/useBusyAction.js';
 import { useCommand } from '../../state/useCommand.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
@@ -59,7 +60,8 @@ function PreviewBody({ plan, request, onChange }) {
   );
 }
 
-function ImportButton({ request, rowCount, onImported }) {
+function ImportButton({ request, preview, onImported }) {
+  const rowCount = preview.plan.addedRows.length;
   const runCommand = useCommand();
   const [stagedRowCount, setStagedRowCount] = useState(0);
 
@@ -72,7 +74,11 @@ function ImportButton({ request, rowCount, onImported }) {
 
   const { runAction, isBusy } = useBusyAction(async () => {
     setStagedRowCount(0);
-    const { result } = await runCommand(importRows, { ...request, onProgress: showProgress });
+    const { result } = await runCommand(importRows, {
+      ...request,
+      preview,
+      onProgress: showProgress,
+    });
     onImported(result);
   });
 
@@ -99,9 +105,16 @@ export function ImportPreviewStep({ request, onChange, onImported }) {
     ),
   );
   const snapshot = snapshotQuery.data;
-  const plan = useMemo(() => snapshot && planImport(snapshot, request), [snapshot, request]);
+  const plan = useMemo(
+    () => snapshot && planImport(snapshot, request, createId),
+    [snapshot, request],
+  );
   const footer = plan && (
-    <ImportButton request={request} rowCount={plan.addedRows.length} onImported={onImported} />
+    <ImportButton
+      request={request}
+      preview={{ plan, writeCount: snapshot.writeCount }}
+      onImported={onImported}
+    />
   );
   return (
     <Screen title="Preview" footer={footer}>

@@ -4,7 +4,7 @@ import { createId } from '../../herd/ids.js';
 import { formatAnimalCount } from '../../transfer/import/importFields.js';
 import { planImport } from '../../transfer/import/importPlan.js';
 import { findMappingError } from '../../transfer/import/mapping.js';
-import { JSON_LIST } from '../database.js';
+import { getWriteCount, JSON_LIST } from '../database.js';
 import { ValidationError } from '../errors.js';
 import { getImportSnapshot, openImportHistory, openSavedMappings } from '../queries/imports.js';
 import { closeMatchingBreedings } from './calvingLinks.js';
@@ -82,15 +82,21 @@ async function addHistoryEntry(context, fileName, records) {
   return entry;
 }
 
+async function getCurrentPlan(context, request, preview) {
+  if (preview?.writeCount === (await getWriteCount(context.sql))) return preview.plan;
+  return planImport(await getImportSnapshot(context, request), request, createId);
+}
+
 /**
  * Adds the rows of a file. `request` is as for `planImport`. `onProgress(stagedRowCount)` is awaited
  * after each action. Returns the `plan` that was applied, and its `historyEntry` if it added a row.
+ * `preview`, the request's `plan` with its snapshot's `writeCount`, is applied if nothing has changed.
  */
-export async function importRows(context, { fileName, onProgress, ...request }) {
+export async function importRows(context, { fileName, onProgress, preview, ...request }) {
   context.requireFeature('import');
   const mappingError = findMappingError(request.table, request.mapping);
   if (mappingError) throw new ValidationError({ form: mappingError });
-  const plan = planImport(await getImportSnapshot(context, request), request, createId);
+  const plan = await getCurrentPlan(context, request, preview);
 
   let stagedRowCount = 0;
   for (const rows of chunk(plan.addedRows, ROWS_PER_ACTION)) {

@@ -5,7 +5,7 @@ import { createAnimalIndex } from '../../transfer/import/animalIndex.js';
 import { COW_FIELD_NAMES } from '../../transfer/import/calfCows.js';
 import { parseCell } from '../../transfer/import/cellValues.js';
 import { suggestMapping, suggestTable } from '../../transfer/import/mapping.js';
-import { JSON_LIST, selectJson } from '../database.js';
+import { getWriteCount, JSON_LIST, selectJson } from '../database.js';
 import { requireCompleteCache } from '../incompleteCache.js';
 import { readPreference, writePreference } from '../preferences.js';
 
@@ -63,6 +63,8 @@ async function loadRelatedCalves(reader, adults, { sheet, mapping }) {
 /** Loads the part of the herd that `planImport` checks the rows of `request` against. */
 export async function getImportSnapshot(reader, request) {
   requireCompleteCache(reader);
+  // Reading the two tables in storage order is much faster than finding each id.
+  await reader.loadWhere("table_name IN ('cows', 'bulls')", []);
   const adultIds = await selectJson(
     reader.sql,
     "SELECT json_quote(id) AS json FROM animals WHERE herd_key = ? AND kind IN ('cow', 'bull')",
@@ -71,5 +73,10 @@ export async function getImportSnapshot(reader, request) {
   // `animals` also lists a cow whose deletion is overridden by a calf.
   const adults = (await reader.loadRecords(adultIds)).map((adult) => omit(adult, ['deleted']));
   const calves = request.table === 'calves' ? await loadRelatedCalves(reader, adults, request) : [];
-  return { settings: reader.settings, today: reader.today, records: [...adults, ...calves] };
+  return {
+    settings: reader.settings,
+    today: reader.today,
+    records: [...adults, ...calves],
+    writeCount: await getWriteCount(reader.sql),
+  };
 }

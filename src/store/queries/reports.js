@@ -1,10 +1,11 @@
-import { uniq } from 'es-toolkit';
+import { isEqual, uniq } from 'es-toolkit';
 import { listSeasonGroupKeys } from '../../herd/reports/calfCrop.js';
 import { listCalfColumns, listCalfRows } from '../../herd/reports/calfRows.js';
 import { sortRows } from '../../herd/reports/cells.js';
 import { buildPocketList } from '../../herd/reports/pocketList.js';
 import { buildReport, REPORT_TYPES } from '../../herd/reports/reportTypes.js';
 import { formatSeason, getSeason } from '../../herd/seasons.js';
+import { getWriteCount } from '../database.js';
 import { requireCompleteCache } from '../incompleteCache.js';
 import { listCalfSeasons, selectSeasons } from './animals.js';
 import { loadGroupTotals } from './groupTotals.js';
@@ -15,16 +16,26 @@ import {
   loadSeasonSource,
 } from './reportSources.js';
 
+const lastSourcesByConnection = new WeakMap();
+
+/** Another sire or another report of the same season needs the records that were loaded last. */
+async function reuseSource(reader, loadSource, options) {
+  const { sql, herdKey, today } = reader;
+  const key = [loadSource, options, herdKey, today, await getWriteCount(sql)];
+  if (!isEqual(lastSourcesByConnection.get(sql)?.key, key)) {
+    lastSourcesByConnection.set(sql, { key, source: await loadSource(reader, options) });
+  }
+  return lastSourcesByConnection.get(sql).source;
+}
+
 /** See `buildReport`. `season` defaults to the current one; the cow ranking ignores it. */
 export async function getReport(reader, { type, season, sireKey }) {
   requireCompleteCache(reader);
   const { spansAllSeasons, usesBreedings } = REPORT_TYPES[type];
+  const options = { season: season ?? getSeason(reader.today, reader.settings), usesBreedings };
   const source = spansAllSeasons
-    ? await loadRankingSource(reader)
-    : await loadSeasonSource(reader, {
-        season: season ?? getSeason(reader.today, reader.settings),
-        usesBreedings,
-      });
+    ? await reuseSource(reader, loadRankingSource)
+    : await reuseSource(reader, loadSeasonSource, options);
   return buildReport(type, source, sireKey);
 }
 
