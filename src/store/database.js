@@ -1,5 +1,9 @@
 import { Mutex } from 'async-mutex';
 
+// In pages of the write-ahead log. The first is SQLite's default.
+const CHECKPOINT_THRESHOLD = 1000;
+const BULK_CHECKPOINT_THRESHOLD = 16_000;
+
 /** Returns the result of `work(sql)`. The caller must hold the database exclusively. */
 export async function runInTransaction(sql, work) {
   let result;
@@ -18,11 +22,13 @@ export async function createDatabase(connection) {
   await connection.execAsync(`
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
+    PRAGMA journal_size_limit = 8388608;
     PRAGMA foreign_keys = ON;
     PRAGMA temp_store = MEMORY;
     PRAGMA cache_size = -65536;
   `);
   const mutex = new Mutex();
+  let isBulkWriting = false;
   let accessCount = 0;
 
   function runExclusive(work, priority = 0) {
@@ -41,10 +47,22 @@ export async function createDatabase(connection) {
     return runExclusive((sql) => runInTransaction(sql, work));
   }
 
+  /**
+   * Makes checkpoints rare during a series of large transactions. These rewrite the same index
+   * pages, which a checkpoint after each would copy to the database file again and again.
+   */
+  async function setBulkWriting(isEnabled) {
+    if (isEnabled === isBulkWriting) return;
+    isBulkWriting = isEnabled;
+    const threshold = isEnabled ? BULK_CHECKPOINT_THRESHOLD : CHECKPOINT_THRESHOLD;
+    await runExclusive((sql) => sql.execAsync(`PRAGMA wal_autocheckpoint = ${threshold}`));
+  }
+
   return {
     runExclusive,
     runInteractive,
     runTransaction,
+    setBulkWriting,
     getAccessCount: () => accessCount,
     close: () => runExclusive((sql) => sql.closeAsync()),
   };

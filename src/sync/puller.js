@@ -66,6 +66,7 @@ export function createPuller({ store, sendRequest, onProgress }) {
     const exchange = await takeNextPage(herdId);
     const { herdState, reply } = exchange;
     if (reply.hasMore) await prefetchPage(getStateAfterPage(herdState, exchange));
+    await database.setBulkWriting(reply.hasMore);
     const isApplied = await database.runTransaction((sql) =>
       applyPullReply(sql, herdState, exchange),
     );
@@ -77,6 +78,7 @@ export function createPuller({ store, sendRequest, onProgress }) {
 
   async function finishDownload(herdId) {
     await discardPrefetch(herdId);
+    await database.setBulkWriting(false);
     const hasRecordChanges = progressByHerdId.get(herdId)?.receivedCount > 0;
     progressByHerdId.delete(herdId);
     store.setDownloading(herdId, false);
