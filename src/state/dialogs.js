@@ -4,7 +4,7 @@ import { create } from 'zustand';
 const TOAST_DURATION_MS = { success: 2500, warning: 6000, error: 6000 };
 const UNDO_DURATION_MS = 10_000;
 
-export const useDialogStore = create(() => ({ dialog: null }));
+export const useDialogStore = create(() => ({ dialog: null, isLatestToastUndoable: false }));
 
 /**
  * Shows the confirmation sheet for `{ title, message, options: [{ value, label, isDestructive }],
@@ -29,5 +29,11 @@ export async function confirmWithUser({ confirmLabel, isDestructive, ...question
 /** `type` is `success`, `warning` or `error`. `onUndo` adds an Undo button. */
 export function showToast(message, { type = 'success', onUndo } = {}) {
   const visibilityTime = onUndo ? UNDO_DURATION_MS : TOAST_DURATION_MS[type];
+  useDialogStore.setState({ isLatestToastUndoable: Boolean(onUndo) });
   Toast.show({ type, text1: message, visibilityTime, props: { onUndo } });
+}
+
+/** Leaves any other toast showing, since a warning often arrives together with a new screen. */
+export function hideUndoToast() {
+  if (useDialogStore.getState().isLatestToastUndoable) Toast.hide();
 }

@@ -108,6 +108,17 @@ test('a calf can be marked sold', async ({ openHerd }) => {
   await expect(phone.getByTestId('calf-card')).toHaveText(/Sold.*Left: /);
 });
 
+test('an Undo toast does not follow the user to a new screen', async ({ openHerd }) => {
+  const phone = await openHerd({ records: buildRecords() });
+  await openCalfDetail(phone, '601');
+  await phone.tapButton('Delete calf 601');
+  await phone.tapButton('Delete');
+  await expect(phone.getButton('Undo')).toBeVisible();
+  await phone.openTab('Cows');
+  // Shorter than the toast's own duration.
+  await expect(phone.getButton('Undo')).not.toBeInViewport({ timeout: 5000 });
+});
+
 test('deleting a calf can be undone', async ({ openHerd }) => {
   const phone = await openHerd({ records: buildRecords() });
   await openCalfDetail(phone, '601');

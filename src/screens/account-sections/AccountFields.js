@@ -35,7 +35,7 @@ export function PasswordField({ isNew, name = 'password', label = 'Password', ..
     <TextField
       name={name}
       label={label}
-      hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters` : undefined}
+      hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters.` : undefined}
       secureTextEntry={!isVisible}
       autoCapitalize="none"
       autoCorrect={false}

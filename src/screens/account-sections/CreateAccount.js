@@ -26,14 +26,14 @@ export function CreateAccount({ route }) {
         name="name"
         label="Your name"
         type="text"
-        hint="Your crew sees it beside what you record"
+        hint="Your crew sees it beside what you record."
         autoComplete="name"
         autoFocus
         {...nameReturnKeyProps}
       />
       <EmailField
         ref={emailRef}
-        hint="We send a code to check that it is yours"
+        hint="We send a code to check that it is yours."
         {...emailReturnKeyProps}
       />
       <PasswordField ref={passwordRef} isNew onSubmitEditing={state.submit} />

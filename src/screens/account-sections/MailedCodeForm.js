@@ -26,7 +26,7 @@ export function MailedCodeForm({ title, submitLabel, state, secondStepFields, ch
       <TextField
         name="code"
         label="Code"
-        hint={`${CODE_LENGTH} digits, good for ${CODE_LIFETIME_MINUTES} minutes`}
+        hint={`${CODE_LENGTH} digits, good for ${CODE_LIFETIME_MINUTES} minutes.`}
         type="integer"
         autoComplete="one-time-code"
         autoFocus
