@@ -73,6 +73,14 @@ test('a yearling from the ready list is weighed on its suggested date', async ({
   await expect(phone.getText('No calves are ready to weigh')).toBeVisible();
 });
 
+test('a list of calves ready to wean leads to the chute', async ({ openHerd }) => {
+  const phone = await openHerd({ records: buildRecords() });
+  await phone.openTab('Calves');
+  await phone.selectFromDropdown('Show', 'Ready to wean');
+  await phone.tapButton('Weigh them at the chute');
+  await expect(phone.getButton(/^Weaning weights/)).toBeVisible();
+});
+
 test('a bull calf becomes a steer in one tap', async ({ openHerd }) => {
   const phone = await openHerd({ records: buildRecords({ sex: 'bull' }) });
   await openCalfDetail(phone, '601');

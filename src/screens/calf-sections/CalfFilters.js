@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button.js';
 import { Dropdown } from '../../components/Dropdown.js';
 import { Column } from '../../components/Layout.js';
@@ -29,6 +30,7 @@ export function hasActiveFilter({ view, pasture, breed }) {
 
 /** `choices` is the result of `getCalfFilterChoices`. `onChange` receives the whole selection. */
 export function CalfFilters({ choices, selection, onChange }) {
+  const navigation = useNavigation();
   const hasBreedFilter = useHasFeature('calfBreed');
   const updateSelection = (changes) => onChange({ ...selection, ...changes });
   const readyLists = Object.entries(choices.readyCounts).filter(([, count]) => count > 0);
@@ -73,6 +75,14 @@ export function CalfFilters({ choices, selection, onChange }) {
             </Notice>
           ))
         : null}
+      {toCalfFilters(selection).readyFor ? (
+        <Button
+          label="Weigh them at the chute"
+          icon="fence"
+          variant="outline"
+          onPress={() => navigation.navigate('WorkCattle')}
+        />
+      ) : null}
     </Column>
   );
 }
