@@ -91,6 +91,8 @@ test('a 403 is shown in Settings, and a retry after an upgrade saves it', async 
   await phone.tapButton('See plans');
   await upgradePlan(phone, 'Plus');
   await phone.tapButton('Back');
+  // Retry moves when this button leaves its row.
+  await expect(phone.getButton('See plans')).toBeHidden();
   await phone.tapButton('Retry: Add bull B4');
   await phone.tapButton('Back');
   await phone.expectSyncStatus('synced');
