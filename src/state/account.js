@@ -38,9 +38,10 @@ export function loadHerdOverview(store) {
   return store.database.runExclusive(async (sql) => {
     const herds = [];
     const outboxes = {};
-    for (const { id, key, settings, isRemoved, syncedAt } of await listHerdStates(sql)) {
+    for (const { id, key, settings, isRemoved, cursor, syncedAt } of await listHerdStates(sql)) {
       herds.push({ ...settings, isRemoved, isOwner: settings.ownerId === store.userId });
-      outboxes[id] = { ...(await countActions(sql, key)), syncedAt };
+      const isPartlyDownloaded = cursor > 0 && syncedAt === null;
+      outboxes[id] = { ...(await countActions(sql, key)), syncedAt, isPartlyDownloaded };
     }
     return { herds, outboxes };
   });
