@@ -8,7 +8,10 @@ const BROWSER_LIMITS = [
 
 export async function openBrowserDatabase(name) {
   try {
-    return await openDatabaseAsync(name);
+    const connection = await openDatabaseAsync(name);
+    // A browser has no shared memory, so the phone's write-ahead log works only in this mode.
+    await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+    return connection;
   } catch (error) {
     window.alert(BROWSER_LIMITS);
     throw error;

@@ -48,10 +48,17 @@ export const CACHE_INVALIDATION = `
     ON CONFLICT DO NOTHING;
   END;
 
-  CREATE TRIGGER herd_settings_updated AFTER UPDATE OF fields ON records
+  CREATE TRIGGER gestation_updated AFTER UPDATE OF fields ON records
   WHEN NEW.table_name = 'herds'
-    AND json_extract(NEW.fields, '$.gestationDays', '$.seasonStartMonth')
-      <> json_extract(OLD.fields, '$.gestationDays', '$.seasonStartMonth') BEGIN
+    AND NEW.fields ->> '$.gestationDays' IS NOT OLD.fields ->> '$.gestationDays' BEGIN
+    INSERT INTO stale_animals
+    SELECT DISTINCT herd_key, 1, cow_id FROM breeding_summaries WHERE herd_key = NEW.herd_key
+    ON CONFLICT DO NOTHING;
+  END;
+
+  CREATE TRIGGER season_start_updated AFTER UPDATE OF fields ON records
+  WHEN NEW.table_name = 'herds'
+    AND NEW.fields ->> '$.seasonStartMonth' IS NOT OLD.fields ->> '$.seasonStartMonth' BEGIN
     INSERT INTO stale_animals
     SELECT herd_key, kind <> 'calf', id FROM animals WHERE herd_key = NEW.herd_key
     ON CONFLICT DO NOTHING;
