@@ -6,7 +6,7 @@ import { buildIssuedCondition, createResetError } from './receipts.js';
 // and $6 are subqueries to hide their values from the planner. It would otherwise plan each call
 // again, and sort every later row of a herd that it estimates at less than a page.
 const PULL_STATEMENT = `
-  SELECT page.*, herd.last_receipt > page.since AS has_more,
+  SELECT page.*, herd.last_receipt, herd.last_receipt > page.since AS has_more,
     ${buildIssuedCondition('$1', '$5')} AS is_issued,
     CASE WHEN (SELECT $6::boolean) THEN NULL WHEN herd.last_receipt <= page.since THEN 0
       ELSE (SELECT count(*) FROM records WHERE herd_id = $1 AND receipt > page.since)
@@ -38,6 +38,7 @@ export async function pullRecords(pool, query) {
   const envelope = JSON.stringify({
     since: page.since,
     hasMore: page.has_more,
+    lastReceipt: page.has_more ? page.last_receipt : undefined,
     remainingCount: page.remaining_count ?? undefined,
     serverTime: Date.now(),
   });

@@ -81,6 +81,9 @@ const pageSchema = z.object({
   ),
   since: timeSchema.describe('The value of since for the next pull'),
   hasMore: z.boolean(),
+  lastReceipt: timeSchema
+    .optional()
+    .describe('The latest receipt of the herd, on every page but the last'),
   remainingCount: z.int().nonnegative().optional(),
   serverTime: serverTimeSchema,
 });

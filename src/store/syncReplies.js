@@ -49,13 +49,21 @@ export async function listQueuedIds(sql, recordIds) {
   );
 }
 
+/**
+ * A page passes over rows that were since rewritten with later receipts, and a restore would move
+ * them back behind the cursor. Holding the herd's latest receipt turns that restore into a reset.
+ */
+function getSeenReceipt(pullReply) {
+  return pullReply.lastReceipt ?? pullReply.since;
+}
+
 /** The state that `applyPullReply` leaves after a page that is not the last. */
 export function getStateAfterPage(herdState, exchange) {
   const { since: cursor } = exchange.reply;
   return {
     ...herdState,
     cursor,
-    highestReceipt: Math.max(herdState.highestReceipt, cursor),
+    highestReceipt: Math.max(herdState.highestReceipt, getSeenReceipt(exchange.reply)),
     replyCount: herdState.replyCount + 1,
     clockOffset: getClockOffset(herdState, exchange),
   };
@@ -86,7 +94,7 @@ export async function applyPullReply(sql, herdState, exchange) {
   const herdKey = herdState.key;
   const isClaimed = await claimReply(sql, herdState, {
     cursor,
-    receipt: cursor,
+    receipt: getSeenReceipt(exchange.reply),
     clockOffset: getClockOffset(herdState, exchange),
     ...(!hasMore && { syncedAt: serverTime }),
   });

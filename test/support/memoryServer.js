@@ -119,6 +119,7 @@ export function createMemoryServer({ password }) {
       records,
       since: records.at(-1)?.receipt ?? since,
       hasMore: rows.length > limit,
+      lastReceipt: rows.length > limit ? rows.at(-1).receipt : undefined,
       remainingCount: rows.length - records.length,
       serverTime: Date.now(),
     };

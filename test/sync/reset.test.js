@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { listRefusedActions, retryAllActions } from '../../src/store/refusals.js';
+import { applyPullReply } from '../../src/store/syncReplies.js';
 import { createUnreachableError } from '../../src/sync/apiError.js';
 import { createHttpApi } from '../../src/sync/httpApi.js';
 import { openCrewPhones, openNodePhone, syncInOrder } from '../support/nodePhone.js';
@@ -123,4 +124,23 @@ test("the owner's phone puts back a herd that is newer than the backup", async (
   await ownerPhone.syncHerds();
   const records = await readServerRecords(pool, herd.id);
   assert.deepEqual([records[herd.id].gestationDays, records[cow.id]], [290, cow.fields]);
+});
+
+test('a restore between two pages does not hide a row that the first page passed over', async () => {
+  const { herd, ownerPhone, helperPhone } = await openCrewPhones(testServer);
+  await ownerPhone.saveRecords(cow, buildCow('102'));
+  await ownerPhone.syncHerds();
+  const backup = await backUpHerd(pool, herd.id);
+  // The edit moves cow 101 behind cow 102, and the restore moves her back in front.
+  await ownerPhone.saveRecords({ ...cow, fields: { name: 'Edited' } });
+  await ownerPhone.syncHerds();
+  const herdState = await helperPhone.getHerdState();
+  const parameters = { herdId: herd.id, since: herdState.cursor, limit: 1 };
+  const reply = await helperPhone.client.callApi('pullRecords', parameters);
+  await helperPhone.store.database.runTransaction((sql) =>
+    applyPullReply(sql, herdState, { reply, time: Date.now() }),
+  );
+  await restoreHerd(pool, herd.id, backup);
+  await helperPhone.syncHerds();
+  assert.equal((await helperPhone.readRecords())[cow.id]?.tag, '101');
 });
