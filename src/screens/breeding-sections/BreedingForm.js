@@ -34,7 +34,6 @@ function BreedingFields({ title, breeding, group }) {
         </>
       )}
       <PregnancyCheckFields />
-      {state.isNew ? null : <LastChange replacesScreen recordId={breeding.id} />}
       {state.isNew || isLocked ? null : (
         <DeleteButton
           noun="breeding"
@@ -43,6 +42,7 @@ function BreedingFields({ title, breeding, group }) {
           onDeleted={state.closeForm}
         />
       )}
+      {state.isNew ? null : <LastChange replacesScreen recordId={breeding.id} />}
     </FormScreen>
   );
 }

@@ -101,13 +101,13 @@ export function CalfDetail({ route, navigation }) {
                 <HealthHistory animalId={id} />
               </>
             )}
-            <LastChange recordId={id} />
             <DeleteButton
               noun={tag ? `calf ${tag}` : 'this calf'}
               command={deleteCalf}
               id={id}
               onDeleted={navigation.goBack}
             />
+            <LastChange recordId={id} />
           </ScrollBody>
         )}
       </QueryContent>

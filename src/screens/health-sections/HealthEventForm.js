@@ -55,13 +55,13 @@ function HealthEventFields({ title, event }) {
       <TextField name="notes" />
       {state.isNew ? null : (
         <>
-          <LastChange recordId={event.id} replacesScreen />
           <DeleteButton
             noun="health event"
             command={deleteHealthEvent}
             id={event.id}
             onDeleted={state.closeForm}
           />
+          <LastChange recordId={event.id} replacesScreen />
         </>
       )}
     </FormScreen>

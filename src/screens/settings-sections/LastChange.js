@@ -12,7 +12,8 @@ export function describeAuthorship({ authorName, time, isPending }) {
 
 /**
  * Who last changed a record and when; opens its history. An edit form passes `replacesScreen`,
- * because its fields would not follow a value that is put back.
+ * because its fields would not follow a value that is put back. Put it below any button: it loads
+ * after its screen, and its height changes when the record syncs.
  */
 export function LastChange({ recordId, replacesScreen }) {
   const navigation = useNavigation();
