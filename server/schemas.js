@@ -6,6 +6,11 @@ export const ID_PATTERN = /^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9
 
 export const idSchema = z.string().regex(ID_PATTERN, 'must be a lower-case UUID');
 
+/** The name of a table or a field. */
+export const nameSchema = z.string().regex(/^[a-zA-Z][a-zA-Z0-9_]{0,62}$/, 'must be an identifier');
+
+export const fieldsSchema = z.record(nameSchema, z.unknown());
+
 export const herdParamsSchema = z.object({ herdId: idSchema });
 
 export const emptyReplySchema = z.object({}).describe('Done.');

@@ -14,12 +14,10 @@ import {
 } from '../../src/herd/herdCopy.js';
 import { findFieldErrors } from '../../src/herd/validation.js';
 import { HttpError } from '../errors.js';
-import { idSchema } from '../schemas.js';
+import { fieldsSchema, idSchema, nameSchema } from '../schemas.js';
 
 const VALIDATION_BATCH_SIZE = 2000;
 
-const nameSchema = z.string().regex(/^[a-zA-Z]\w{0,62}$/, 'must be an identifier');
-const fieldsSchema = z.record(nameSchema, z.unknown());
 const recordSchema = z.object({
   id: idSchema,
   table: nameSchema.refine((table) => !ACCOUNT_TABLES.includes(table), 'cannot be in a copy'),

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { MAX_PUSH_CHANGES, PULL_PAGE_SIZE } from '../../src/herd/limits.js';
-import { idSchema } from '../schemas.js';
+import { fieldsSchema, idSchema, nameSchema } from '../schemas.js';
 
-const nameSchema = z.string().regex(/^[a-zA-Z][a-zA-Z0-9_]{0,62}$/, 'must be an identifier');
 const timeSchema = z.int().nonnegative();
-const fieldsSchema = z.record(nameSchema, z.unknown());
 const stampsSchema = z.record(nameSchema, timeSchema);
 const serverTimeSchema = timeSchema.describe('The server’s clock, in epoch milliseconds');
 
