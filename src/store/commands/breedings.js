@@ -24,7 +24,7 @@ function toMiddayInstant(day) {
 }
 
 /** Makes the breeding's one "used" movement agree with its lot, or gives the straw back. */
-export async function updateStrawMovement(context, breeding) {
+async function updateStrawMovement(context, breeding) {
   const movementId = getStrawMovementId(breeding.id);
   await context.loadRecord(movementId);
   const movement = context.herd.getLiveRecord(movementId);
