@@ -6,10 +6,9 @@ import { getTagSortKey } from './tags.js';
 
 const MAX_LISTED_ANIMALS = 30;
 
-/** Such as "3 calves", for at least one record of one table, whose name is the plural. */
-export function formatAnimalCount(animals) {
-  const { table } = animals[0];
-  return formatCount(animals.length, ANIMAL_KINDS[table], table);
+/** Such as "3 calves", for an animal `table`, whose name is the plural. */
+export function formatAnimalCount(count, table) {
+  return formatCount(count, ANIMAL_KINDS[table], table);
 }
 
 /** One label for each animal in tag order. A long list is truncated and ends with a count. */

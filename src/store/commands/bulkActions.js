@@ -14,6 +14,11 @@ import { stageHealthEvent } from './healthEvents.js';
 
 // Each command takes the `ids` of animals of one kind, and returns a summary for the user.
 
+/** `animals` holds at least one record, all of one table. */
+function formatSelectionCount(animals) {
+  return formatAnimalCount(animals.length, animals[0].table);
+}
+
 /**
  * Loads the selected animals that are still here, with their dams. Whole families are not loaded:
  * for thousands of cows they would be most of the database.
@@ -65,7 +70,7 @@ async function confirmWithdrawals(context, animals, { status, statusDate }) {
   );
   context.askConfirmation({
     key: 'withdrawal',
-    title: `${formatAnimalCount(withheldAnimals)} under withdrawal`,
+    title: `${formatSelectionCount(withheldAnimals)} under withdrawal`,
     message: ['No animal may go to slaughter before its withdrawal is over.', ...lines].join('\n'),
     confirmLabel: `Mark ${status} anyway`,
   });
@@ -75,7 +80,7 @@ async function confirmWithdrawals(context, animals, { status, statusDate }) {
 export async function markAnimalsDeparted(context, { ids, values }) {
   const animals = await loadSelectedAnimals(context, ids);
   const fields = { ...values, statusDate: values.statusDate ?? context.today };
-  const summary = `${STATUS_LABELS[values.status]} ${formatAnimalCount(animals)}`;
+  const summary = `${STATUS_LABELS[values.status]} ${formatSelectionCount(animals)}`;
   checkBornBy(animals, 'statusDate', fields.statusDate);
   await confirmWithdrawals(context, animals, fields);
   context.startAction(summary);
@@ -87,7 +92,7 @@ export async function markAnimalsDeparted(context, { ids, values }) {
 export async function treatAnimals(context, { ids, values }) {
   context.requireFeature('health');
   const animals = await loadSelectedAnimals(context, ids);
-  const summary = `Treated ${formatAnimalCount(animals)}`;
+  const summary = `Treated ${formatSelectionCount(animals)}`;
   checkBornBy(animals, 'date', values.date);
   context.startAction(summary);
   for (const animal of animals) stageHealthEvent(context, { id: createId(), animal, values });
@@ -109,9 +114,9 @@ export async function moveAnimals(context, { ids, values }) {
       form: 'Unweaned calves are where their dams are. Move the cows, or wean the calves first.',
     });
   }
-  const summary = `Moved ${formatAnimalCount(animals)} to ${pasture ?? 'no pasture'}`;
+  const summary = `Moved ${formatSelectionCount(animals)} to ${pasture ?? 'no pasture'}`;
   context.startAction(summary);
   for (const { table, id } of animals) context.saveRecord(table, id, { pasture });
   if (nursingCalves.length === 0) return summary;
-  return `${summary}. Not weaned, so not moved: ${formatAnimalCount(nursingCalves)}`;
+  return `${summary}. Not weaned, so not moved: ${formatSelectionCount(nursingCalves)}`;
 }

@@ -1,7 +1,7 @@
 import { chunk, countBy, omit, partition, uniq } from 'es-toolkit';
+import { formatAnimalCount } from '../../herd/animalLists.js';
 import { getBirthCowId } from '../../herd/animals.js';
 import { createId } from '../../herd/ids.js';
-import { formatAnimalCount } from '../../transfer/import/importFields.js';
 import { planImport } from '../../transfer/import/importPlan.js';
 import { findMappingError } from '../../transfer/import/mapping.js';
 import { getWriteCount, JSON_LIST } from '../database.js';

@@ -1,5 +1,4 @@
 import { defineDay, defineInteger, defineText } from '../../herd/fields.js';
-import { formatCount } from '../../herd/numbers.js';
 import { getField } from '../../herd/records.js';
 import { getHeaderKey } from './headerKeys.js';
 
@@ -206,9 +205,9 @@ function buildFields(table) {
 
 /** The tables that can be imported. Each field is a record field's description plus its headers. */
 export const IMPORT_TABLES = {
-  cows: { label: 'Cows', singular: 'cow', fields: buildFields('cows') },
-  bulls: { label: 'Bulls', singular: 'bull', fields: buildFields('bulls') },
-  calves: { label: 'Calves', singular: 'calf', fields: buildFields('calves') },
+  cows: { label: 'Cows', fields: buildFields('cows') },
+  bulls: { label: 'Bulls', fields: buildFields('bulls') },
+  calves: { label: 'Calves', fields: buildFields('calves') },
 };
 
 const KNOWN_HEADER_KEYS = new Set(
@@ -219,8 +218,4 @@ const KNOWN_HEADER_KEYS = new Set(
 
 export function isKnownHeader(header) {
   return KNOWN_HEADER_KEYS.has(getHeaderKey(header));
-}
-
-export function formatAnimalCount(count, table) {
-  return formatCount(count, IMPORT_TABLES[table].singular, table);
 }
