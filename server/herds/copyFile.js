@@ -14,6 +14,7 @@ import {
 } from '../../src/herd/herdCopy.js';
 import { findFieldErrors } from '../../src/herd/validation.js';
 import { HttpError } from '../errors.js';
+import { findDepthError, findSizeError } from '../recordLimits.js';
 import { fieldsSchema, idSchema, nameSchema } from '../schemas.js';
 
 const VALIDATION_BATCH_SIZE = 2000;
@@ -63,7 +64,10 @@ function parseShape(schema, value, location) {
 }
 
 function checkFields(table, fields, location) {
-  const [message] = Object.values(findFieldErrors(table, fields, { isCreate: true }));
+  const message =
+    findDepthError(fields) ??
+    Object.values(findFieldErrors(table, fields, { isCreate: true }))[0] ??
+    findSizeError(fields);
   if (message) throw createDamagedError(location, message);
 }
 

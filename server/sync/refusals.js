@@ -1,16 +1,11 @@
-import { MAX_RECORD_CHARACTERS, MAX_VALUE_DEPTH } from '../../src/herd/limits.js';
 import { mergeChange, SERVER_HERD_FIELDS } from '../../src/herd/merge.js';
 import { describeLockedFeature } from '../../src/herd/plans.js';
 import { findFieldErrors, findLockedFeature } from '../../src/herd/validation.js';
+import { findDepthError, findSizeError } from '../recordLimits.js';
 import { changeSchema } from './syncSchemas.js';
 
 function createRefusal(status, message) {
   return { status, message };
-}
-
-function isDeeperThan(value, maxDepth) {
-  if (typeof value !== 'object' || value === null) return false;
-  return maxDepth === 0 || Object.values(value).some((item) => isDeeperThan(item, maxDepth - 1));
 }
 
 /** Returns `{ status, message }` if one of an action's `changes` is malformed, or undefined. */
@@ -18,10 +13,8 @@ export function findShapeRefusal(changes) {
   for (const change of changes) {
     const issue = change.isMalformed && changeSchema.safeParse(change).error.issues[0];
     if (issue) return createRefusal('invalid', `${issue.path[0]}: ${issue.message}`);
-    // SQLite rejects deeply nested JSON, so such a row would fail every phone's pull.
-    if (isDeeperThan(change.fields, MAX_VALUE_DEPTH + 1)) {
-      return createRefusal('invalid', `fields: values can nest at most ${MAX_VALUE_DEPTH} levels`);
-    }
+    const depthError = findDepthError(change.fields);
+    if (depthError) return createRefusal('invalid', depthError);
   }
   return undefined;
 }
@@ -66,12 +59,8 @@ export function findRefusal(changes, writer, role) {
       findContentRefusal(change, row);
     if (refusal) return refusal;
     const mergedRow = mergeChange(row, change, writer.getStamp(changes[0].updatedAt));
-    if (JSON.stringify(mergedRow.fields).length > MAX_RECORD_CHARACTERS) {
-      return createRefusal(
-        'invalid',
-        `A record can hold at most ${MAX_RECORD_CHARACTERS} characters`,
-      );
-    }
+    const sizeError = findSizeError(mergedRow.fields);
+    if (sizeError) return createRefusal('invalid', sizeError);
     stagedRows.set(change.id, { ...mergedRow, table: change.table });
   }
   return undefined;
