@@ -36,14 +36,12 @@ export function createPool(databaseUrl, onConnectionError) {
   return pool.on('error', onConnectionError);
 }
 
-export async function runTransaction(pool, work) {
+/** Returns the result of `work(client)`, and rolls its transaction back if it rejects. */
+async function runWithClient(pool, work) {
   const client = await pool.connect();
   let rollbackError;
   try {
-    await client.query('BEGIN');
-    const result = await work(client);
-    await client.query('COMMIT');
-    return result;
+    return await work(client);
   } catch (error) {
     await client.query('ROLLBACK').catch((failure) => {
       rollbackError = failure;
@@ -53,4 +51,26 @@ export async function runTransaction(pool, work) {
     // Releasing with an error discards the connection.
     client.release(rollbackError);
   }
+}
+
+export function runTransaction(pool, work) {
+  return runWithClient(pool, async (client) => {
+    await client.query('BEGIN');
+    const result = await work(client);
+    await client.query('COMMIT');
+    return result;
+  });
+}
+
+/**
+ * A transaction that sends BEGIN with its first reads, and COMMIT with its writes. `plan(client)`
+ * only reads, and resolves to `{ result, writeQueries }`.
+ */
+export function runPipelinedTransaction(pool, plan) {
+  return runWithClient(pool, async (client) => {
+    const [, { result, writeQueries }] = await Promise.all([client.query('BEGIN'), plan(client)]);
+    // After a failed write, PostgreSQL turns the COMMIT into a rollback.
+    await Promise.all([...writeQueries, 'COMMIT'].map((query) => client.query(query)));
+    return result;
+  });
 }

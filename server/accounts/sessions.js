@@ -61,19 +61,28 @@ export async function refreshSession(server, refreshToken) {
   return signTokens(server, rows[0], sid, generation + 1);
 }
 
-/** Sets `request.user` to `{ id, sessionId }`. */
-export async function authenticateRequest(request) {
-  const { server, headers } = request;
-  const { sub, sid } = verifyToken(
-    server,
-    headers.authorization?.replace(/^Bearer /i, ''),
-    'access',
-  );
-  const { rowCount } = await server.services.pool.query({
+/** An SQL condition: the session whose id is the placeholder `sessionId` has not ended. */
+export function buildSessionCondition(sessionId) {
+  return `EXISTS (SELECT FROM sessions WHERE id = ${sessionId})`;
+}
+
+export async function requireSession(pool, sessionId) {
+  const { rowCount } = await pool.query({
     name: 'find-session',
-    text: 'SELECT FROM sessions WHERE id = $1',
-    values: [sid],
+    text: `SELECT WHERE ${buildSessionCondition('$1')}`,
+    values: [sessionId],
   });
   if (rowCount === 0) throw createSignedOutError();
+}
+
+/**
+ * Sets `request.user` to `{ id, sessionId }`. A route with `checksOwnSession` in its config saves a
+ * round trip by putting `buildSessionCondition` in a query of its own.
+ */
+export async function authenticateRequest(request) {
+  const { server, headers, routeOptions } = request;
+  const token = headers.authorization?.replace(/^Bearer /i, '');
+  const { sub, sid } = verifyToken(server, token, 'access');
+  if (!routeOptions.config.checksOwnSession) await requireSession(server.services.pool, sid);
   request.user = { id: sub, sessionId: sid };
 }

@@ -1,6 +1,7 @@
 import { DEFAULT_HERD_SETTINGS } from '../../src/herd/records.js';
 import { runTransaction } from '../database.js';
-import { CHANGE_CHANNEL, openHerdWriter } from '../sync/herdWriter.js';
+import { openHerdWriter } from '../sync/herdWriter.js';
+import { CHANGE_CHANNEL } from '../sync/notifications.js';
 import { createNotMemberError } from './membership.js';
 
 // The tables with a herd_id that have no cascading foreign key.

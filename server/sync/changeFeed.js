@@ -1,26 +1,26 @@
 import pg from 'pg';
-import { CHANGE_CHANNEL } from './herdWriter.js';
+import { CHANGE_CHANNEL, parseNotification } from './notifications.js';
 
-/**
- * Wakes long polls when any server process writes, through PostgreSQL's LISTEN. A notification's
- * payload is the id of a herd that was written, or of a user whose membership changed.
- */
+/** Wakes long polls when any server process writes, through PostgreSQL's LISTEN. */
 export function createChangeFeed(databaseUrl, onError) {
   const listenersById = new Map();
   let connection = null;
   let isClosed = false;
 
-  function notifyListeners(id, isNotified) {
-    for (const listener of listenersById.get(id) ?? []) listener(isNotified);
+  function notifyListeners(id, notification) {
+    for (const listener of listenersById.get(id) ?? []) listener(notification);
   }
 
   async function openConnection() {
     const client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
-    client.on('notification', ({ payload }) => notifyListeners(payload, true));
+    client.on('notification', ({ payload }) => {
+      const notification = parseNotification(payload);
+      notifyListeners(notification.id, notification);
+    });
     client.on('error', onError);
     client.on('end', () => {
       connection = null;
-      for (const id of listenersById.keys()) notifyListeners(id, false);
+      for (const id of listenersById.keys()) notifyListeners(id, null);
     });
     await client.connect();
     await client.query(`LISTEN ${CHANGE_CHANNEL}`);
@@ -38,8 +38,8 @@ export function createChangeFeed(databaseUrl, onError) {
   }
 
   /**
-   * `notification` resolves to true when one of `ids` is notified, and to false on `cancel` or when
-   * the connection ends. The caller must call `cancel`.
+   * `notification` resolves to the first notification for one of `ids`, and to null on `cancel` or
+   * when the connection ends. The caller must call `cancel`.
    */
   function subscribe(ids) {
     let listener;
@@ -47,10 +47,10 @@ export function createChangeFeed(databaseUrl, onError) {
       listener = resolve;
     });
     for (const id of ids) listenersById.set(id, (listenersById.get(id) ?? new Set()).add(listener));
-    if (isClosed) listener(false);
+    if (isClosed) listener(null);
 
     function cancel() {
-      listener(false);
+      listener(null);
       for (const id of ids) {
         listenersById.get(id)?.delete(listener);
         if (listenersById.get(id)?.size === 0) listenersById.delete(id);

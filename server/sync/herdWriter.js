@@ -1,25 +1,31 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import { getAuthorId, isEditOf, mergeRow } from '../../src/herd/merge.js';
 import { createNotMemberError } from '../herds/membership.js';
+import { loadBodies, toArrayLiteral, toJsonLines, unnestLines } from './bulkValues.js';
+import { CHANGE_CHANNEL, formatHerdNotification } from './notifications.js';
 
-export const CHANGE_CHANNEL = 'herd_changed';
-
+// Under the herd's lock it is known which rows exist, and plain writes cost less than an upsert.
+// The subquery makes the update look each row up, whatever size the planner assumes for the herd.
 const FLUSH_STATEMENT = `
-  WITH written_records AS (
-    INSERT INTO records SELECT $1, * FROM unnest($2::uuid[], $3::text[], $4::bigint[], string_to_array($5, E'\\n'))
-    ON CONFLICT (herd_id, id) DO UPDATE SET receipt = excluded.receipt, body = excluded.body
+  WITH inserted_records AS (
+    INSERT INTO records
+    SELECT $1, unnest($2::uuid[]), unnest($3::text[]), unnest($4::bigint[]), ${unnestLines('$5')}
+  ), updated_records AS (
+    UPDATE records SET receipt = new.receipt, body = new.body
+    FROM (SELECT unnest($6::uuid[]), unnest($7::bigint[]), ${unnestLines('$8')}) AS new (id, receipt, body)
+    WHERE records.ctid = (SELECT ctid FROM records WHERE herd_id = $1 AND id = new.id)
   ), written_edits AS (
-    INSERT INTO record_edits SELECT $1, * FROM unnest($6::uuid[], $7::bigint[], string_to_array($8, E'\\n'))
+    INSERT INTO record_edits
+    SELECT $1, unnest($9::uuid[]), unnest($10::bigint[]), ${unnestLines('$11')}
   ), written_range AS (
-    INSERT INTO receipt_ranges VALUES ($1, $9, $10)
+    INSERT INTO receipt_ranges VALUES ($1, $12, $13)
   ), written_herd AS (
-    UPDATE herds SET last_receipt = $10 WHERE id = $1
+    UPDATE herds SET last_receipt = $13 WHERE id = $1
   )
-  SELECT pg_notify('${CHANGE_CHANNEL}', id) FROM unnest($11::text[]) AS id`;
+  SELECT pg_notify('${CHANGE_CHANNEL}', payload) FROM unnest($14::text[]) AS payload`;
 
-/** JSON text holds no raw line feed, and one long string binds faster than an escaped array. */
-export function toJsonLines(values) {
-  return values.map((value) => JSON.stringify(value)).join('\n');
+function toColumn(items, name) {
+  return toArrayLiteral(items.map((item) => item[name]));
 }
 
 function describeEdit(previousRow, row, change, stamp, userId) {
@@ -39,31 +45,34 @@ function describeEdit(previousRow, row, change, stamp, userId) {
 /**
  * The only way to write a herd's records. It locks the herd's row for the rest of `client`'s
  * transaction, gives each written row a receipt of its own, and stores everything on `flush`.
+ * `recordIds` must name every existing row that `applyAction` will change. Returns null when the
+ * herd does not exist.
  */
-export async function openHerdWriter(client, herdId, userId) {
-  const { rows: lockedHerds } = await client.query({
+export async function lockHerd(client, { herdId, userId, recordIds = [] }) {
+  const rowsById = new Map();
+  const storedIds = new Set();
+  const lock = client.query({
     name: 'lock-herd',
     text: `SELECT plan, last_receipt,
              greatest(last_receipt + 1, floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint) AS receipt
            FROM (SELECT * FROM herds WHERE id = $1 FOR NO KEY UPDATE) AS herd`,
     values: [herdId],
   });
-  if (lockedHerds.length === 0) throw createNotMemberError();
-  const { plan, receipt: firstReceipt } = lockedHerds[0];
-  const rowsById = new Map();
+  const [{ rows: lockedHerds }] = await Promise.all([lock, loadRows(recordIds)]);
+  if (lockedHerds.length === 0) return null;
+  const { plan, receipt: firstReceipt, last_receipt: previousReceipt } = lockedHerds[0];
   const writtenIds = new Set();
   const edits = [];
-  let lastReceipt = lockedHerds[0].last_receipt;
+  let lastReceipt = previousReceipt;
   let nextReceipt = firstReceipt;
 
   async function loadRows(ids) {
-    const { rows } = await client.query({
-      name: 'load-records',
-      text: `SELECT body FROM unnest($2::uuid[]) AS requested (id),
-             LATERAL (SELECT body FROM records WHERE herd_id = $1 AND id = requested.id LIMIT 1) AS record`,
-      values: [herdId, ids.filter((id) => !rowsById.has(id))],
-    });
-    for (const row of rows.map(({ body }) => JSON.parse(body))) rowsById.set(row.id, row);
+    const missingIds = ids.filter((id) => !rowsById.has(id));
+    const source = { tableName: 'records', idColumn: 'id' };
+    for (const row of await loadBodies(client, { ...source, herdId, ids: missingIds })) {
+      rowsById.set(row.id, row);
+      storedIds.add(row.id);
+    }
   }
 
   function applyChange(change, stamp) {
@@ -101,39 +110,51 @@ export async function openHerdWriter(client, herdId, userId) {
     applyAction([{ id, table, fields, create: !rowsById.has(id) }]);
   }
 
-  async function flush() {
-    if (writtenIds.size === 0) return;
+  function listWriteQueries() {
+    if (writtenIds.size === 0) return [];
     const rows = [...writtenIds].map((id) => rowsById.get(id));
+    const [storedRows, newRows] = partition(rows, (row) => storedIds.has(row.id));
     const memberIds = rows.filter((row) => row.table === 'members').map((row) => row.id);
-    await client.query({
-      name: 'flush-herd',
-      text: FLUSH_STATEMENT,
-      values: [
-        herdId,
-        rows.map((row) => row.id),
-        rows.map((row) => row.table),
-        rows.map((row) => row.receipt),
-        toJsonLines(rows),
-        edits.map((edit) => edit.id),
-        edits.map((edit) => edit.receipt),
-        toJsonLines(edits.map((edit) => edit.body)),
-        firstReceipt,
-        lastReceipt,
-        [herdId, ...memberIds],
-      ],
-    });
+    const values = [
+      herdId,
+      toColumn(newRows, 'id'),
+      newRows.map((row) => row.table),
+      toColumn(newRows, 'receipt'),
+      toJsonLines(newRows),
+      toColumn(storedRows, 'id'),
+      toColumn(storedRows, 'receipt'),
+      toJsonLines(storedRows),
+      toColumn(edits, 'id'),
+      toColumn(edits, 'receipt'),
+      toJsonLines(edits.map((edit) => edit.body)),
+      firstReceipt,
+      lastReceipt,
+      [formatHerdNotification(herdId, { previousReceipt, rows }), ...memberIds],
+    ];
+    return [{ name: 'flush-herd', text: FLUSH_STATEMENT, values }];
+  }
+
+  async function flush() {
+    await Promise.all(listWriteQueries().map((query) => client.query(query)));
   }
 
   return {
     client,
     herdId,
     plan,
-    loadRows,
     getRow: (id) => rowsById.get(id),
     getLastReceipt: () => lastReceipt,
     getStamp,
     applyAction,
     writeServerFields,
+    listWriteQueries,
     flush,
   };
+}
+
+/** As `lockHerd`, but throws when the herd does not exist. */
+export async function openHerdWriter(client, herdId, userId) {
+  const writer = await lockHerd(client, { herdId, userId });
+  if (!writer) throw createNotMemberError();
+  return writer;
 }

@@ -1,41 +1,27 @@
-import { groupBy, isEqual, pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import { listNewerFieldNames } from '../../src/herd/merge.js';
-import { runTransaction } from '../database.js';
+import { runPipelinedTransaction } from '../database.js';
 import { createNotMemberError } from '../herds/membership.js';
-import { openHerdWriter, toJsonLines } from './herdWriter.js';
-import { buildIssuedCondition, createResetError } from './receipts.js';
+import { authorizeCaller, CALLER_QUERY, listCallerValues } from './callerChecks.js';
+import { lockHerd } from './herdWriter.js';
 import { findRefusal, findShapeRefusal } from './refusals.js';
+import { buildVerdictsQuery, loadVerdicts } from './verdicts.js';
 
 /** Returns the user's role. */
-async function authorizePush(client, { herdId, userId, lastReceipt }) {
-  const { rows } = await client.query({
-    name: 'authorize-push',
-    text: `SELECT role, ${buildIssuedCondition('$1', '$3')} AS is_issued
-           FROM members WHERE herd_id = $1 AND user_id = $2`,
-    values: [herdId, userId, lastReceipt],
-  });
-  if (rows.length === 0) throw createNotMemberError();
-  if (!rows[0].is_issued) throw createResetError();
-  return rows[0].role;
+async function authorizePush(client, push) {
+  const values = listCallerValues(push);
+  const { rows } = await client.query({ name: 'authorize-push', text: CALLER_QUERY, values });
+  return authorizeCaller(rows[0]);
 }
 
-async function loadVerdicts(client, herdId, actionIds) {
-  const { rows } = await client.query({
-    name: 'load-verdicts',
-    text: `SELECT body FROM unnest($2::uuid[]) AS requested (id),
-           LATERAL (SELECT body FROM verdicts WHERE herd_id = $1 AND action_id = requested.id LIMIT 1) AS verdict`,
-    values: [herdId, actionIds],
-  });
-  const verdicts = rows.map(({ body }) => JSON.parse(body));
-  return new Map(verdicts.map((verdict) => [verdict.actionId, verdict]));
-}
-
-function storeVerdicts(client, herdId, verdicts) {
-  return client.query({
-    name: 'store-verdicts',
-    text: `INSERT INTO verdicts SELECT $1, * FROM unnest($2::uuid[], string_to_array($3, E'\\n'))`,
-    values: [herdId, verdicts.map((verdict) => verdict.actionId), toJsonLines(verdicts)],
-  });
+/** Returns each action's changes, in the order of their first appearance. */
+function groupByAction(changes) {
+  const changesByActionId = new Map();
+  for (const change of changes) {
+    if (!changesByActionId.has(change.actionId)) changesByActionId.set(change.actionId, []);
+    changesByActionId.get(change.actionId).push(change);
+  }
+  return [...changesByActionId.values()];
 }
 
 /** Reduces a restored row to what the server lacks, so that only that is checked and written. */
@@ -64,7 +50,8 @@ function decideAction(writer, role, pushedChanges) {
   if (refusal && !changes.every((change) => isUnchangedRestoredRow(writer, change))) {
     return { actionId, ...refusal };
   }
-  return { actionId, status: 'accepted', ...writer.applyAction(refusal ? [] : changes, updatedAt) };
+  const { stamp, receipt } = writer.applyAction(refusal ? [] : changes, updatedAt);
+  return { actionId, status: 'accepted', stamp, receipt };
 }
 
 /**
@@ -73,33 +60,35 @@ function decideAction(writer, role, pushedChanges) {
  */
 export function pushChanges(pool, push) {
   const { herdId, userId, since, changes } = push;
-  const changesByActionId = groupBy(changes, (change) => change.actionId);
-  const actionIds = Object.keys(changesByActionId);
-  return runTransaction(pool, async (client) => {
-    // The connection runs these in order, so both reads are made under the herd's lock.
+  const actions = groupByAction(changes);
+  const actionIds = actions.map(([{ actionId }]) => actionId);
+  const recordIds = changes.filter((change) => !change.isMalformed).map(({ id }) => id);
+  return runPipelinedTransaction(pool, async (client) => {
+    // The connection runs these in order, so every read is made under the herd's lock.
     const [writer, role, storedVerdicts] = await Promise.all([
-      openHerdWriter(client, herdId, userId),
+      lockHerd(client, { herdId, userId, recordIds }),
       authorizePush(client, push),
       loadVerdicts(client, herdId, actionIds),
     ]);
+    if (!writer) throw createNotMemberError();
     // The caller cannot work out the effect of a repeated action or a restored row.
     const isCallerCurrent =
       since === writer.getLastReceipt() &&
       storedVerdicts.size === 0 &&
       !changes.some((change) => change.stamps);
-    await writer.loadRows(changes.filter((change) => !change.isMalformed).map(({ id }) => id));
-    const verdicts = actionIds.map(
-      (actionId) =>
-        storedVerdicts.get(actionId) ?? decideAction(writer, role, changesByActionId[actionId]),
+    const verdicts = actions.map(
+      (action, index) => storedVerdicts.get(actionIds[index]) ?? decideAction(writer, role, action),
     );
     const newVerdicts = verdicts.filter(({ actionId }) => !storedVerdicts.has(actionId));
-    await Promise.all([writer.flush(), storeVerdicts(client, herdId, newVerdicts)]);
-    if (!isCallerCurrent) return { verdicts };
-    return {
+    const writeQueries = [...writer.listWriteQueries(), buildVerdictsQuery(herdId, newVerdicts)];
+    if (!isCallerCurrent) return { result: { verdicts }, writeQueries };
+    const result = {
       verdicts: verdicts.filter(
-        ({ actionId, stamp }) => stamp !== changesByActionId[actionId][0].updatedAt,
+        ({ status, stamp }, index) =>
+          status !== 'accepted' || stamp !== actions[index][0].updatedAt,
       ),
       since: writer.getLastReceipt(),
     };
+    return { result, writeQueries };
   });
 }

@@ -1,10 +1,17 @@
 import { MAX_PUSH_BYTES } from '../../src/herd/limits.js';
+import { requireSession } from '../accounts/sessions.js';
 import { resolveHerdId } from '../herds/membership.js';
 import { createChangeFeed } from './changeFeed.js';
 import { pullRecords } from './pull.js';
 import { pushChanges } from './push.js';
 import { pullSchema, pushSchema, waitSchema } from './syncSchemas.js';
-import { loadShortPages, waitForChanges } from './wait.js';
+import { waitForChanges } from './wait.js';
+
+// See `CALLER_QUERY`.
+const CALLER_CONFIG = { checksOwnSession: true };
+
+// A response schema then only documents the reply: checking thousands of items against it is slow.
+const UNCHECKED_SERIALIZER = { serializerCompiler: () => JSON.stringify };
 
 export async function registerSyncRoutes(server) {
   const { pool, settings } = server.services;
@@ -12,32 +19,44 @@ export async function registerSyncRoutes(server) {
   server.addHook('preClose', () => changeFeed.close());
 
   async function addCaller(parameters, user) {
+    if (!parameters.herdId) await requireSession(pool, user.sessionId);
     const herdId = await resolveHerdId(pool, parameters.herdId, user.id);
-    return { ...parameters, herdId, userId: user.id };
+    return { ...parameters, herdId, userId: user.id, sessionId: user.sessionId };
   }
 
   server.post(
     '/sync/push',
-    // The response schema only documents the reply: checking 5,000 verdicts against it is slow.
-    { schema: pushSchema, bodyLimit: MAX_PUSH_BYTES, serializerCompiler: () => JSON.stringify },
+    {
+      ...UNCHECKED_SERIALIZER,
+      schema: pushSchema,
+      config: CALLER_CONFIG,
+      bodyLimit: MAX_PUSH_BYTES,
+    },
     async ({ body, user }) => {
       const outcome = await pushChanges(pool, await addCaller(body, user));
       return { ...outcome, serverTime: Date.now() };
     },
   );
 
-  server.get('/sync/pull', { schema: pullSchema }, async ({ query, user }, reply) => {
-    const json = await pullRecords(pool, await addCaller(query, user));
-    // Fastify sends a buffer as it is, without the response schema's serializer.
-    return reply.type('application/json').send(json);
-  });
+  server.get(
+    '/sync/pull',
+    { schema: pullSchema, config: CALLER_CONFIG },
+    async ({ query, user }, reply) => {
+      const json = await pullRecords(pool, await addCaller(query, user));
+      // Fastify sends a buffer as it is, without the response schema's serializer.
+      return reply.type('application/json').send(json);
+    },
+  );
 
-  server.post('/sync/wait', { schema: waitSchema }, async ({ body, user }, reply) => {
-    const query = { ...body, userId: user.id };
-    const changedHerdIds = await waitForChanges(pool, changeFeed, query);
-    const pages = await loadShortPages(pool, changedHerdIds, query);
-    // A connection that is kept alive after this reply would hold up the shutdown.
-    if (changeFeed.isClosed()) reply.header('Connection', 'close');
-    return { changedHerdIds, pages };
-  });
+  server.post(
+    '/sync/wait',
+    { ...UNCHECKED_SERIALIZER, schema: waitSchema },
+    async ({ body, user }, reply) => {
+      const query = { ...body, userId: user.id, sessionId: user.sessionId };
+      const changes = await waitForChanges(pool, changeFeed, query);
+      // A connection that is kept alive after this reply would hold up the shutdown.
+      if (changeFeed.isClosed()) reply.header('Connection', 'close');
+      return changes;
+    },
+  );
 }

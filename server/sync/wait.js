@@ -18,29 +18,12 @@ async function listChangedHerdIds(pool, { userId, cursors }) {
   );
 }
 
-/** Resolves to the ids of the herds that differ from `query.cursors`, or to none on timeout. */
-export async function waitForChanges(pool, changeFeed, query) {
-  await changeFeed.ensureListening();
-  // Subscribed before the check, so that a write between the two is not missed.
-  const subscription = changeFeed.subscribe([query.userId, ...Object.keys(query.cursors)]);
-  const timer = setTimeout(subscription.cancel, LONG_POLL_TIMEOUT_MS);
-  try {
-    const changedHerdIds = await listChangedHerdIds(pool, query);
-    if (changedHerdIds.length > 0) return changedHerdIds;
-    const isNotified = await subscription.notification;
-    return isNotified ? await listChangedHerdIds(pool, query) : [];
-  } finally {
-    clearTimeout(timer);
-    subscription.cancel();
-  }
-}
-
 /** Returns, by herd id, the pages that are short enough to save the caller a pull. */
-export async function loadShortPages(pool, herdIds, { userId, cursors }) {
+async function loadShortPages(pool, herdIds, { cursors, ...caller }) {
   const pages = {};
   for (const herdId of herdIds.filter((id) => cursors[id] > 0)) {
     const since = cursors[herdId];
-    const query = { herdId, userId, since, lastReceipt: since, limit: MAX_PAGE_SIZE };
+    const query = { ...caller, herdId, since, lastReceipt: since, limit: MAX_PAGE_SIZE };
     try {
       const page = JSON.parse(await pullRecords(pool, { ...query, skipCount: true }));
       if (!page.hasMore) pages[herdId] = page;
@@ -50,4 +33,38 @@ export async function loadShortPages(pool, herdIds, { userId, cursors }) {
     }
   }
   return pages;
+}
+
+async function loadChanges(pool, query) {
+  const changedHerdIds = await listChangedHerdIds(pool, query);
+  return { changedHerdIds, pages: await loadShortPages(pool, changedHerdIds, query) };
+}
+
+function buildNotifiedChanges({ id, records }) {
+  const page = { records, since: records.at(-1).receipt, hasMore: false, serverTime: Date.now() };
+  return { changedHerdIds: [id], pages: { [id]: page } };
+}
+
+/**
+ * Resolves to `{ changedHerdIds, pages }` for the herds that differ from `query.cursors`, or for
+ * none on timeout.
+ */
+export async function waitForChanges(pool, changeFeed, query) {
+  await changeFeed.ensureListening();
+  // Subscribed before the check, so that a write between the two is not missed.
+  const subscription = changeFeed.subscribe([query.userId, ...Object.keys(query.cursors)]);
+  const timer = setTimeout(subscription.cancel, LONG_POLL_TIMEOUT_MS);
+  try {
+    const changes = await loadChanges(pool, query);
+    if (changes.changedHerdIds.length > 0) return changes;
+    // From here the caller is known to be a member of every herd in `cursors`.
+    const notification = await subscription.notification;
+    if (!notification) return changes;
+    const { id, records, previousReceipt } = notification;
+    if (records && previousReceipt === query.cursors[id]) return buildNotifiedChanges(notification);
+    return await loadChanges(pool, query);
+  } finally {
+    clearTimeout(timer);
+    subscription.cancel();
+  }
 }
