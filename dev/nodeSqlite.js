@@ -2,22 +2,15 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { asyncNoop, memoize } from 'es-toolkit';
 
-/** The part of expo-sqlite's connection that the store uses, on better-sqlite3, for Node. */
+/** The part of expo-sqlite's connection that the store and its tests use, on better-sqlite3, for Node. */
 export function openNodeDatabase(path = ':memory:') {
   const database = new Database(path);
   const prepare = memoize((source) => database.prepare(source));
 
-  async function withTransactionAsync(task) {
+  async function execAsync(source) {
     // expo-sqlite works on a thread of its own, so it holds up no request that is about to be sent.
     await yieldToEventLoop();
-    database.exec('BEGIN');
-    try {
-      await task();
-      database.exec('COMMIT');
-    } catch (error) {
-      database.exec('ROLLBACK');
-      throw error;
-    }
+    database.exec(source);
   }
 
   async function prepareAsync(source) {
@@ -38,11 +31,12 @@ export function openNodeDatabase(path = ':memory:') {
 
   return {
     prepareAsync,
-    execAsync: async (source) => void database.exec(source),
+    execAsync,
+    execSync: (source) => void database.exec(source),
+    isInTransactionSync: () => database.inTransaction,
     runAsync: async (source, parameters = []) => prepare(source).run(parameters),
     getAllAsync: async (source, parameters = []) => prepare(source).all(parameters),
     getFirstAsync: async (source, parameters = []) => prepare(source).get(parameters) ?? null,
     closeAsync: async () => void database.close(),
-    withTransactionAsync,
   };
 }

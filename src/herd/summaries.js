@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { getBirthCowId, getDamTag, getPasture, hasDeparted } from './animals.js';
 import { computeCalvingInterval, listCalfMarks, listCalvings } from './calvings.js';
 import { getCowStatus } from './cowStatus.js';
@@ -5,12 +6,14 @@ import { getPendingAiDay, listDueSpans } from './due.js';
 import { isPossibleDuplicate } from './duplicates.js';
 import { getLatestWithdrawalEnd } from './health.js';
 import { listCountedWeanings } from './productivity.js';
-import { getTraitWeights } from './ratios.js';
 import { ANIMAL_KINDS } from './records.js';
 import { isDamMature } from './reports/calvingPeriods.js';
 import { isLostBeforeWeaning } from './reports/calfOutcomes.js';
 import { getSeason } from './seasons.js';
 import { computeAdjustedWeights } from './weights.js';
+
+const WEIGHING_FIELD_NAMES = ['ageDays', 'isInRange', 'adjustedWeight'];
+const WEANING_FIELD_NAMES = [...WEIGHING_FIELD_NAMES, 'isEstimated', 'damAdjustedWeight'];
 
 function summarizeCow(herd, cow) {
   const calvings = listCalvings(herd, cow.id);
@@ -32,34 +35,44 @@ function summarizeBull(herd, bull) {
 }
 
 function summarizeCalf(herd, calf) {
-  const adjustedWeights = computeAdjustedWeights(herd, calf);
+  const { groupKey, weaning, yearling } = computeAdjustedWeights(herd, calf);
   const isPromoted = herd.getLiveRecord(calf.promotedCowId) !== undefined;
   return {
     status: calf.status ?? 'alive',
+    statusDate: calf.statusDate,
     // A promoted heifer is present as a cow, and must not be counted twice.
     isPresent: !hasDeparted(calf) && !isPromoted,
     isPromoted,
+    promotedCowId: calf.promotedCowId,
     season: getSeason(calf.birthDate, herd.settings),
     sex: calf.sex,
     damTag: getDamTag(herd, calf),
+    linkedDamTag: herd.getRecord(calf.damId)?.tag,
+    donorTag: calf.donorTag,
+    recipientTag: herd.getRecord(calf.recipId)?.tag,
+    fosterTag: herd.getRecord(calf.fosterId)?.tag,
     birthCowId: getBirthCowId(calf),
     isDamMature: isDamMature(herd, calf),
     birthWeight: calf.birthWeight,
+    easeScore: calf.easeScore,
     weanDate: calf.weanDate,
     weanWeight: calf.weanWeight,
     yearlingDate: calf.yearlingDate,
     yearlingWeight: calf.yearlingWeight,
     isPossibleDuplicate: isPossibleDuplicate(herd, calf) || undefined,
     marks: listCalfMarks(herd, calf),
-    groupKey: adjustedWeights.groupKey,
-    traitWeights: getTraitWeights(adjustedWeights),
+    ownPasture: calf.pasture,
+    notes: calf.notes,
+    groupKey,
+    weaning: weaning && pick(weaning, WEANING_FIELD_NAMES),
+    yearling: yearling && pick(yearling, WEIGHING_FIELD_NAMES),
   };
 }
 
 const SUMMARIZERS = { cows: summarizeCow, bulls: summarizeBull, calves: summarizeCalf };
 
 /**
- * What lists show and filter on for one animal. A summary depends only on the animal's family and
+ * What lists and reports show for one animal. A summary depends only on the animal's family and
  * the herd's settings, never on the current day, so the store can cache it.
  */
 export function summarizeAnimal(herd, animal) {

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { hasFeature } from './plans.js';
 import { getField, getRecordType } from './records.js';
 
@@ -36,6 +37,8 @@ export function findValueError(field, value) {
   return field.schema.safeParse(value).error?.issues[0].message;
 }
 
+const listFieldEntries = memoize((recordType) => Object.entries(recordType?.fields ?? {}));
+
 /**
  * Validates each field on its own, and returns messages by field name. This is all that the server
  * can check: rules across fields or records may fail only because of another phone's edit.
@@ -43,9 +46,10 @@ export function findValueError(field, value) {
  */
 export function findFieldErrors(table, fields, { isCreate }) {
   const errors = {};
-  for (const [fieldName, field] of Object.entries(getRecordType(table)?.fields ?? {})) {
-    if (!isCreate && fields[fieldName] === undefined) continue;
-    const message = findValueError(field, fields[fieldName]);
+  for (const [fieldName, field] of listFieldEntries(getRecordType(table))) {
+    const value = fields[fieldName];
+    if (value === undefined && !(isCreate && field.isRequired)) continue;
+    const message = findValueError(field, value);
     if (message) errors[fieldName] = message;
   }
   return errors;

@@ -1,13 +1,18 @@
 import { getHerdState } from './herds.js';
-import { countStaleAnimals, listStaleIds, listUncachedAdultIds } from './staleAnimals.js';
+import {
+  countStaleAnimals,
+  expandHerdMark,
+  listNewerAdults,
+  listStaleIds,
+} from './staleAnimals.js';
 import { refreshSummaries } from './summaryCache.js';
 
 // A query or a frame waits for at most one batch.
-const BATCH_SIZE = 100;
-const BATCHES_PER_PROGRESS_REPORT = 8;
+const BATCH_SIZE = 50;
+const BATCHES_PER_PROGRESS_REPORT = 16;
 
 /**
- * Refreshes a large backlog of summaries in the background, one transaction for each batch.
+ * Refreshes a large backlog of summaries in the background, a batch at a time.
  * `onProgress(herdId, { refreshedCount, totalCount })` is called with null once the cache is complete.
  */
 export function createCacheRebuilder({ database, createReaderAtNow, onProgress, onError }) {
@@ -26,21 +31,40 @@ export function createCacheRebuilder({ database, createReaderAtNow, onProgress, 
     return downloadingHerdIds.has(id) && syncedAt === null;
   }
 
-  async function refreshBatch(sql, herdId) {
-    const herdState = await getHerdState(sql, herdId);
-    const isDownloading = isFirstDownload(herdState);
-    // Later pages invalidate most summaries again, so each cow is summarized once until the last.
-    const listIds = isDownloading ? listUncachedAdultIds : listStaleIds;
-    const ids = await listIds(sql, herdState.key, BATCH_SIZE);
-    if (ids.length > 0) await refreshSummaries(createReaderAtNow(sql, herdState), ids);
-    return { isEmpty: ids.length === 0, isDownloading };
-  }
-
   async function runBatches(herdId) {
     let totalCount = 0;
+    let afterRowid = 0;
+
+    /** Later pages invalidate most summaries again, so each cow is summarized once until the last. */
+    async function takeDownloadedIds(sql, { key }) {
+      const adults = await listNewerAdults(sql, key, { afterRowid, limit: BATCH_SIZE });
+      afterRowid = adults.at(-1)?.rowid ?? afterRowid;
+      return adults.map(({ id }) => id);
+    }
+
+    async function takeStaleIds(sql, herdState) {
+      await expandHerdMark(sql, herdState);
+      return listStaleIds(sql, herdState.key, BATCH_SIZE);
+    }
+
+    async function refreshBatch(sql) {
+      const herdState = await getHerdState(sql, herdId);
+      const isDownloading = isFirstDownload(herdState);
+      const ids = await (isDownloading ? takeDownloadedIds : takeStaleIds)(sql, herdState);
+      if (ids.length > 0) await refreshSummaries(createReaderAtNow(sql, herdState), ids);
+      return { isEmpty: ids.length === 0, isDownloading };
+    }
+
+    /** The screens show a download's own progress, so nothing is counted during one. */
+    async function countBacklog(sql) {
+      const herdState = await getHerdState(sql, herdId);
+      if (isFirstDownload(herdState)) return 0;
+      await expandHerdMark(sql, herdState);
+      return countStaleAnimals(sql, herdId);
+    }
 
     async function reportProgress() {
-      const staleCount = await database.runExclusive((sql) => countStaleAnimals(sql, herdId));
+      const staleCount = await database.runTransaction(countBacklog, 'bulk');
       totalCount = Math.max(totalCount, staleCount);
       onProgress(herdId, { refreshedCount: totalCount - staleCount, totalCount });
     }
@@ -48,7 +72,7 @@ export function createCacheRebuilder({ database, createReaderAtNow, onProgress, 
     for (let batchIndex = 0; ; batchIndex += 1) {
       if (batchIndex % BATCHES_PER_PROGRESS_REPORT === 0) await reportProgress();
       const nextPage = new Promise((resolve) => pageListenersByHerdId.set(herdId, resolve));
-      const batch = await database.runTransaction((sql) => refreshBatch(sql, herdId));
+      const batch = await database.runTransaction(refreshBatch, 'bulk');
       if (!batch.isEmpty) continue;
       if (!batch.isDownloading) return;
       await reportProgress();
@@ -60,6 +84,7 @@ export function createCacheRebuilder({ database, createReaderAtNow, onProgress, 
   function rebuildCache(herdId) {
     if (!rebuildsByHerdId.has(herdId)) {
       const rebuild = runBatches(herdId)
+        .finally(database.commitDeferred)
         .finally(() => rebuildsByHerdId.delete(herdId))
         .then(() => onProgress(herdId, null));
       // After a failure the last progress stays on screen, and the next query starts again.

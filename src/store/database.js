@@ -1,107 +1,70 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
+import { createTransactionRunner } from './transactions.js';
 
-// In pages of the write-ahead log. The first is SQLite's default.
-const CHECKPOINT_THRESHOLD = 1000;
-const BULK_CHECKPOINT_THRESHOLD = 16_000;
-
-/** Returns the result of `work(sql)`. The caller must hold the database exclusively. */
-export async function runInTransaction(sql, work) {
-  let result;
-  await sql.withTransactionAsync(async () => {
-    result = await work(sql);
-  });
-  return result;
-}
+// A read takes one unit of the semaphore, and a transaction takes all of them.
+const MAX_READER_COUNT = 100;
+const INTERACTIVE_PRIORITY = 1;
+const BACKGROUND_PRIORITY = 0;
 
 /**
- * Serializes all access to an expo-sqlite connection. Its own `withTransactionAsync` would take in
- * any unrelated query that runs during the transaction.
+ * Only `save` is flushed to disk at its commit. A power loss can undo the latest transactions of
+ * the other modes, each as a whole, and the next sync or query then repeats them.
+ */
+const TRANSACTION_MODES = {
+  save: { priority: INTERACTIVE_PRIORITY, isDurable: true },
+  cacheRefresh: { priority: INTERACTIVE_PRIORITY },
+  syncReply: { priority: BACKGROUND_PRIORITY },
+  bulk: { priority: BACKGROUND_PRIORITY, defersCommit: true },
+};
+
+/**
+ * Controls all access to an expo-sqlite connection, which has no isolation of its own: a statement
+ * joins whichever transaction is open. Reads run together, and a transaction runs alone.
  */
 export async function createDatabase(connection) {
-  // FULL makes a saved record survive a battery that dies right after the commit.
   await connection.execAsync(`
     PRAGMA journal_mode = WAL;
-    PRAGMA synchronous = FULL;
     PRAGMA journal_size_limit = 8388608;
     PRAGMA foreign_keys = ON;
     PRAGMA temp_store = MEMORY;
     PRAGMA cache_size = -65536;
   `);
-  const mutex = new Mutex();
-  let isBulkWriting = false;
-  let accessCount = 0;
+  const semaphore = new Semaphore(MAX_READER_COUNT);
+  const transactions = createTransactionRunner(connection);
+  let transactionCount = 0;
 
-  function runExclusive(work, priority = 0) {
-    return mutex.runExclusive(() => {
-      accessCount += 1;
-      return work(connection);
-    }, priority);
+  /** Returns the result of `work(sql)`, which must not write. */
+  function runRead(work) {
+    return semaphore.runExclusive(() => work(connection), 1, INTERACTIVE_PRIORITY);
   }
 
-  /** As `runExclusive`, but ahead of any queued sync or rebuild work. */
-  function runInteractive(work) {
-    return runExclusive(work, 1);
-  }
-
-  function runTransaction(work) {
-    return runExclusive((sql) => runInTransaction(sql, work));
+  function runExclusive(work, priority = BACKGROUND_PRIORITY) {
+    function countAndRun() {
+      transactionCount += 1;
+      return work();
+    }
+    return semaphore.runExclusive(countAndRun, MAX_READER_COUNT, priority);
   }
 
   /**
-   * Makes checkpoints rare during a series of large transactions. These rewrite the same index
-   * pages, which a checkpoint after each would copy to the database file again and again.
+   * Returns the result of `work(sql)`. `modeName` is a key of `TRANSACTION_MODES`. A series of `bulk`
+   * transactions must end with `commitDeferred`.
    */
-  async function setBulkWriting(isEnabled) {
-    if (isEnabled === isBulkWriting) return;
-    isBulkWriting = isEnabled;
-    const threshold = isEnabled ? BULK_CHECKPOINT_THRESHOLD : CHECKPOINT_THRESHOLD;
-    await runExclusive((sql) => sql.execAsync(`PRAGMA wal_autocheckpoint = ${threshold}`));
+  function runTransaction(work, modeName = 'save') {
+    const mode = TRANSACTION_MODES[modeName];
+    return runExclusive(() => transactions.runTransaction(work, mode), mode.priority);
+  }
+
+  async function commitDeferred() {
+    if (transactions.isOpen()) await runExclusive(transactions.commit);
   }
 
   return {
-    runExclusive,
-    runInteractive,
+    runRead,
     runTransaction,
-    setBulkWriting,
-    getAccessCount: () => accessCount,
-    close: () => runExclusive((sql) => sql.closeAsync()),
+    commitDeferred,
+    /** Two equal results mean that no transaction ran between the two calls. */
+    getTransactionCount: () => transactionCount,
+    close: () => runExclusive(() => transactions.commit().finally(() => connection.closeAsync())),
   };
 }
-
-/** Two equal results mean that no row was written between the two calls. */
-export async function getWriteCount(sql) {
-  return (await sql.getFirstAsync('SELECT total_changes() AS writeCount')).writeCount;
-}
-
-/**
- * Runs a query that selects one column of JSON text named `json`, and returns the parsed values.
- * One concatenated string crosses to the JavaScript thread much faster than a result set does.
- */
-export async function selectJson(sql, query, parameters = []) {
-  const row = await sql.getFirstAsync(
-    `SELECT group_concat(json) AS items FROM (${query})`,
-    parameters,
-  );
-  return JSON.parse(`[${row.items ?? ''}]`);
-}
-
-/**
- * A table with one column, `value`, for one parameter that holds a JSON array. OFFSET keeps SQLite
- * from flattening the subquery, which would render an item again for each use of `value`.
- */
-export const JSON_ITEMS = '(SELECT value FROM json_each(?) LIMIT -1 OFFSET 0)';
-
-/** Inserts `rows`, whose keys are column names, with one statement. */
-export async function insertRows(sql, tableName, rows, conflictClause = '') {
-  if (rows.length === 0) return;
-  const columns = Object.keys(rows[0]);
-  await sql.runAsync(
-    `INSERT INTO ${tableName} (${columns})
-     SELECT ${columns.map((column, index) => `value ->> '$[${index}]'`)} FROM ${JSON_ITEMS}
-     WHERE true ${conflictClause}`,
-    [JSON.stringify(rows.map(Object.values))],
-  );
-}
-
-/** The right-hand side of `column IN …` for one parameter that holds a JSON array. */
-export const JSON_LIST = '(SELECT value FROM json_each(?))';

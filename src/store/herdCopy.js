@@ -1,6 +1,6 @@
 import { ACCOUNT_TABLES } from '../herd/herdCopy.js';
 import { formatHerdCopy } from '../transfer/herdCopyFile.js';
-import { JSON_LIST } from './database.js';
+import { JSON_LIST } from './statements.js';
 import { getHerdState } from './herds.js';
 
 const PAGE_QUERY = `
@@ -11,7 +11,7 @@ const PAGE_QUERY = `
 
 /** Returns the text of a herd copy: every record on this phone, unsent changes included. */
 export function buildHerdCopy(store, herdId) {
-  return store.database.runExclusive(async (sql) => {
+  return store.database.runRead(async (sql) => {
     const { key, settings } = await getHerdState(sql, herdId);
     const selectPage = (afterId) =>
       sql.getFirstAsync(PAGE_QUERY, [key, afterId, JSON.stringify(ACCOUNT_TABLES)]);

@@ -1,7 +1,10 @@
 import { DEFAULT_HERD_SETTINGS } from '../herd/records.js';
 
 const HERD_QUERY = `
-  SELECT herds.*, records.fields FROM herds
+  SELECT herds.*, records.fields,
+    EXISTS (SELECT 1 FROM outbox WHERE herd_key = key AND state = 'pending') AS has_pending,
+    EXISTS (SELECT 1 FROM outbox WHERE herd_key = key AND state = 'accepted') AS has_accepted
+  FROM herds
   CROSS JOIN records ON records.herd_key = herds.key AND records.id = herds.id`;
 
 function toHerdState(row) {
@@ -10,11 +13,14 @@ function toHerdState(row) {
     id: row.id,
     settings: { ...DEFAULT_HERD_SETTINGS, ...JSON.parse(row.fields), id: row.id },
     isRemoved: Boolean(row.is_removed),
+    isCacheStale: Boolean(row.is_cache_stale),
     cursor: row.cursor,
     highestReceipt: row.highest_receipt,
     replyCount: row.reply_count,
     clockOffset: row.clock_offset,
     syncedAt: row.synced_at,
+    hasPendingActions: Boolean(row.has_pending),
+    hasAcceptedActions: Boolean(row.has_accepted),
   };
 }
 

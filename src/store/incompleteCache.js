@@ -1,5 +1,5 @@
 import { getTagSortKey, normalizeElectronicId, normalizeTag } from '../herd/tags.js';
-import { JSON_LIST, selectJson } from './database.js';
+import { JSON_LIST, selectJson } from './statements.js';
 import { createReader } from './reader.js';
 import { refreshSummaries } from './summaryCache.js';
 

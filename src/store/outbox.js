@@ -1,19 +1,23 @@
 import { clamp } from 'es-toolkit';
 import { createId } from '../herd/ids.js';
 import { MAX_ACTION_CHANGES, MAX_PUSH_CHANGES } from '../herd/limits.js';
-import { insertRows, selectJson } from './database.js';
+import { insertRows, JSON_LIST, selectJson } from './statements.js';
 import { replayOutbox } from './replay.js';
 
 // Bounds how many changes are read for one batch.
 const TYPICAL_CHANGE_CHARACTERS = 256;
 
-/** The lowest stamp that is later than everything this phone has seen or written. */
-async function getNextStamp(sql, herdState, time) {
-  const { stamp } = await sql.getFirstAsync(
-    'SELECT max(stamp) AS stamp FROM outbox WHERE herd_key = ?',
-    [herdState.key],
+/** The stamp is the lowest that is later than everything this phone has seen or written. */
+async function getNextPosition(sql, { key, clockOffset, highestReceipt }, time) {
+  const { lastStamp, lastSequence } = await sql.getFirstAsync(
+    `SELECT (SELECT coalesce(max(stamp), 0) FROM outbox WHERE herd_key = ?) AS lastStamp,
+            (SELECT coalesce(max(sequence), 0) FROM outbox) AS lastSequence`,
+    [key],
   );
-  return Math.max(time + herdState.clockOffset, herdState.highestReceipt + 1, (stamp ?? 0) + 1);
+  return {
+    stamp: Math.max(time + clockOffset, highestReceipt + 1, lastStamp + 1),
+    sequence: lastSequence + 1,
+  };
 }
 
 /** Inserts `[{ label, stamp, changes }]` at consecutive positions from `firstSequence`. */
@@ -39,18 +43,20 @@ export async function insertActions(sql, herdKey, actions, firstSequence) {
 
 /** Queues `[{ label, changes }]` and applies the changes to the records that screens read. */
 export async function enqueueActions(sql, herdState, actions, time) {
-  const firstStamp = await getNextStamp(sql, herdState, time);
-  const { firstSequence } = await sql.getFirstAsync(
-    'SELECT coalesce(max(sequence), 0) + 1 AS firstSequence FROM outbox',
-  );
-  const stampedActions = actions.map((action, index) => ({ ...action, stamp: firstStamp + index }));
-  await insertActions(sql, herdState.key, stampedActions, firstSequence);
+  if (actions.length === 0) return;
+  const { stamp, sequence } = await getNextPosition(sql, herdState, time);
+  const stampedActions = actions.map((action, index) => ({ ...action, stamp: stamp + index }));
+  await insertActions(sql, herdState.key, stampedActions, sequence);
   const recordIds = actions.flatMap(({ changes }) => changes.map((change) => change.id));
   await replayOutbox(sql, herdState.key, recordIds);
 }
 
-/** The changes of the next push, in wire format: whole actions, oldest first, at least one. */
-export async function listPendingChanges(sql, herdKey, maxCharacters = Infinity) {
+/**
+ * Returns `{ changes, hasMore }` for the next push, in wire format: whole actions, oldest first, at
+ * least one. `excludedActionIds` are those of a push whose reply is not stored yet.
+ */
+export async function loadPendingBatch(sql, herdKey, options = {}) {
+  const { maxCharacters = Infinity, excludedActionIds = [] } = options;
   const maxChangeCount = clamp(
     Math.ceil(maxCharacters / TYPICAL_CHANGE_CHARACTERS),
     MAX_ACTION_CHANGES,
@@ -60,8 +66,9 @@ export async function listPendingChanges(sql, herdKey, maxCharacters = Infinity)
     sql,
     `SELECT '[' || json_quote(action_id) || ',' || stamp || ',' || length(change) || ',' || change || ']' AS json
      FROM outbox JOIN outbox_changes USING (sequence)
-     WHERE herd_key = ? AND state = 'pending' ORDER BY sequence, position LIMIT ?`,
-    [herdKey, maxChangeCount + 1],
+     WHERE herd_key = ? AND state = 'pending' AND action_id NOT IN ${JSON_LIST}
+     ORDER BY sequence, position LIMIT ?`,
+    [herdKey, JSON.stringify(excludedActionIds), maxChangeCount + 1],
   );
   const changes = [];
   let characterCount = 0;
@@ -69,19 +76,11 @@ export async function listPendingChanges(sql, herdKey, maxCharacters = Infinity)
     characterCount += length;
     const isFull = changes.length === maxChangeCount || characterCount > maxCharacters;
     if (isFull && actionId !== rows[0][0]) {
-      return changes.filter((included) => included.actionId !== actionId);
+      return { changes: changes.filter((other) => other.actionId !== actionId), hasMore: true };
     }
     changes.push(Object.assign(change, { actionId, updatedAt }));
   }
-  return changes;
-}
-
-export async function hasPendingActions(sql, herdKey) {
-  const row = await sql.getFirstAsync(
-    "SELECT 1 FROM outbox WHERE herd_key = ? AND state = 'pending' LIMIT 1",
-    [herdKey],
-  );
-  return row !== null;
+  return { changes, hasMore: false };
 }
 
 export function countActions(sql, herdKey) {

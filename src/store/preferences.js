@@ -19,8 +19,8 @@ export async function removePreference(sql, name) {
 
 export function createPreferences(database) {
   return {
-    getValue: (name) => database.runInteractive((sql) => readPreference(sql, name)),
-    setValue: (name, value) => database.runInteractive((sql) => writePreference(sql, name, value)),
-    removeValue: (name) => database.runInteractive((sql) => removePreference(sql, name)),
+    getValue: (name) => database.runRead((sql) => readPreference(sql, name)),
+    setValue: (name, value) => database.runTransaction((sql) => writePreference(sql, name, value)),
+    removeValue: (name) => database.runTransaction((sql) => removePreference(sql, name)),
   };
 }

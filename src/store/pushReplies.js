@@ -1,8 +1,14 @@
 import { uniq } from 'es-toolkit';
 import { mergeRow } from '../herd/merge.js';
-import { JSON_ITEMS, JSON_LIST } from './database.js';
+import { JSON_ITEMS, JSON_LIST } from './statements.js';
 import { loadPulledRows, replayOutbox } from './replay.js';
-import { claimReply, getClockOffset, listQueuedIds, retireAcceptedActions } from './syncReplies.js';
+import {
+  advanceState,
+  claimReply,
+  getClockOffset,
+  listQueuedIds,
+  retireAcceptedActions,
+} from './syncReplies.js';
 
 function isRefusal(verdict) {
   return verdict !== undefined && verdict.status !== 'accepted';
@@ -70,6 +76,16 @@ async function applyAsLastPage(sql, herdKey, push) {
   await replayOutbox(sql, herdKey, replayIds);
 }
 
+/** The state that `applyPushReply` leaves. */
+export function getStateAfterPush(herdState, exchange) {
+  const { verdicts, since: cursor, serverTime } = exchange.reply;
+  return advanceState(herdState, {
+    receipt: verdicts.reduce((highest, { receipt = 0 }) => Math.max(highest, receipt), cursor ?? 0),
+    clockOffset: getClockOffset(herdState, exchange),
+    ...(cursor && { cursor, syncedAt: serverTime }),
+  });
+}
+
 /**
  * Runs in a transaction, and returns false without writing when another reply has been applied
  * since `herdState` was read. `exchange` also holds the pushed `changes` and their `userId`.
@@ -82,15 +98,7 @@ export async function applyPushReply(sql, herdState, exchange) {
   const { changes, userId, reply } = exchange;
   const { verdicts, since: cursor } = reply;
   const herdKey = herdState.key;
-  const isClaimed = await claimReply(sql, herdState, {
-    receipt: verdicts.reduce(
-      (highest, verdict) => Math.max(highest, verdict.receipt ?? 0),
-      cursor ?? 0,
-    ),
-    clockOffset: getClockOffset(herdState, exchange),
-    ...(cursor && { cursor, syncedAt: reply.serverTime }),
-  });
-  if (!isClaimed) return false;
+  if (!(await claimReply(sql, herdState, getStateAfterPush(herdState, exchange)))) return false;
 
   // The replay changes only for an action that was refused or given an earlier stamp.
   const verdictsById = new Map(verdicts.map((verdict) => [verdict.actionId, verdict]));

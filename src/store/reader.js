@@ -1,5 +1,5 @@
 import { createHerdView } from '../herd/herdView.js';
-import { JSON_LIST, selectJson } from './database.js';
+import { JSON_LIST, selectJson } from './statements.js';
 
 const RECORD_JSON = `'[' || json_quote(id) || ',' || json_quote(table_name) || ',' || fields || ']'`;
 
@@ -80,8 +80,10 @@ export function createReader(sql, herdState, today) {
   async function loadFamilies(animalIds) {
     const animals = await loadRecords(animalIds);
     const relativeIds = animals.flatMap(listRelativeIds);
-    await loadRecords(relativeIds);
-    await loadLinkingRecords([...animalIds, ...relativeIds]);
+    await Promise.all([
+      loadRecords(relativeIds),
+      loadLinkingRecords([...animalIds, ...relativeIds]),
+    ]);
     return animals;
   }
 

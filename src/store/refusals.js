@@ -1,5 +1,5 @@
 import { createId } from '../herd/ids.js';
-import { JSON_LIST, selectJson } from './database.js';
+import { JSON_LIST, selectJson } from './statements.js';
 import { getHerdState } from './herds.js';
 import { replayOutbox } from './replay.js';
 

@@ -1,5 +1,5 @@
 import { mergeChange } from '../herd/merge.js';
-import { insertRows, JSON_LIST, selectJson } from './database.js';
+import { insertRows, JSON_LIST, selectJson } from './statements.js';
 
 /** Returns the rows as the server last sent them, by id. */
 export async function loadPulledRows(sql, herdKey, recordIds) {
@@ -32,9 +32,12 @@ function loadReplayedChanges(sql, herdKey, recordIds) {
 /** Restores the invariant for `recordIds`: `fields` is the pulled row with the outbox on top. */
 export async function replayOutbox(sql, herdKey, recordIds) {
   if (recordIds.length === 0) return;
-  const pulledRows = await loadPulledRows(sql, herdKey, recordIds);
+  const [pulledRows, replayedChanges] = await Promise.all([
+    loadPulledRows(sql, herdKey, recordIds),
+    loadReplayedChanges(sql, herdKey, recordIds),
+  ]);
   const replayedRows = new Map(pulledRows);
-  for (const [change, stamp] of await loadReplayedChanges(sql, herdKey, recordIds)) {
+  for (const [change, stamp] of replayedChanges) {
     const row = mergeChange(replayedRows.get(change.id), change, stamp);
     if (row) replayedRows.set(change.id, { ...row, table: change.table });
   }

@@ -1,7 +1,7 @@
 import { mapValues, omit, pick } from 'es-toolkit';
 import { SERVER_HERD_FIELDS } from '../herd/merge.js';
 import { getField, getRecordType } from '../herd/records.js';
-import { selectJson } from './database.js';
+import { selectJson } from './statements.js';
 import { insertActions } from './outbox.js';
 import { claimReply } from './syncReplies.js';
 
@@ -72,8 +72,8 @@ async function prependActions(sql, herdKey, actions) {
  * transaction, and does nothing if another reply was applied since `herdState` was read.
  */
 export async function applyReset(sql, herdState, userId) {
-  const { key: herdKey, clockOffset } = herdState;
-  if (!(await claimReply(sql, herdState, { receipt: 0, clockOffset }))) return;
+  const herdKey = herdState.key;
+  if (!(await claimReply(sql, herdState, { ...herdState, cursor: 0, highestReceipt: 0 }))) return;
   let rows = await loadPulledRows(sql, herdKey, '');
   while (rows.length > 0) {
     const actions = rows.flatMap((row) => listRestoreActions(row, userId));
@@ -91,5 +91,4 @@ export async function applyReset(sql, herdState, userId) {
     "UPDATE outbox SET state = 'pending', receipt = NULL WHERE herd_key = ? AND state = 'accepted'",
     [herdKey],
   );
-  await sql.runAsync('UPDATE herds SET cursor = 0, highest_receipt = 0 WHERE key = ?', [herdKey]);
 }

@@ -1,6 +1,23 @@
-import { selectJson } from './database.js';
+import { selectJson } from './statements.js';
 
-// The triggers on `records` mark the animals whose cached rows are out of date.
+// The triggers on `records` mark the animals whose cached rows are out of date. A herd's
+// `is_cache_stale` stands for a mark on every animal, until `expandHerdMark` writes those marks.
+
+const ANIMAL_CONDITION = "table_name IN ('cows', 'bulls', 'calves')";
+
+export async function markHerdStale(sql, herdKey) {
+  await sql.runAsync('UPDATE herds SET is_cache_stale = 1 WHERE key = ?', [herdKey]);
+}
+
+export async function expandHerdMark(sql, { key, isCacheStale }) {
+  if (!isCacheStale) return;
+  await sql.runAsync(
+    `INSERT INTO stale_animals SELECT herd_key, 1, coalesce(parent_id, id) FROM records
+     WHERE herd_key = ? AND ${ANIMAL_CONDITION} ON CONFLICT DO NOTHING`,
+    [key],
+  );
+  await sql.runAsync('UPDATE herds SET is_cache_stale = 0 WHERE key = ?', [key]);
+}
 
 /** Adults first, since a cow's mark also covers her calves, and the newest of those first. */
 export function listStaleIds(sql, herdKey, limit) {
@@ -12,22 +29,25 @@ export function listStaleIds(sql, herdKey, limit) {
   );
 }
 
-/** Marked cows and bulls that no list shows yet. */
-export function listUncachedAdultIds(sql, herdKey, limit) {
-  return selectJson(
-    sql,
-    `SELECT json_quote(id) AS json FROM stale_animals AS stale WHERE herd_key = ? AND is_adult = 1
-       AND NOT EXISTS (SELECT 1 FROM animals WHERE herd_key = stale.herd_key AND id = stale.id)
-     ORDER BY id DESC LIMIT ?`,
-    [herdKey, limit],
+/** Returns `[{ rowid, id }]` for the cows and bulls that were stored after the row `afterRowid`. */
+export function listNewerAdults(sql, herdKey, { afterRowid, limit }) {
+  return sql.getAllAsync(
+    `SELECT rowid, id FROM records INDEXED BY records_by_table
+     WHERE herd_key = ? AND table_name IN ('cows', 'bulls') AND rowid > ? ORDER BY rowid LIMIT ?`,
+    [herdKey, afterRowid, limit],
   );
 }
 
-export async function countStaleAnimals(sql, herdId) {
+/** Stops counting at `limit`. */
+export async function countStaleAnimals(sql, herdId, limit = -1) {
   const { staleCount } = await sql.getFirstAsync(
-    `SELECT count(*) AS staleCount FROM stale_animals
-     WHERE herd_key = (SELECT key FROM herds WHERE id = ?)`,
-    [herdId],
+    `SELECT count(*) AS staleCount FROM (
+       SELECT 1 FROM stale_animals WHERE herd_key = (SELECT key FROM herds WHERE id = ?)
+       UNION ALL
+       SELECT 1 FROM records
+       WHERE herd_key = (SELECT key FROM herds WHERE id = ? AND is_cache_stale) AND ${ANIMAL_CONDITION}
+       LIMIT ?)`,
+    [herdId, herdId, limit],
   );
   return staleCount;
 }

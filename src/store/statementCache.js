@@ -61,11 +61,10 @@ export function cacheStatements(connection) {
     });
   }
 
-  /** A cursor that is open at the commit would keep SQLite from checkpointing its log. */
-  function withTransactionAsync(task) {
-    return connection.withTransactionAsync(() =>
-      task().finally(() => Promise.all(pendingReleases)),
-    );
+  /** A cursor that is open at a commit would keep SQLite from checkpointing its log. */
+  async function execAsync(source) {
+    await Promise.all(pendingReleases);
+    await connection.execAsync(source);
   }
 
   async function closeAsync() {
@@ -76,12 +75,5 @@ export function cacheStatements(connection) {
     await connection.closeAsync();
   }
 
-  return {
-    execAsync: (source) => connection.execAsync(source),
-    runAsync,
-    getAllAsync,
-    getFirstAsync,
-    withTransactionAsync,
-    closeAsync,
-  };
+  return { execAsync, runAsync, getAllAsync, getFirstAsync, closeAsync };
 }

@@ -4,18 +4,16 @@ import { ANIMAL_KINDS } from '../herd/records.js';
 import { createCacheRebuilder } from './cacheRebuilder.js';
 import { createChangeSet } from './changeSet.js';
 import { createCommandContext } from './commandContext.js';
-import { createDatabase, runInTransaction } from './database.js';
+import { createDatabase } from './database.js';
 import { getHerdState } from './herds.js';
-import { IncompleteCacheError, requireCompleteCache } from './incompleteCache.js';
+import { requireCompleteCache } from './incompleteCache.js';
 import { migrateDatabase } from './migrations.js';
 import { enqueueActions } from './outbox.js';
 import { createPreferences } from './preferences.js';
 import { createReader } from './reader.js';
-import { listStaleIds } from './staleAnimals.js';
+import { createReaderRunner } from './readerRunner.js';
 import { refreshSummaries } from './summaryCache.js';
 
-// A larger backlog is refreshed in the background.
-const MAX_INLINE_REFRESH_COUNT = 250;
 // More than the animals of any one family.
 const MAX_SAVED_REFRESH_COUNT = 50;
 
@@ -40,82 +38,32 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
       notifyListeners({ herdId, hasRecordChanges: true, rebuildProgress }),
     onError,
   });
+  const runner = createReaderRunner({ database, rebuilder, createReaderAtNow });
   let revision = 0;
-  // Lets a query that directly follows another skip the checks in `prepareHerd`.
-  let lastQuery = null;
 
   function createReaderAtNow(sql, herdState) {
     return createReader(sql, herdState, toLocalDay(new Date(getTime())));
   }
 
-  /** The animals to refresh before the next read, or null when they are too many to wait for. */
-  async function listInlineRefreshIds(sql, herdState) {
-    if (rebuilder.isFirstDownload(herdState)) return null;
-    const staleIds = await listStaleIds(sql, herdState.key, MAX_INLINE_REFRESH_COUNT + 1);
-    return staleIds.length > MAX_INLINE_REFRESH_COUNT ? null : staleIds;
-  }
-
-  /** Returns `{ herdState, isCacheComplete }`. See incompleteCache.js for the latter. */
-  async function prepareHerd(sql, herdId) {
-    const followsQuery = lastQuery?.accessCount === database.getAccessCount() - 1;
-    if (followsQuery && lastQuery.herdState.id === herdId) {
-      return { herdState: lastQuery.herdState, isCacheComplete: true };
-    }
-    const herdState = await getHerdState(sql, herdId);
-    const staleIds = await listInlineRefreshIds(sql, herdState);
-    if (staleIds === null) {
-      rebuilder.rebuildCache(herdId);
-    } else if (staleIds.length > 0) {
-      const reader = createReaderAtNow(sql, herdState);
-      await runInTransaction(sql, () => refreshSummaries(reader, staleIds));
-    }
-    return { herdState, isCacheComplete: staleIds !== null };
-  }
-
-  /** Runs `work(reader, herdState)` exclusively, and again later if it needs a complete cache. */
-  async function runWithReader(herdId, work) {
-    try {
-      return await database.runInteractive(async (sql) => {
-        const { herdState, isCacheComplete } = await prepareHerd(sql, herdId);
-        return work({ ...createReaderAtNow(sql, herdState), isCacheComplete }, herdState);
-      });
-    } catch (error) {
-      if (!(error instanceof IncompleteCacheError)) throw error;
-      await rebuilder.rebuildCache(herdId);
-      return runWithReader(herdId, work);
-    }
-  }
-
   /** Returns the result of `query(reader, parameters)`. A query must not write records. */
   function runQuery(herdId, query, parameters) {
-    return runWithReader(herdId, (reader, herdState) => {
-      if (!reader.isCacheComplete) {
-        // The query may refresh the summaries that it reads.
-        return runInTransaction(reader.sql, () => query(reader, parameters));
-      }
-      lastQuery = { herdState, accessCount: database.getAccessCount() };
-      return query(reader, parameters);
-    });
+    return runner.runRead(herdId, (reader) => query(reader, parameters));
   }
 
-  /**
-   * Refreshes in the command's transaction, which saves a second flush to disk. With a large backlog
-   * it refreshes only the command's own animals, so that lists show a save at once.
-   */
+  /** Lets lists show a save at once, where its animals would wait behind a large backlog. */
   async function refreshSavedAnimals({ sql, herd, settings }, changes) {
-    const herdState = await getHerdState(sql, settings.id);
-    const ids = (await listInlineRefreshIds(sql, herdState)) ?? listSavedIds(herd, changes);
-    if (ids.length > 0) await refreshSummaries(createReaderAtNow(sql, herdState), ids);
+    const reader = createReaderAtNow(sql, await getHerdState(sql, settings.id));
+    await refreshSummaries(reader, listSavedIds(herd, changes));
   }
 
-  async function executeCommand(reader, herdState, { command, input, answers }) {
+  async function executeCommand(reader, { command, input, answers }) {
     const time = getTime();
     const changeSet = createChangeSet(reader.herd);
     const context = createCommandContext({ reader, changeSet, answers, userId, time });
     const result = await command(context, input);
-    await enqueueActions(reader.sql, herdState, changeSet.listActions(), time);
+    await enqueueActions(reader.sql, reader.herdState, changeSet.listActions(), time);
     const undoChanges = changeSet.listUndoChanges();
-    await refreshSavedAnimals(reader, undoChanges);
+    if (!reader.isCacheComplete) await refreshSavedAnimals(reader, undoChanges);
     return { result, warnings: context.warnings, undoChanges };
   }
 
@@ -124,10 +72,8 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
    * Returns `{ result, warnings, undoChanges }`. `answers` maps question keys to chosen values.
    */
   async function runCommand(herdId, command, input, answers = {}) {
-    const outcome = await runWithReader(herdId, (reader, herdState) =>
-      runInTransaction(reader.sql, () =>
-        executeCommand(reader, herdState, { command, input, answers }),
-      ),
+    const outcome = await runner.runTransaction(herdId, (reader) =>
+      executeCommand(reader, { command, input, answers }),
     );
     notifyListeners({ herdId, hasRecordChanges: true, hasNewActions: true });
     return outcome;
@@ -147,7 +93,6 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
   function setDownloading(herdId, isDownloading) {
     const isFirstPage = isDownloading && !rebuilder.isDownloading(herdId);
     rebuilder.setDownloading(herdId, isDownloading);
-    lastQuery = null;
     // Open screens query again, which starts the rebuild that lists the cows as they arrive.
     if (isFirstPage) notifyListeners({ herdId, hasRecordChanges: true });
   }

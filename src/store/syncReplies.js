@@ -1,9 +1,13 @@
+import { isSameMinute } from 'date-fns/isSameMinute';
 import { clamp, difference } from 'es-toolkit';
-import { insertRows, JSON_LIST, selectJson } from './database.js';
+import { insertRows, JSON_LIST, selectJson } from './statements.js';
 import { replayOutbox } from './replay.js';
+import { markHerdStale } from './staleAnimals.js';
 
 // `herdState` is the state from which a request was built. An exchange is `{ reply, requestTime,
 // time }`, with the phone's clock when the request was sent and when its reply arrived.
+
+const CLOCK_TOLERANCE_MS = 100;
 
 /**
  * The server read its clock between `requestTime` and `time`. An offset that fits this interval is
@@ -13,14 +17,24 @@ export function getClockOffset(herdState, { reply, time, requestTime = time }) {
   return clamp(herdState.clockOffset, reply.serverTime - time, reply.serverTime - requestTime);
 }
 
-/** Returns false, and writes nothing, when another reply has been applied since `herdState`. */
-export async function claimReply(sql, herdState, claim) {
-  const { receipt, clockOffset, cursor = herdState.cursor, syncedAt = herdState.syncedAt } = claim;
+/** The herd's state after a reply that showed it `receipt` and set `fields`. */
+export function advanceState(herdState, { receipt, ...fields }) {
+  return {
+    ...herdState,
+    ...fields,
+    highestReceipt: Math.max(herdState.highestReceipt, receipt),
+    replyCount: herdState.replyCount + 1,
+  };
+}
+
+/** Stores `nextState`. Returns false, and writes nothing, unless the herd is still in `herdState`. */
+export async function claimReply(sql, { key, replyCount, cursor }, nextState) {
+  const { highestReceipt, clockOffset, syncedAt } = nextState;
   const { changes } = await sql.runAsync(
-    `UPDATE herds SET reply_count = reply_count + 1, highest_receipt = max(highest_receipt, ?),
-       clock_offset = ?, cursor = ?, synced_at = ?
-     WHERE key = ? AND reply_count = ?`,
-    [receipt, clockOffset, cursor, syncedAt, herdState.key, herdState.replyCount],
+    `UPDATE herds SET reply_count = reply_count + 1, highest_receipt = ?, clock_offset = ?,
+       synced_at = ?, cursor = ?
+     WHERE key = ? AND reply_count = ? AND cursor = ?`,
+    [highestReceipt, clockOffset, syncedAt, nextState.cursor, key, replyCount, cursor],
   );
   return changes === 1;
 }
@@ -57,16 +71,29 @@ function getSeenReceipt(pullReply) {
   return pullReply.lastReceipt ?? pullReply.since;
 }
 
-/** The state that `applyPullReply` leaves after a page that is not the last. */
+/** The state that `applyPullReply` leaves. */
 export function getStateAfterPage(herdState, exchange) {
-  const { since: cursor } = exchange.reply;
-  return {
-    ...herdState,
+  const { since: cursor, hasMore, serverTime } = exchange.reply;
+  return advanceState(herdState, {
     cursor,
-    highestReceipt: Math.max(herdState.highestReceipt, getSeenReceipt(exchange.reply)),
-    replyCount: herdState.replyCount + 1,
+    receipt: getSeenReceipt(exchange.reply),
     clockOffset: getClockOffset(herdState, exchange),
-  };
+    ...(!hasMore && { syncedAt: serverTime }),
+  });
+}
+
+/** True when storing the page would change nothing that matters. Screens show `syncedAt` in minutes. */
+export function isRedundantPage(herdState, exchange) {
+  const { records, hasMore, serverTime } = exchange.reply;
+  if (records.length > 0 || hasMore || herdState.hasAcceptedActions) return false;
+  const clockChangeMs = Math.abs(getClockOffset(herdState, exchange) - herdState.clockOffset);
+  return clockChangeMs < CLOCK_TOLERANCE_MS && isSameMinute(serverTime, herdState.syncedAt ?? 0);
+}
+
+async function isOutboxEmpty(sql, herdKey) {
+  return (
+    (await sql.getFirstAsync('SELECT 1 FROM outbox WHERE herd_key = ? LIMIT 1', [herdKey])) === null
+  );
 }
 
 function storePulledRows(sql, herdKey, records) {
@@ -90,16 +117,13 @@ function storePulledRows(sql, herdKey, records) {
 
 /** Runs in a transaction. Returns false, as `claimReply` does, for a reply that is dropped. */
 export async function applyPullReply(sql, herdState, exchange) {
-  const { records, since: cursor, hasMore, serverTime } = exchange.reply;
+  const { records, since: cursor, hasMore } = exchange.reply;
   const herdKey = herdState.key;
-  const isClaimed = await claimReply(sql, herdState, {
-    cursor,
-    receipt: getSeenReceipt(exchange.reply),
-    clockOffset: getClockOffset(herdState, exchange),
-    ...(!hasMore && { syncedAt: serverTime }),
-  });
-  if (!isClaimed) return false;
+  if (!(await claimReply(sql, herdState, getStateAfterPage(herdState, exchange)))) return false;
+  // A first download touches every animal, so marking each row's would be wasted work.
+  if (hasMore && herdState.syncedAt === null) await markHerdStale(sql, herdKey);
   await storePulledRows(sql, herdKey, records);
+  if (await isOutboxEmpty(sql, herdKey)) return true;
   const pulledIds = records.map((record) => record.id);
   const retiredIds = hasMore ? [] : await retireAcceptedActions(sql, herdKey, cursor);
   const queuedIds = await listQueuedIds(sql, pulledIds);

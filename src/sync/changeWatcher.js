@@ -56,7 +56,7 @@ export function createChangeWatcher({ store, client, engine }) {
    */
   async function waitForChanges(signal) {
     try {
-      const herdStates = await store.database.runExclusive(listHerdStates);
+      const herdStates = await store.database.runRead(listHerdStates);
       const cursors = getCursors(herdStates);
       if (!isEqual(cursors, previousCursors)) resetBackoff();
       previousCursors = cursors;

@@ -1,8 +1,7 @@
 import { noop } from 'es-toolkit';
 import { PULL_PAGE_SIZE } from '../herd/limits.js';
 import { getHerdState } from '../store/herds.js';
-import { hasPendingActions } from '../store/outbox.js';
-import { applyPullReply, getStateAfterPage } from '../store/syncReplies.js';
+import { applyPullReply, getStateAfterPage, isRedundantPage } from '../store/syncReplies.js';
 import { createBatchLimit } from './batchLimit.js';
 
 // A small first page shows progress at once, and gets through on a weak signal.
@@ -33,13 +32,14 @@ export function createPuller({ store, sendRequest, onProgress }) {
     const prefetch = prefetchesByHerdId.get(herdId);
     prefetchesByHerdId.delete(herdId);
     if (prefetch) return prefetch;
-    const herdState = await database.runExclusive((sql) => getHerdState(sql, herdId));
+    const herdState = await database.runRead((sql) => getHerdState(sql, herdId));
     return fetchPage(herdState, { skipCount: progressByHerdId.has(herdId) });
   }
 
   /** Does nothing while a save waits to be pushed, since the push's reply would void the page. */
   async function prefetchPage(herdState) {
-    if (await database.runExclusive((sql) => hasPendingActions(sql, herdState.key))) return;
+    const storedState = await database.runRead((sql) => getHerdState(sql, herdState.id));
+    if (storedState.hasPendingActions) return;
     const prefetch = fetchPage(herdState, { skipCount: true });
     // A failure is thrown when the page is taken.
     prefetch.catch(noop);
@@ -65,10 +65,11 @@ export function createPuller({ store, sendRequest, onProgress }) {
   async function pullPage(herdId) {
     const exchange = await takeNextPage(herdId);
     const { herdState, reply } = exchange;
+    if (isRedundantPage(herdState, exchange)) return false;
     if (reply.hasMore) await prefetchPage(getStateAfterPage(herdState, exchange));
-    await database.setBulkWriting(reply.hasMore);
-    const isApplied = await database.runTransaction((sql) =>
-      applyPullReply(sql, herdState, exchange),
+    const isApplied = await database.runTransaction(
+      (sql) => applyPullReply(sql, herdState, exchange),
+      reply.hasMore ? 'bulk' : 'syncReply',
     );
     if (isApplied) recordProgress(herdId, reply);
     // The next page is valid only on top of this one.
@@ -78,12 +79,12 @@ export function createPuller({ store, sendRequest, onProgress }) {
 
   async function finishDownload(herdId) {
     await discardPrefetch(herdId);
-    await database.setBulkWriting(false);
     const hasRecordChanges = progressByHerdId.get(herdId)?.receivedCount > 0;
     progressByHerdId.delete(herdId);
     store.setDownloading(herdId, false);
     onProgress(herdId, null);
     store.notifyListeners({ herdId, hasRecordChanges });
+    await database.commitDeferred();
   }
 
   return { pullPage, finishDownload, isPrefetching: (herdId) => prefetchesByHerdId.has(herdId) };

@@ -1,6 +1,7 @@
+import { noop } from 'es-toolkit';
 import { getHerdState } from '../store/herds.js';
-import { listPendingChanges } from '../store/outbox.js';
-import { applyPushReply } from '../store/pushReplies.js';
+import { loadPendingBatch } from '../store/outbox.js';
+import { applyPushReply, getStateAfterPush } from '../store/pushReplies.js';
 import { createBatchLimit } from './batchLimit.js';
 
 // At the minimum a batch is one action. The maximum finishes on a weak signal.
@@ -50,37 +51,66 @@ export function createPusher({ store, sendRequest }) {
     }
   }
 
-  async function pushBatch(herdState, changes) {
-    const exchange = await sendBatch(herdState, changes);
-    if (!exchange) return false;
+  /** Returns false for a reply that is dropped. */
+  async function storeReply(herdState, changes, exchange) {
     const { verdicts, since } = exchange.reply;
     // Without this check the same batch would be sent in an endless loop.
     if (since === undefined && verdicts[0]?.actionId !== changes[0].actionId) {
       throw new Error('The push reply has no verdict for the first action of the batch');
     }
-    const isApplied = await database.runTransaction((sql) =>
-      applyPushReply(sql, herdState, { ...exchange, changes, userId: store.userId }),
+    const isApplied = await database.runTransaction(
+      (sql) => applyPushReply(sql, herdState, { ...exchange, changes, userId: store.userId }),
+      'syncReply',
     );
     const isCurrent = isApplied && since !== undefined;
     const hasRecordChanges = isCurrent || verdicts.some(({ status }) => status !== 'accepted');
     store.notifyListeners({ herdId: herdState.id, hasRecordChanges });
-    return isCurrent;
+    return isApplied;
   }
 
-  function loadBatch(herdId) {
-    return database.runExclusive(async (sql) => {
-      const herdState = await getHerdState(sql, herdId);
-      const changes = await listPendingChanges(sql, herdState.key, batchLimit.getLimit());
-      return { herdState, changes };
+  function loadBatch(sql, { key }, sentChanges = []) {
+    return loadPendingBatch(sql, key, {
+      maxCharacters: batchLimit.getLimit(),
+      excludedActionIds: sentChanges.map((change) => change.actionId),
     });
+  }
+
+  /**
+   * Stores the reply to `request`, which sent `batch`. Meanwhile it reads and sends the next batch,
+   * with one request in flight at a time. Resolves as `pushOutbox` does.
+   */
+  async function completePush(herdState, batch, request) {
+    const nextBatchRead =
+      batch.hasMore && database.runRead((sql) => loadBatch(sql, herdState, batch.changes));
+    const [exchange, nextBatch] = await Promise.all([request, nextBatchRead]);
+    if (!exchange) return false;
+    if (!nextBatch || nextBatch.changes.length === 0) {
+      const isApplied = await storeReply(herdState, batch.changes, exchange);
+      return isApplied && exchange.reply.since !== undefined;
+    }
+    const nextState = getStateAfterPush(herdState, exchange);
+    const nextRequest = sendBatch(nextState, nextBatch.changes);
+    const nextRequestEnd = nextRequest.catch(noop);
+    try {
+      // The next reply is valid only on top of this one.
+      if (!(await storeReply(herdState, batch.changes, exchange))) return false;
+      return await completePush(nextState, nextBatch, nextRequest);
+    } finally {
+      await nextRequestEnd;
+    }
+  }
+
+  async function loadFirstBatch(sql, herdId) {
+    const herdState = await getHerdState(sql, herdId);
+    return { herdState, batch: herdState.hasPendingActions && (await loadBatch(sql, herdState)) };
   }
 
   return async function pushOutbox(herdId) {
     let isCurrent = false;
     for (;;) {
-      const { herdState, changes } = await loadBatch(herdId);
-      if (changes.length === 0) break;
-      isCurrent = await pushBatch(herdState, changes);
+      const { herdState, batch } = await database.runRead((sql) => loadFirstBatch(sql, herdId));
+      if (!batch) break;
+      isCurrent = await completePush(herdState, batch, sendBatch(herdState, batch.changes));
     }
     // The next sync may take a network without the proxy that set the ceiling.
     batchLimit.clearCeiling();

@@ -39,23 +39,27 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
   }
 
   /** Pushes the outbox and pulls one page. Returns true when the herd needs another round. */
-  async function syncHerd(herdId, resetHerdIds) {
+  async function syncHerd({ id: herdId, hasPendingActions }, resetHerdIds) {
     let hasMore = false;
     try {
       // A page that is already on its way is stored first, since a push's reply would void it.
-      const isCurrent = !puller.isPrefetching(herdId) && (await pushOutbox(herdId));
+      const canPush = hasPendingActions && !puller.isPrefetching(herdId);
+      const isCurrent = canPush && (await pushOutbox(herdId));
       hasMore = !isCurrent && (await puller.pullPage(herdId));
       return hasMore;
     } catch (error) {
       if (error.code === 'reset') {
-        await database.runTransaction((sql) => applyReset(sql, error.herdState, store.userId));
+        await database.runTransaction(
+          (sql) => applyReset(sql, error.herdState, store.userId),
+          'syncReply',
+        );
         // A second reset in one sync is thrown, so that the scheduler backs off.
         if (resetHerdIds.has(herdId)) throw error;
         resetHerdIds.add(herdId);
         return true;
       }
       if (error.code !== 'not_member') throw error;
-      await database.runTransaction((sql) => markHerdRemoved(sql, herdId));
+      await database.runTransaction((sql) => markHerdRemoved(sql, herdId), 'syncReply');
       return false;
     } finally {
       if (!hasMore) await puller.finishDownload(herdId);
@@ -72,10 +76,11 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
     let hasMore = true;
     while (hasMore) {
       hasMore = false;
-      for (const { id, isRemoved } of await database.runExclusive(listHerdStates)) {
+      for (const herdState of await database.runRead(listHerdStates)) {
+        const { id, isRemoved } = herdState;
         if (isRemoved || errorsByHerdId.has(id)) continue;
         try {
-          if (await syncHerd(id, resetHerdIds)) hasMore = true;
+          if (await syncHerd(herdState, resetHerdIds)) hasMore = true;
         } catch (error) {
           errorsByHerdId.set(id, error);
         }
@@ -88,7 +93,7 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
   /** Stores the herds that the user belongs to, and returns the server's reply. */
   async function refreshHerdList() {
     const reply = await client.callApi('listHerds');
-    await database.runTransaction((sql) => applyHerdList(sql, reply.herds));
+    await database.runTransaction((sql) => applyHerdList(sql, reply.herds), 'syncReply');
     store.notifyListeners({});
     return reply;
   }
@@ -96,8 +101,9 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
   /** Stores a last page that came with a long poll, unless another reply was applied meanwhile. */
   function storePage(herdState, exchange) {
     return mutex.runExclusive(async () => {
-      const isApplied = await database.runTransaction((sql) =>
-        applyPullReply(sql, herdState, exchange),
+      const isApplied = await database.runTransaction(
+        (sql) => applyPullReply(sql, herdState, exchange),
+        'syncReply',
       );
       store.notifyListeners({ herdId: herdState.id, hasRecordChanges: isApplied });
     });

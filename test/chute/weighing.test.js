@@ -65,7 +65,7 @@ for (const [value, expectedError] of [
 
 test('a failed outbox write rolls the entry back', async () => {
   const herd = await startWeaning();
-  await herd.store.database.runExclusive((sql) =>
+  await herd.store.database.runTransaction((sql) =>
     sql.execAsync(
       "CREATE TRIGGER fail_insert BEFORE INSERT ON outbox BEGIN SELECT raise(ABORT, 'disk full'); END",
     ),

@@ -81,7 +81,7 @@ beforeEach(() => jest.clearAllMocks());
 
 /** Resolves once the store's queue has run what is in it now. */
 function flushQueries() {
-  return act(() => store.database.runExclusive(() => {}));
+  return act(() => store.database.runTransaction(() => {}));
 }
 
 async function renderApp() {

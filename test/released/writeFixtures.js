@@ -49,7 +49,7 @@ mkdirSync(outputDirectory);
 const backend = await startTestServer();
 try {
   const { phone, expected } = await preparePhone(backend);
-  await phone.store.database.runExclusive((sql) =>
+  await phone.store.database.runRead((sql) =>
     sql.runAsync('VACUUM INTO ?', [join(outputDirectory, 'phone.db')]),
   );
   writeFileSync(

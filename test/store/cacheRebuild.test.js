@@ -146,7 +146,7 @@ test('a cow has her new due date right after a gestation change', async () => {
 
 test('a first download lists its cows, and keeps the cache incomplete until it ends', async () => {
   const herd = await createUncachedHerd();
-  await herd.store.database.runExclusive((sql) =>
+  await herd.store.database.runTransaction((sql) =>
     sql.runAsync('UPDATE herds SET synced_at = NULL'),
   );
   herd.store.setDownloading(herd.herdId, true);

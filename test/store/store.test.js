@@ -23,7 +23,7 @@ async function listCowTags(tags, filters) {
 
 test('a write that fails part-way leaves neither a record nor an outbox entry', async () => {
   const herd = await createLocalHerd();
-  await herd.store.database.runExclusive((sql) =>
+  await herd.store.database.runTransaction((sql) =>
     sql.execAsync(
       "CREATE TRIGGER fail BEFORE INSERT ON records BEGIN SELECT raise(ABORT, 'disk full'); END",
     ),

@@ -9,8 +9,9 @@ import { roundNumber } from '../../src/herd/numbers.js';
 import { computeGroupTotals } from '../../src/herd/ratios.js';
 import { ANIMAL_KINDS } from '../../src/herd/records.js';
 import { summarizeAnimal } from '../../src/herd/summaries.js';
-import { selectJson } from '../../src/store/database.js';
+import { selectJson } from '../../src/store/statements.js';
 import { loadGroupTotals } from '../../src/store/queries/groupTotals.js';
+import { ANIMAL_CODEC } from '../../src/store/summaryCodecs.js';
 
 const [cowIds, calfIds, breedingIds, eventIds] = [4, 5, 3, 3].map((count) =>
   range(count).map(() => createId()),
@@ -91,15 +92,16 @@ async function computeAllSummaries(reader) {
   await reader.loadWhere('true', []);
   const animals = Object.keys(ANIMAL_KINDS).flatMap(reader.herd.listRecords);
   const summaries = animals.map((animal) => summarizeAnimal(reader.herd, animal));
-  return JSON.parse(JSON.stringify(sortBy(summaries, ['id'])));
+  return JSON.parse(JSON.stringify(sortBy(summaries, ['id']), (key, value) => value ?? null));
 }
 
 async function hasBothHeiferRecords(reader) {
   return (await reader.loadRecords(Object.keys(FIXED_FIELDS))).length === 2;
 }
 
-function listCachedSummaries({ sql }) {
-  return selectJson(sql, 'SELECT summary AS json FROM animals ORDER BY id');
+async function listCachedSummaries({ sql }) {
+  const rows = await selectJson(sql, 'SELECT summary AS json FROM animals ORDER BY id');
+  return rows.map(ANIMAL_CODEC.decode);
 }
 
 test('after any sequence of writes, the cache equals summaries computed from every record', async () => {

@@ -2,7 +2,7 @@ import { createLocalHerd } from '../../dev/localHerd.js';
 import { saveChuteEntry } from '../../src/store/chute/entryCommands.js';
 import { saveChuteJob } from '../../src/store/chute/jobCommands.js';
 import { getChuteProgress } from '../../src/store/chute/jobQueries.js';
-import { listPendingChanges } from '../../src/store/outbox.js';
+import { loadPendingBatch } from '../../src/store/outbox.js';
 import { getAnimal } from '../../src/store/queries/animals.js';
 import { getRecord } from '../../src/store/queries/records.js';
 
@@ -22,9 +22,10 @@ export async function createChuteHerd(records, options) {
     getRecord: ({ id }) => herd.runQuery(getRecord, { id }),
     getSummary: ({ id }) => herd.runQuery(getAnimal, { id }),
     listRecords: (table) => herd.runQuery((reader) => reader.loadTable(table)),
-    listChanges: () => herd.runQuery(({ sql, herdKey }) => listPendingChanges(sql, herdKey)),
+    listChanges: () =>
+      herd.runQuery(async ({ sql, herdKey }) => (await loadPendingBatch(sql, herdKey)).changes),
     setPlan: (plan) =>
-      herd.store.database.runExclusive((sql) =>
+      herd.store.database.runTransaction((sql) =>
         sql.runAsync("UPDATE records SET fields = json_set(fields, '$.plan', ?) WHERE id = ?", [
           plan,
           herd.herdId,

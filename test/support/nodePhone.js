@@ -50,7 +50,7 @@ export async function createNodePhone({
   const store = await openStore(connection, { userId: signInReply.user.id, getTime });
   const client = createAuthorizedClient({ api, secureStorage, credentials });
   const engine = createSyncEngine({ store, client });
-  const { runExclusive } = store.database;
+  const { runRead } = store.database;
   return {
     herdId,
     store,
@@ -62,10 +62,10 @@ export async function createNodePhone({
     runCommand: (command, input, answers) => store.runCommand(herdId, command, input, answers),
     saveRecords: (...records) => store.runCommand(herdId, writeRecords, records),
     /** What screens read, as `{ [id]: fields }`, without the `members` rows. */
-    readRecords: () => runExclusive((sql) => readFieldsById(sql, herdId)),
-    getHerdState: () => runExclusive((sql) => getHerdState(sql, herdId)),
+    readRecords: () => runRead((sql) => readFieldsById(sql, herdId)),
+    getHerdState: () => runRead((sql) => getHerdState(sql, herdId)),
     countActions: () =>
-      runExclusive(async (sql) => countActions(sql, (await getHerdState(sql, herdId)).key)),
+      runRead(async (sql) => countActions(sql, (await getHerdState(sql, herdId)).key)),
   };
 }
 
@@ -94,7 +94,7 @@ export async function openCrewPhones(testServer, options) {
 /** Compares stamps and authors too. `serverRows` is the result of `readServerRows`. */
 export async function assertPulledRowsEqual(phone, serverRows) {
   const { key } = await phone.getHerdState();
-  const pulledRows = await phone.store.database.runExclusive((sql) =>
+  const pulledRows = await phone.store.database.runRead((sql) =>
     loadPulledRows(sql, key, Object.keys(serverRows)),
   );
   const expectedRows = mapValues(serverRows, (row) => omit(row, ['id', 'receipt']));

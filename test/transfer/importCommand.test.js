@@ -63,7 +63,7 @@ test('an import reports its progress', async () => {
 
 test('a storage failure on the last row leaves no record, action or history entry', async () => {
   const herd = await createImportHerd();
-  await herd.store.database.runExclusive((sql) =>
+  await herd.store.database.runTransaction((sql) =>
     sql.execAsync(`CREATE TRIGGER fail_insert BEFORE INSERT ON records
       WHEN NEW.fields ->> '$.tag' = '119' BEGIN SELECT RAISE(FAIL, 'disk full'); END`),
   );

@@ -1,5 +1,4 @@
 import { groupBy, uniqBy } from 'es-toolkit';
-import { getProjection } from '../breedings.js';
 import { formatCount, formatNumber } from '../numbers.js';
 import { getChoiceLabel } from '../records.js';
 import { normalizeTag } from '../tags.js';
@@ -10,7 +9,7 @@ import {
   defineNumberColumn,
   defineTextColumn,
 } from './columns.js';
-import { getBreedingOutcome, listExposures } from './exposures.js';
+import { isAwaited } from './exposures.js';
 import {
   buildRateFigure,
   computePercent,
@@ -55,35 +54,31 @@ const CONCEPTION_COLUMNS = [
   defineNumberColumn('breedingCount', 'Breedings'),
 ];
 
-function buildRow(herd, exposure, breeding) {
-  const outcome = getBreedingOutcome(exposure, breeding);
+function buildRow({ herd, today }, breeding) {
   const { sireKey, sire } = getSireCells(herd, breeding);
-  const { projectedCalving, watchFrom, vetEstimate } = getProjection(breeding, herd.settings);
   return {
     id: breeding.id,
-    animal: { kind: 'cow', id: exposure.cow.id },
+    animal: { kind: 'cow', id: breeding.cowId },
     sireKey,
     sire,
-    projectedCalving,
-    watchFrom,
-    vetEstimate,
-    cow: exposure.cow.tag,
+    projectedCalving: breeding.projectedCalving,
+    watchFrom: breeding.watchFrom,
+    vetEstimate: breeding.vetEstimate,
+    cow: breeding.cowTag,
     method: getChoiceLabel('breedings', 'method', breeding.method),
     date: breeding.date,
     exposureEnd: breeding.exposureEnd,
     checkDate: breeding.checkDate,
     technician: breeding.technician,
-    outcome,
-    result: OUTCOME_LABELS[outcome],
-    isAwaitingResult: outcome === 'pending' && exposure.isAwaitingCalf,
-    calvingDate: exposure.calvings.find((calving) => calving.breeding === breeding)?.date,
+    outcome: breeding.outcome,
+    result: OUTCOME_LABELS[breeding.outcome],
+    isAwaitingResult: isAwaited(breeding, today),
+    calvingDate: breeding.calvingDate,
   };
 }
 
 function listRows(source) {
-  const rows = listExposures(source).flatMap((exposure) =>
-    exposure.breedings.map((breeding) => buildRow(source.herd, exposure, breeding)),
-  );
+  const rows = source.breedings.map((breeding) => buildRow(source, breeding));
   return orderRows(rows, ['cow', 'date', 'method']);
 }
 
@@ -173,4 +168,9 @@ function buildSections({ rows }) {
   };
 }
 
-export const BREEDING_REPORT = { title: 'Breeding', usesBreedings: true, listRows, buildSections };
+export const BREEDING_REPORT = {
+  title: 'Breeding',
+  summaryNames: ['breedings'],
+  listRows,
+  buildSections,
+};

@@ -5,7 +5,6 @@ import { formatSeason } from '../seasons.js';
 import { listCalfRows } from './calfRows.js';
 import { AVERAGE_COLUMNS, averageCalves, buildCalfTable, listAverageNotes } from './calfTables.js';
 import { defineTextColumn } from './columns.js';
-import { listExposures } from './exposures.js';
 import { BENCHMARK_SOURCE, countWhere } from './figures.js';
 import { listHerdRates } from './herdRates.js';
 
@@ -49,33 +48,33 @@ function buildSexTable(rows) {
   };
 }
 
-function describeOtherCalves(calves, exposures) {
-  const countedCalves = new Set(exposures.flatMap((exposure) => exposure.calves));
-  const otherCount = countWhere(calves, (calf) => !countedCalves.has(calf));
+function describeOtherCalves({ season, calves, exposures }) {
+  const isOfSeason = (calf) => calf.season === season;
+  const otherCount =
+    calves.length - sumBy(exposures, (exposure) => countWhere(exposure.calves, isOfSeason));
   if (exposures.length === 0 || otherCount === 0) return null;
   const otherCalves = formatCount(otherCount, 'other calf', 'other calves');
   return `Rates per cow exposed leave out ${otherCalves} with no breeding for this season.`;
 }
 
 function buildSections({ source, rows, sireKey }) {
-  const exposures = listExposures(source);
   return {
-    figures: listHerdRates(exposures, source.calves),
+    figures: listHerdRates(source),
     chart: buildChart(source),
     tables: [buildCalfTable(rows), buildSexTable(rows)],
     notes: [
       `Benchmarks: ${BENCHMARK_SOURCE}.`,
       sireKey && 'The rates and the chart are the whole herd’s.',
-      describeOtherCalves(source.calves, exposures),
+      describeOtherCalves(source),
       ...listAverageNotes(rows),
     ],
-    hasFiguresWithoutRows: exposures.length > 0,
+    hasFiguresWithoutRows: source.exposures.length > 0,
   };
 }
 
 export const CALF_CROP = {
   title: 'Calf crop',
-  usesBreedings: true,
+  summaryNames: ['calves', 'exposures'],
   listRows: listCalfRows,
   buildSections,
 };

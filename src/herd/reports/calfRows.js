@@ -1,8 +1,7 @@
-import { getBirthCowId, STATUS_LABELS } from '../animals.js';
-import { CALF_MARK_LABELS, listCalfMarks } from '../calvings.js';
-import { computeCalfPerformance } from '../ratios.js';
+import { STATUS_LABELS } from '../animals.js';
+import { CALF_MARK_LABELS } from '../calvings.js';
+import { computeRatios, getTraitWeights } from '../ratios.js';
 import { getChoiceLabel } from '../records.js';
-import { isDamMature } from './calvingPeriods.js';
 import { orderRows } from './cells.js';
 import {
   defineFieldColumn,
@@ -60,11 +59,9 @@ function describeRemarks(marks, { weaning, yearling }) {
 }
 
 function buildCalfRow(herd, calf, groupTotals) {
-  const performance = computeCalfPerformance(herd, calf, groupTotals);
-  const { weaning, yearling, ratios } = performance;
-  const marks = listCalfMarks(herd, calf)
-    .map((mark) => CALF_MARK_LABELS[mark])
-    .join(', ');
+  const { weaning, yearling } = calf;
+  const ratios = computeRatios(getTraitWeights(calf), groupTotals.get(calf.groupKey));
+  const marks = calf.marks.map((mark) => CALF_MARK_LABELS[mark]).join(', ');
   const { sireKey, sire } = getSireCells(herd, calf);
   return {
     id: calf.id,
@@ -73,12 +70,12 @@ function buildCalfRow(herd, calf, groupTotals) {
     sireKey,
     sire,
     tag: calf.tag,
-    dam: herd.getRecord(calf.damId)?.tag,
+    dam: calf.linkedDamTag,
     donorTag: calf.donorTag,
-    recipient: herd.getRecord(calf.recipId)?.tag,
-    foster: herd.getRecord(calf.fosterId)?.tag,
-    birthCowId: getBirthCowId(calf),
-    isDamMature: isDamMature(herd, calf),
+    recipient: calf.recipientTag,
+    foster: calf.fosterTag,
+    birthCowId: calf.birthCowId,
+    isDamMature: calf.isDamMature,
     sex: getChoiceLabel('calves', 'sex', calf.sex),
     breed: calf.breed,
     birthDate: calf.birthDate,
@@ -91,7 +88,7 @@ function buildCalfRow(herd, calf, groupTotals) {
     status: STATUS_LABELS[calf.status ?? 'alive'],
     statusDate: calf.statusDate,
     electronicId: calf.electronicId,
-    pasture: calf.pasture,
+    pasture: calf.ownPasture,
     notes: calf.notes ?? '',
     weaningAgeDays: weaning?.ageDays,
     isWeaningInRange: weaning?.isInRange,
@@ -102,7 +99,7 @@ function buildCalfRow(herd, calf, groupTotals) {
     weaningRatio: ratios.weaning,
     yearlingRatio: ratios.yearling,
     marks,
-    remarks: describeRemarks(marks, performance),
+    remarks: describeRemarks(marks, calf),
   };
 }
 

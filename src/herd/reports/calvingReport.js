@@ -12,7 +12,7 @@ import {
 } from './calvingPeriods.js';
 import { sortRows } from './cells.js';
 import { defineNumberColumn, defineTextColumn } from './columns.js';
-import { listExposures } from './exposures.js';
+import { isAwaited } from './exposures.js';
 import {
   BENCHMARK_SOURCE,
   BENCHMARKS,
@@ -89,7 +89,7 @@ function buildSections({ source, allRows, rows }) {
   const dayOne = findDayOne(groupBirths(allRows));
   const calvings = groupBirths(rows);
   const periodRows = listPeriodRows(calvings, dayOne, source.today);
-  const isPartial = listExposures(source).some((exposure) => exposure.isAwaitingCalf);
+  const isPartial = source.exposures.some((exposure) => isAwaited(exposure, source.today));
   return {
     figures: listFigures(rows, calvings, isPartial),
     chart: {
@@ -118,7 +118,7 @@ function buildSections({ source, allRows, rows }) {
 
 export const CALVING_REPORT = {
   title: 'Calving',
-  usesBreedings: true,
+  summaryNames: ['calves', 'exposures'],
   listRows: (source) => sortRows(listCalfRows(source), { key: 'birthDate' }),
   buildSections,
 };

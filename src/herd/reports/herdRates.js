@@ -1,5 +1,6 @@
 import { averageRecorded, formatCount, formatNumber, formatWeight } from '../numbers.js';
-import { isAwaitingWeaning, isLostBeforeWeaning, isWeaned } from './calfOutcomes.js';
+import { isAwaitingWeaning, isLostBeforeWeaning } from './calfOutcomes.js';
+import { isAwaited } from './exposures.js';
 import {
   BENCHMARKS,
   buildMissingFigure,
@@ -46,12 +47,13 @@ function buildPoundsFigure(weanedCalves, exposedCount, isPartial) {
   };
 }
 
-/** The rates per cow exposed, each with its benchmark, and the death loss of `seasonCalves`. */
-export function listHerdRates(exposures, seasonCalves) {
+/** The rates per cow exposed, each with its benchmark, and the season's death loss. */
+export function listHerdRates({ exposures, calves: seasonCalves, today }) {
   const calves = exposures.flatMap((exposure) => exposure.calves);
-  const weanedCalves = calves.filter(isWeaned);
-  const isCalvingPartial = exposures.some((exposure) => exposure.isAwaitingCalf);
-  const isWeaningPartial = isCalvingPartial || calves.some(isAwaitingWeaning);
+  const weanedCalves = calves.filter((calf) => calf.isWeaned);
+  const awaitedExposures = exposures.filter((exposure) => isAwaited(exposure, today));
+  const isCalvingPartial = awaitedExposures.length > 0;
+  const isWeaningPartial = isCalvingPartial || calves.some((calf) => calf.isAwaitingWeaning);
   const buildExposureRate = (benchmarkPercent, rate) => ({
     ...buildRateFigure({ ...rate, total: exposures.length, emptyNote: NO_BREEDINGS }),
     benchmark: formatPercent(benchmarkPercent),
@@ -61,7 +63,7 @@ export function listHerdRates(exposures, seasonCalves) {
       label: 'Pregnant',
       definition: `Cows that were checked pregnant or calved, out of the cows exposed. ${EXPOSED_COWS}`,
       count: countWhere(exposures, (exposure) => exposure.isPregnant),
-      isPartial: exposures.some((exposure) => exposure.isAwaitingCalf && !exposure.isPregnant),
+      isPartial: awaitedExposures.some((exposure) => !exposure.isPregnant),
       pendingNote: 'None confirmed yet',
     }),
     buildExposureRate(BENCHMARKS.calvingPercent, {

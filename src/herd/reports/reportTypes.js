@@ -6,7 +6,10 @@ import { COW_RANKING } from './cowRanking.js';
 import { groupBySire } from './sires.js';
 import { SIRE_SUMMARY } from './sireSummary.js';
 
-/** Each is `{ title, usesBreedings?, spansAllSeasons?, listRows, buildSections }`. */
+/**
+ * Each is `{ title, listRows, buildSections }`, with `spansAllSeasons` or else the `summaryNames` that
+ * it reads from one season's source.
+ */
 export const REPORT_TYPES = {
   'sire-summary': SIRE_SUMMARY,
   'calf-crop': CALF_CROP,
@@ -19,9 +22,10 @@ export const REPORT_TYPES = {
  * Builds the one description of a report from which the screen, the CSV, the PDF and the API are
  * made. `tables[0]` is the main table; the others are its breakdowns.
  *
- * `source` is `{ herd, today, groupTotals }` with one season's `{ season, calves, breedings }`, or
- * for the cow ranking with `{ cows, births }` as `summarizeAnimal` gives them. A `sireKey` that no
- * row has is ignored, and the result's `sireKey` is then null.
+ * `source` is `{ herd, today, groupTotals }` with one season's `{ season, calves, exposures,
+ * breedings }`, or for the cow ranking with `{ cows, births }`, as `summarizeAnimal` and
+ * `summarizeExposures` give them. `herd` need hold only the sires. A `sireKey` that no row has is
+ * ignored, and the result's `sireKey` is then null.
  */
 export function buildReport(type, source, sireKey) {
   const { title, spansAllSeasons, listRows, buildSections } = REPORT_TYPES[type];

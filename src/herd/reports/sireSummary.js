@@ -92,4 +92,9 @@ function buildSections({ allRows, rows, sireKey }) {
   };
 }
 
-export const SIRE_SUMMARY = { title: 'Sire summary', listRows: listCalfRows, buildSections };
+export const SIRE_SUMMARY = {
+  title: 'Sire summary',
+  summaryNames: ['calves'],
+  listRows: listCalfRows,
+  buildSections,
+};

@@ -1,21 +1,25 @@
 import { uniq } from 'es-toolkit';
 import { hasDeparted } from '../animals.js';
-import { getBreedingSeason } from '../breedings.js';
 import { computeGroupTotals } from '../ratios.js';
 import { getSeason } from '../seasons.js';
 import { summarizeAnimal } from '../summaries.js';
 import { RECENT_SEASON_COUNT } from './cowRanking.js';
+import { summarizeExposures } from './exposures.js';
 import { buildReport, REPORT_TYPES } from './reportTypes.js';
 
-function selectSeasonRecords(herd, calves, season) {
-  const { settings } = herd;
+function summarizeSeason(herd, calves, season) {
+  const exposures = herd
+    .listRecords('cows')
+    .flatMap((cow) =>
+      summarizeExposures(herd, cow).filter((exposure) => exposure.season === season),
+    );
   return {
     season,
-    calves: calves.filter((calf) => getSeason(calf.birthDate, settings) === season),
-    breedings: herd
-      .listRecords('breedings')
-      .filter((breeding) => getBreedingSeason(breeding, settings) === season)
-      .filter((breeding) => herd.getLiveRecord(breeding.cowId)),
+    calves: calves
+      .filter((calf) => getSeason(calf.birthDate, herd.settings) === season)
+      .map((calf) => summarizeAnimal(herd, calf)),
+    exposures,
+    breedings: exposures.flatMap((exposure) => exposure.breedings),
   };
 }
 
@@ -39,7 +43,7 @@ export function buildWholeHerdReport(herd, { type, season, sireKey, today }) {
   const calves = herd.listRecords('calves');
   const records = REPORT_TYPES[type].spansAllSeasons
     ? summarizeRankedAnimals(herd, calves)
-    : selectSeasonRecords(herd, calves, season);
+    : summarizeSeason(herd, calves, season);
   const groupTotals = computeGroupTotals(herd, calves);
   return buildReport(type, { herd, today, groupTotals, ...records }, sireKey);
 }

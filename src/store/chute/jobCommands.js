@@ -3,7 +3,7 @@ import { getJobKinds, JOB_TYPES, TREATMENT_FIELD_NAMES } from '../../herd/chute/
 import { findConsistencyErrors } from '../../herd/consistency.js';
 import { createId } from '../../herd/ids.js';
 import { findFieldErrors, parseRecordInput } from '../../herd/validation.js';
-import { JSON_LIST, selectJson } from '../database.js';
+import { JSON_LIST, selectJson } from '../statements.js';
 import { throwIfInvalid } from '../errors.js';
 import { requireCompleteCache } from '../incompleteCache.js';
 import { removePreference, writePreference } from '../preferences.js';

@@ -1,4 +1,4 @@
-import { selectJson } from '../database.js';
+import { selectJson } from '../statements.js';
 import { readPreference } from '../preferences.js';
 
 // A job lives in `preferences`, so it stays on this phone and is written in the same transaction as

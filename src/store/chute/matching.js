@@ -6,7 +6,7 @@ import {
   listConfirmableBreedings,
 } from '../../herd/chute/pregnancyChecks.js';
 import { compareTags, getTagSortKey, normalizeTag } from '../../herd/tags.js';
-import { JSON_LIST } from '../database.js';
+import { JSON_LIST } from '../statements.js';
 import { listAnimalsById, selectAnimals } from '../queries/animals.js';
 import { listAnimalsByIdentifier } from '../queries/search.js';
 import { getRosterName, readEntry, readJob } from './jobStorage.js';

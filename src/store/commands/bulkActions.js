@@ -6,7 +6,8 @@ import { isUnderWithdrawal } from '../../herd/health.js';
 import { createId } from '../../herd/ids.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { parseRecordInput } from '../../herd/validation.js';
-import { JSON_LIST, selectJson } from '../database.js';
+import { JSON_LIST, selectJson } from '../statements.js';
+import { buildSummaryExpression } from '../summaryCodecs.js';
 import { ValidationError } from '../errors.js';
 import { requireCompleteCache } from '../incompleteCache.js';
 import { listPastures } from '../queries/animals.js';
@@ -56,7 +57,7 @@ async function confirmWithdrawals(context, animals, { status, statusDate }) {
   const withdrawalEndsById = new Map(
     await selectJson(
       context.sql,
-      `SELECT json_array(id, summary ->> 'withdrawalEnd') AS json FROM animals
+      `SELECT json_array(id, ${buildSummaryExpression('withdrawalEnd')}) AS json FROM animals
        WHERE herd_key = ? AND id IN ${JSON_LIST}`,
       [context.herdKey, JSON.stringify(animals.map(({ id }) => id))],
     ),

@@ -5,7 +5,7 @@ import { getPromotedCowId } from '../../herd/ids.js';
 import { formatCount } from '../../herd/numbers.js';
 import { getTagSortKey, normalizeTag } from '../../herd/tags.js';
 import { findFieldErrors } from '../../herd/validation.js';
-import { selectJson } from '../database.js';
+import { selectJson } from '../statements.js';
 import { throwIfInvalid, ValidationError } from '../errors.js';
 import { loadPresentAnimals, loadSelectedAnimals } from './bulkActions.js';
 import { stagePromotion } from './promotions.js';

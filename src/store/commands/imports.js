@@ -4,7 +4,7 @@ import { getBirthCowId } from '../../herd/animals.js';
 import { createId } from '../../herd/ids.js';
 import { planImport } from '../../transfer/import/importPlan.js';
 import { findMappingError } from '../../transfer/import/mapping.js';
-import { getWriteCount, JSON_LIST } from '../database.js';
+import { getWriteCount, JSON_LIST } from '../statements.js';
 import { ValidationError } from '../errors.js';
 import { getImportSnapshot, openImportHistory, openSavedMappings } from '../queries/imports.js';
 import { closeMatchingBreedings } from './calvingLinks.js';

@@ -1,7 +1,8 @@
 import { getSireLabel } from '../../herd/animals.js';
 import { getTagSortKey, normalizeElectronicId, normalizeTag } from '../../herd/tags.js';
-import { JSON_LIST, selectJson } from '../database.js';
+import { JSON_LIST, selectJson } from '../statements.js';
 import { findIdsByIdentifier, refreshAnimals } from '../incompleteCache.js';
+import { ANIMAL_CODEC } from '../summaryCodecs.js';
 
 // Fewer digits would match the tail of unrelated 15-digit ids.
 const MIN_ELECTRONIC_ID_SEARCH_LENGTH = 5;
@@ -11,7 +12,7 @@ export const WORKABLE_ANIMALS = `animals INDEXED BY workable_animals
   WHERE herd_key = ? AND (is_present OR status = 'alive')`;
 
 async function selectSummaries(reader, query, parameters) {
-  const summaries = await selectJson(reader.sql, query, parameters);
+  const summaries = (await selectJson(reader.sql, query, parameters)).map(ANIMAL_CODEC.decode);
   await reader.loadRecords(summaries.map((summary) => summary.sireId));
   for (const summary of summaries) summary.sireLabel = getSireLabel(reader.herd, summary);
   return summaries;

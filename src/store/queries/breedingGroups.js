@@ -1,6 +1,6 @@
 import { getSireLabel } from '../../herd/animals.js';
 import { compareTags } from '../../herd/tags.js';
-import { selectJson } from '../database.js';
+import { selectJson } from '../statements.js';
 import { requireCompleteCache } from '../incompleteCache.js';
 import { listBreedingsById } from './breedings.js';
 

@@ -3,7 +3,7 @@ import { getSireLabel } from '../../herd/animals.js';
 import { getProjection } from '../../herd/breedings.js';
 import { isDueFromOtherBreeding } from '../../herd/due.js';
 import { normalizeTag } from '../../herd/tags.js';
-import { JSON_LIST, selectJson } from '../database.js';
+import { JSON_LIST, selectJson } from '../statements.js';
 import { refreshAnimals } from '../incompleteCache.js';
 import { buildAnimalFilter, buildAnimalOrder, listAnimalsById } from './animals.js';
 

@@ -1,7 +1,7 @@
 import { groupBy, maxBy, sortBy, sumBy } from 'es-toolkit';
 import { hasDeparted } from '../../herd/animals.js';
 import { normalizeTag } from '../../herd/tags.js';
-import { JSON_LIST } from '../database.js';
+import { JSON_LIST } from '../statements.js';
 import { countAnimals, getAnimal, listAnimals } from './animals.js';
 
 // Matches the partial index `records_by_sire_name`.

@@ -2,7 +2,7 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import { getSeason } from '../../herd/seasons.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { getReadyBirthRange, WEIGHINGS } from '../../herd/weighings.js';
-import { selectJson } from '../database.js';
+import { selectJson } from '../statements.js';
 import {
   buildAnimalFilter,
   listAnimals,

@@ -4,7 +4,7 @@ import { findMatchingBreeding } from '../../herd/breedings.js';
 import { suggestCalfTag } from '../../herd/calfTags.js';
 import { isSameCalving, listBorneCalves } from '../../herd/calvings.js';
 import { getSeason } from '../../herd/seasons.js';
-import { selectJson } from '../database.js';
+import { selectJson } from '../statements.js';
 import { listCalfSeasons, selectAnimals } from './animals.js';
 import { findCowByTag } from './cows.js';
 

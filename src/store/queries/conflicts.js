@@ -1,7 +1,7 @@
 import { sortBy, uniq } from 'es-toolkit';
 import { listCalvings } from '../../herd/calvings.js';
 import { isPossibleDuplicate } from '../../herd/duplicates.js';
-import { selectJson } from '../database.js';
+import { selectJson } from '../statements.js';
 import { requireCompleteCache } from '../incompleteCache.js';
 import { listAnimalsById, selectAnimals } from './animals.js';
 import { listOverdrawnLots } from './lots.js';

@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit';
 import { describeFields, getRecordTitle, listLinkedIds } from '../../herd/recordLabels.js';
-import { JSON_LIST, selectJson } from '../database.js';
+import { JSON_LIST, selectJson } from '../statements.js';
 import { getLastChange } from './recordHistory.js';
 
 // The tables that can be restored, each with the fields that tell its records apart.

@@ -4,7 +4,7 @@ import { countCowsByDay, listMonthDays } from '../../herd/calvingCalendar.js';
 import { addDays, countDaysBetween } from '../../herd/dates.js';
 import { DUE_SOON_DAYS, HEAT_WATCH_DAYS, MAX_OVERDUE_DAYS, selectDueSpan } from '../../herd/due.js';
 import { describeDueStatus, formatDueSpan } from '../../herd/dueLabels.js';
-import { selectJson } from '../database.js';
+import { selectJson } from '../statements.js';
 import { buildAnimalFilter, selectAnimals, selectAnimalsById } from './animals.js';
 
 // One row for each cow that is due. Its parameters are the herd's key and today.

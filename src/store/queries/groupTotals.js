@@ -1,4 +1,4 @@
-import { JSON_LIST } from '../database.js';
+import { JSON_LIST } from '../statements.js';
 
 /**
  * Returns the map that `computeGroupTotals` would, from the cache, for the given `groupKeys`. It is

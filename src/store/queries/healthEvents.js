@@ -7,10 +7,12 @@ import {
 } from '../../herd/health.js';
 import { ANIMAL_KINDS } from '../../herd/records.js';
 import { normalizeTag } from '../../herd/tags.js';
-import { selectJson } from '../database.js';
+import { selectJson } from '../statements.js';
 
-// Bounds the scan, yet reaches past one vaccination of the largest herd.
-const RECENT_EVENT_COUNT = 6000;
+// These match the partial index `health_events_by_product`. The rows take the herd's key.
+const PRODUCT = "fields ->> '$.product'";
+const EVENTS_BY_PRODUCT = `records INDEXED BY health_events_by_product
+  WHERE herd_key = ? AND table_name = 'healthEvents' AND fields ->> '$.deleted' IS NOT TRUE`;
 
 /** Newest first. */
 export async function listAnimalHealthEvents(reader, { animalId }) {
@@ -28,14 +30,18 @@ export async function listAnimalHealthEvents(reader, { animalId }) {
 
 /** The fields of the latest event for each product, most recently used first. */
 export async function listRecentTreatments({ sql, herdKey }) {
+  // Seeks from one product to the next, where GROUP BY would read every event.
   const treatments = await selectJson(
     sql,
-    `SELECT fields AS json, max(position) AS latest_position FROM (
-       SELECT rowid AS position, fields FROM records
-       WHERE herd_key = ? AND table_name = 'healthEvents' ORDER BY rowid DESC LIMIT ?
-     ) WHERE fields ->> 'product' IS NOT NULL AND fields ->> 'deleted' IS NOT TRUE
-     GROUP BY fields ->> 'product' ORDER BY latest_position DESC`,
-    [herdKey, RECENT_EVENT_COUNT],
+    `WITH RECURSIVE products (name) AS (
+       SELECT '' UNION ALL
+       SELECT (SELECT ${PRODUCT} FROM ${EVENTS_BY_PRODUCT} AND ${PRODUCT} > name ORDER BY 1 LIMIT 1)
+       FROM products WHERE name IS NOT NULL
+     )
+     SELECT fields AS json FROM records WHERE rowid IN (
+       SELECT (SELECT max(rowid) FROM ${EVENTS_BY_PRODUCT} AND ${PRODUCT} = name) FROM products
+     ) ORDER BY rowid DESC`,
+    [herdKey, herdKey],
   );
   return uniqBy(treatments, ({ product }) => normalizeTag(product));
 }

@@ -5,7 +5,7 @@ import { createAnimalIndex } from '../../transfer/import/animalIndex.js';
 import { COW_FIELD_NAMES } from '../../transfer/import/calfCows.js';
 import { parseCell } from '../../transfer/import/cellValues.js';
 import { suggestMapping, suggestTable } from '../../transfer/import/mapping.js';
-import { getWriteCount, JSON_LIST, selectJson } from '../database.js';
+import { getWriteCount, JSON_LIST, selectJson } from '../statements.js';
 import { requireCompleteCache } from '../incompleteCache.js';
 import { readPreference, writePreference } from '../preferences.js';
 

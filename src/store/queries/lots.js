@@ -1,7 +1,7 @@
 import { groupBy, sortBy } from 'es-toolkit';
 import { getTagSortKey } from '../../herd/tags.js';
 import { reconcileCorrections, sumDeltas, summarizeLot } from '../../herd/tank.js';
-import { JSON_LIST } from '../database.js';
+import { JSON_LIST } from '../statements.js';
 
 /**
  * Totals the movements in SQL, since a tank can have tens of thousands of them. `straw_delta` omits

@@ -2,7 +2,7 @@ import { orderBy } from 'es-toolkit';
 import { describeEdit, reconstructVersions } from '../../herd/editHistory.js';
 import { mergeChange } from '../../herd/merge.js';
 import { getRecordTitle, listLinkedIds } from '../../herd/recordLabels.js';
-import { selectJson } from '../database.js';
+import { selectJson } from '../statements.js';
 
 /** The outbox changes that are replayed on a record, oldest first. */
 function listQueuedChanges({ sql, herdKey }, recordId) {

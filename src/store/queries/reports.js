@@ -5,34 +5,30 @@ import { sortRows } from '../../herd/reports/cells.js';
 import { buildPocketList } from '../../herd/reports/pocketList.js';
 import { buildReport, REPORT_TYPES } from '../../herd/reports/reportTypes.js';
 import { formatSeason, getSeason } from '../../herd/seasons.js';
-import { getWriteCount } from '../database.js';
+import { getWriteCount } from '../statements.js';
 import { requireCompleteCache } from '../incompleteCache.js';
-import { listCalfSeasons, selectSeasons } from './animals.js';
+import { listCalfSeasons, selectAnimals, selectSeasons } from './animals.js';
 import { loadGroupTotals } from './groupTotals.js';
-import {
-  listPresentCows,
-  loadParents,
-  loadRankingSource,
-  loadSeasonSource,
-} from './reportSources.js';
+import { listPresentCows, loadRankingSource, loadSeasonSource } from './reportSources.js';
 
 const lastSourcesByConnection = new WeakMap();
 
-/** Another sire or another report of the same season needs the records that were loaded last. */
+/** Choosing another sire needs the summaries that were loaded last. */
 async function reuseSource(reader, loadSource, options) {
   const { sql, herdKey, today } = reader;
   const key = [loadSource, options, herdKey, today, await getWriteCount(sql)];
-  if (!isEqual(lastSourcesByConnection.get(sql)?.key, key)) {
-    lastSourcesByConnection.set(sql, { key, source: await loadSource(reader, options) });
-  }
-  return lastSourcesByConnection.get(sql).source;
+  const lastLoad = lastSourcesByConnection.get(sql);
+  if (isEqual(lastLoad?.key, key)) return lastLoad.source;
+  const source = await loadSource(reader, options);
+  lastSourcesByConnection.set(sql, { key, source });
+  return source;
 }
 
 /** See `buildReport`. `season` defaults to the current one; the cow ranking ignores it. */
 export async function getReport(reader, { type, season, sireKey }) {
   requireCompleteCache(reader);
-  const { spansAllSeasons, usesBreedings } = REPORT_TYPES[type];
-  const options = { season: season ?? getSeason(reader.today, reader.settings), usesBreedings };
+  const { spansAllSeasons, summaryNames } = REPORT_TYPES[type];
+  const options = { season: season ?? getSeason(reader.today, reader.settings), summaryNames };
   const source = spansAllSeasons
     ? await reuseSource(reader, loadRankingSource)
     : await reuseSource(reader, loadSeasonSource, options);
@@ -62,8 +58,10 @@ async function findDefaultSeason(reader, type, { calfSeasons, breedingSeasons })
 /** Returns `{ report, seasonOptions }` for the Reports screen. `season` is optional. */
 export async function getReportWithSeasons(reader, { type, season, sireKey }) {
   const { today, settings } = reader;
-  const calfSeasons = await listCalfSeasons(reader);
-  const breedingSeasons = await listBreedingSeasons(reader);
+  const [calfSeasons, breedingSeasons] = await Promise.all([
+    listCalfSeasons(reader),
+    listBreedingSeasons(reader),
+  ]);
   const report = await getReport(reader, {
     type,
     sireKey,
@@ -84,8 +82,7 @@ export async function getReportWithSeasons(reader, { type, season, sireKey }) {
 /** Every calf of every season as one table, oldest first, with all of its fields and figures. */
 export async function getCalvingData(reader) {
   requireCompleteCache(reader);
-  const calves = await reader.loadTable('calves');
-  await loadParents(reader, calves);
+  const calves = await selectAnimals(reader, "kind = 'calf'");
   const seasons = await listCalfSeasons(reader);
   const groupTotals = await loadGroupTotals(reader, seasons.flatMap(listSeasonGroupKeys));
   const rows = listCalfRows({ herd: reader.herd, calves, groupTotals });

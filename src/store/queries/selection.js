@@ -1,4 +1,4 @@
-import { selectJson } from '../database.js';
+import { selectJson } from '../statements.js';
 import { requireCompleteCache } from '../incompleteCache.js';
 import { buildAnimalFilter, WORKABLE_ANIMALS } from './animals.js';
 

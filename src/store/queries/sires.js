@@ -1,7 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { getBullLabel, hasDeparted } from '../../herd/animals.js';
 import { normalizeTag } from '../../herd/tags.js';
-import { selectJson } from '../database.js';
+import { selectJson } from '../statements.js';
 
 const RECENT_RECORD_COUNT = 1000;
 

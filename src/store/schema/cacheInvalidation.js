@@ -1,5 +1,6 @@
 // Compared with OR, because a trigger builds the lookup table of an IN list again for every row.
 const SUMMARIZED_TABLES = ['cows', 'bulls', 'calves', 'breedings', 'healthEvents'];
+const SUMMARIZED_SETTINGS = "'$.gestationDays', '$.seasonStartMonth'";
 
 /** Trigger statements that mark the animals to which `row` (OLD or NEW) belongs. */
 function buildStaleMarkStatements(row) {
@@ -18,6 +19,7 @@ function buildStaleMarkStatements(row) {
 
 export const CACHE_INVALIDATION = `
   -- Animals whose cached rows are out of date. A cow's mark also covers her calves.
+  DROP TABLE IF EXISTS stale_animals;
   CREATE TABLE stale_animals (
     herd_key INTEGER NOT NULL,
     is_adult INTEGER NOT NULL,
@@ -25,7 +27,8 @@ export const CACHE_INVALIDATION = `
     PRIMARY KEY (herd_key, is_adult, id)
   ) WITHOUT ROWID;
 
-  CREATE TRIGGER records_inserted AFTER INSERT ON records BEGIN
+  CREATE TRIGGER records_inserted AFTER INSERT ON records
+  WHEN NOT (SELECT is_cache_stale FROM herds WHERE key = NEW.herd_key) BEGIN
     ${buildStaleMarkStatements('NEW')}
     -- A heifer's health events can arrive before the calf record that links them to her cow.
     INSERT INTO stale_animals SELECT NEW.herd_key, 0, NEW.id
@@ -48,19 +51,10 @@ export const CACHE_INVALIDATION = `
     ON CONFLICT DO NOTHING;
   END;
 
-  CREATE TRIGGER gestation_updated AFTER UPDATE OF fields ON records
+  CREATE TRIGGER settings_updated AFTER UPDATE OF fields ON records
   WHEN NEW.table_name = 'herds'
-    AND NEW.fields ->> '$.gestationDays' IS NOT OLD.fields ->> '$.gestationDays' BEGIN
-    INSERT INTO stale_animals
-    SELECT DISTINCT herd_key, 1, cow_id FROM breeding_summaries WHERE herd_key = NEW.herd_key
-    ON CONFLICT DO NOTHING;
-  END;
-
-  CREATE TRIGGER season_start_updated AFTER UPDATE OF fields ON records
-  WHEN NEW.table_name = 'herds'
-    AND NEW.fields ->> '$.seasonStartMonth' IS NOT OLD.fields ->> '$.seasonStartMonth' BEGIN
-    INSERT INTO stale_animals
-    SELECT herd_key, kind <> 'calf', id FROM animals WHERE herd_key = NEW.herd_key
-    ON CONFLICT DO NOTHING;
+    AND json_extract(NEW.fields, ${SUMMARIZED_SETTINGS})
+      <> json_extract(OLD.fields, ${SUMMARIZED_SETTINGS}) BEGIN
+    UPDATE herds SET is_cache_stale = 1 WHERE key = NEW.herd_key;
   END;
 `;

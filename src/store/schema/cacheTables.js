@@ -19,6 +19,7 @@ function buildTotalsStatement(row, sign) {
 
 /** These tables cache what src/herd derives from `records`. */
 export const CACHE_TABLES = `
+  DROP TABLE IF EXISTS animals;
   CREATE TABLE animals (
     herd_key INTEGER NOT NULL,
     id TEXT NOT NULL,
@@ -70,6 +71,7 @@ export const CACHE_TABLES = `
     ON animals (herd_key, is_present, tag_key, kind) WHERE kind <> 'calf' AND is_present = 1;
 
   -- Running totals of the weights in "animals", so that a ratio reads one row and not a calf crop.
+  DROP TABLE IF EXISTS group_totals;
   CREATE TABLE group_totals (
     herd_key INTEGER NOT NULL,
     group_key TEXT NOT NULL,
@@ -91,6 +93,8 @@ export const CACHE_TABLES = `
     ${buildTotalsStatement('OLD', '-')}
   END;
 
+  -- "exposure" is set on the first of a cow's breedings in each season.
+  DROP TABLE IF EXISTS breeding_summaries;
   CREATE TABLE breeding_summaries (
     herd_key INTEGER NOT NULL,
     cow_id TEXT NOT NULL,
@@ -100,13 +104,16 @@ export const CACHE_TABLES = `
     season INTEGER NOT NULL,
     sort_key TEXT NOT NULL,
     group_id TEXT,
-    PRIMARY KEY (herd_key, cow_id, id)
-  ) WITHOUT ROWID;
+    exposure TEXT,
+    summary TEXT NOT NULL,
+    UNIQUE (herd_key, cow_id, id)
+  );
   CREATE INDEX breeding_summaries_by_season
     ON breeding_summaries (herd_key, season DESC, date DESC, sort_key, status);
   CREATE INDEX breeding_summaries_by_group
     ON breeding_summaries (herd_key, group_id) WHERE group_id IS NOT NULL;
 
+  DROP TABLE IF EXISTS due_spans;
   CREATE TABLE due_spans (
     herd_key INTEGER NOT NULL,
     cow_id TEXT NOT NULL,

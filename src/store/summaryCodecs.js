@@ -1,0 +1,96 @@
+// A cached summary is a JSON array of its values, in the order listed here. That halves the bytes
+// that a report reads and a rebuild writes. A change to these lists needs a new migration.
+
+const VALUE_CODEC = { encode: (value) => value, decode: (value) => value };
+
+/** For an object or null. An undefined field decodes as null. */
+function defineObjectCodec(plainFieldNames, nestedCodecs = {}) {
+  const fieldNames = [...plainFieldNames, ...Object.keys(nestedCodecs)];
+  const codecs = fieldNames.map((name) => nestedCodecs[name] ?? VALUE_CODEC);
+
+  function encode(object) {
+    return object && fieldNames.map((name, index) => codecs[index].encode(object[name]));
+  }
+
+  function decode(values) {
+    if (values === null) return null;
+    const object = {};
+    for (let index = 0; index < fieldNames.length; index += 1) {
+      object[fieldNames[index]] = codecs[index].decode(values[index]);
+    }
+    return object;
+  }
+
+  return { encode, decode };
+}
+
+function defineListCodec(fieldNames) {
+  const { encode, decode } = defineObjectCodec(fieldNames);
+  return { encode: (objects) => objects.map(encode), decode: (rows) => rows.map(decode) };
+}
+
+const ANIMAL_FIELD_NAMES = [
+  ...['kind', 'id', 'tag', 'name', 'electronicId', 'breed', 'birthDate', 'sireId', 'sireName'],
+  ...['isPresent', 'pasture', 'withdrawalEnd', 'status'],
+];
+
+const COW_CODEC = defineObjectCodec(
+  [
+    ...ANIMAL_FIELD_NAMES,
+    ...['damTag', 'calvingCount', 'lastCalvingDate', 'hasLostLastCalf', 'calvingInterval'],
+    'pendingAiDay',
+  ],
+  {
+    countedWeanings: defineListCodec(['groupKey', 'weaning', 'damAdjusted']),
+    dueSpans: defineListCodec([
+      ...['firstDay', 'lastDay', 'isVetEstimate', 'breedingId', 'sireId', 'sireName'],
+      ...['currentFrom', 'currentUntil'],
+    ]),
+  },
+);
+
+const CALF_CODEC = defineObjectCodec(
+  [
+    ...ANIMAL_FIELD_NAMES,
+    ...['statusDate', 'promotedCowId', 'isPromoted', 'season', 'sex', 'groupKey', 'marks'],
+    ...['damTag', 'linkedDamTag', 'donorTag', 'recipientTag', 'fosterTag', 'birthCowId'],
+    ...['isDamMature', 'birthWeight', 'easeScore', 'weanDate', 'weanWeight', 'yearlingDate'],
+    ...['yearlingWeight', 'isPossibleDuplicate', 'ownPasture', 'notes'],
+  ],
+  {
+    weaning: defineObjectCodec([
+      ...['ageDays', 'isInRange', 'adjustedWeight'],
+      ...['isEstimated', 'damAdjustedWeight'],
+    ]),
+    yearling: defineObjectCodec(['ageDays', 'isInRange', 'adjustedWeight']),
+  },
+);
+
+const CODECS_BY_KIND = {
+  cow: COW_CODEC,
+  bull: defineObjectCodec([...ANIMAL_FIELD_NAMES, 'regNumber']),
+  calf: CALF_CODEC,
+};
+
+/** For the result of `summarizeAnimal`. */
+export const ANIMAL_CODEC = {
+  encode: (summary) => CODECS_BY_KIND[summary.kind].encode(summary),
+  decode: (values) => CODECS_BY_KIND[values[0]].decode(values),
+};
+
+/** For a result of `summarizeExposures`, without its `breedings`. */
+export const EXPOSURE_CODEC = defineObjectCodec(['isPregnant', 'awaitedUntil'], {
+  calves: defineListCodec(['season', 'isWeaned', 'isAwaitingWeaning', 'weanWeight']),
+});
+
+/** For one of an exposure's `breedings`. */
+export const BREEDING_CODEC = defineObjectCodec([
+  ...['id', 'cowId', 'cowTag', 'method', 'date', 'exposureEnd', 'checkDate', 'technician'],
+  ...['sireId', 'sireName', 'projectedCalving', 'watchFrom', 'vetEstimate', 'outcome'],
+  ...['calvingDate', 'awaitedUntil'],
+]);
+
+/** An SQL expression for a field that every kind of animal has, on the `animals` table. */
+export function buildSummaryExpression(fieldName) {
+  return `summary ->> ${ANIMAL_FIELD_NAMES.indexOf(fieldName)}`;
+}
