@@ -71,7 +71,11 @@ export async function buildServer({ settings, mailer, receiptChecker, logger }) 
   });
   server.addHook('onRequest', normalizeGzipHeaders);
   await server.register(fastifyCompress, COMPRESSION_OPTIONS);
-  await server.register(fastifyJwt, { secret: settings.tokenSecret });
+  await server.register(fastifyJwt, {
+    secret: settings.tokenSecret,
+    // A phone sends the same token for an hour. The cache still honours its expiry.
+    verify: { cache: true },
+  });
   await server.register(fastifySwagger, OPENAPI_OPTIONS);
 
   await server.register(registerHealthRoutes);

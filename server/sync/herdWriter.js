@@ -1,32 +1,8 @@
-import { isEqual, partition } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { getAuthorId, isEditOf, mergeRow } from '../../src/herd/merge.js';
 import { createNotMemberError } from '../herds/membership.js';
-import { loadBodies, toArrayLiteral, toJsonLines, unnestLines } from './bulkValues.js';
-import { CHANGE_CHANNEL, formatHerdNotification } from './notifications.js';
-
-// Under the herd's lock it is known which rows exist, and plain writes cost less than an upsert.
-// The subquery makes the update look each row up, whatever size the planner assumes for the herd.
-const FLUSH_STATEMENT = `
-  WITH inserted_records AS (
-    INSERT INTO records
-    SELECT $1, unnest($2::uuid[]), unnest($3::text[]), unnest($4::bigint[]), ${unnestLines('$5')}
-  ), updated_records AS (
-    UPDATE records SET receipt = new.receipt, body = new.body
-    FROM (SELECT unnest($6::uuid[]), unnest($7::bigint[]), ${unnestLines('$8')}) AS new (id, receipt, body)
-    WHERE records.ctid = (SELECT ctid FROM records WHERE herd_id = $1 AND id = new.id)
-  ), written_edits AS (
-    INSERT INTO record_edits
-    SELECT $1, unnest($9::uuid[]), unnest($10::bigint[]), ${unnestLines('$11')}
-  ), written_range AS (
-    INSERT INTO receipt_ranges VALUES ($1, $12, $13)
-  ), written_herd AS (
-    UPDATE herds SET last_receipt = $13 WHERE id = $1
-  )
-  SELECT pg_notify('${CHANGE_CHANNEL}', payload) FROM unnest($14::text[]) AS payload`;
-
-function toColumn(items, name) {
-  return toArrayLiteral(items.map((item) => item[name]));
-}
+import { loadBodies } from './bulkValues.js';
+import { buildFlushQuery } from './flushQuery.js';
 
 function describeEdit(previousRow, row, change, stamp, userId) {
   const fieldNames = Object.keys(change.fields);
@@ -113,25 +89,8 @@ export async function lockHerd(client, { herdId, userId, recordIds = [] }) {
   function listWriteQueries() {
     if (writtenIds.size === 0) return [];
     const rows = [...writtenIds].map((id) => rowsById.get(id));
-    const [storedRows, newRows] = partition(rows, (row) => storedIds.has(row.id));
-    const memberIds = rows.filter((row) => row.table === 'members').map((row) => row.id);
-    const values = [
-      herdId,
-      toColumn(newRows, 'id'),
-      newRows.map((row) => row.table),
-      toColumn(newRows, 'receipt'),
-      toJsonLines(newRows),
-      toColumn(storedRows, 'id'),
-      toColumn(storedRows, 'receipt'),
-      toJsonLines(storedRows),
-      toColumn(edits, 'id'),
-      toColumn(edits, 'receipt'),
-      toJsonLines(edits.map((edit) => edit.body)),
-      firstReceipt,
-      lastReceipt,
-      [formatHerdNotification(herdId, { previousReceipt, rows }), ...memberIds],
-    ];
-    return [{ name: 'flush-herd', text: FLUSH_STATEMENT, values }];
+    const write = { rows, storedIds, edits, previousReceipt, firstReceipt, lastReceipt };
+    return [buildFlushQuery(herdId, write)];
   }
 
   async function flush() {

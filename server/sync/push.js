@@ -26,6 +26,7 @@ function groupByAction(changes) {
 
 /** Reduces a restored row to what the server lacks, so that only that is checked and written. */
 function listEffectiveChanges(writer, changes) {
+  if (!changes.some((change) => change.stamps)) return changes;
   return changes.flatMap((change) => {
     if (!change.stamps) return [change];
     const row = writer.getRow(change.id);

@@ -58,10 +58,10 @@ export function findRefusal(changes, writer, role) {
       findPermissionRefusal(change, { herdId: writer.herdId, plan: writer.plan, role }) ??
       findContentRefusal(change, row);
     if (refusal) return refusal;
-    const mergedRow = mergeChange(row, change, writer.getStamp(changes[0].updatedAt));
-    const sizeError = findSizeError(mergedRow.fields);
+    const { fields, stamps } = mergeChange(row, change, writer.getStamp(changes[0].updatedAt));
+    const sizeError = findSizeError(fields);
     if (sizeError) return createRefusal('invalid', sizeError);
-    stagedRows.set(change.id, { ...mergedRow, table: change.table });
+    stagedRows.set(change.id, { table: change.table, fields, stamps });
   }
   return undefined;
 }

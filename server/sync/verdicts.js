@@ -1,4 +1,4 @@
-import { loadBodies, toArrayLiteral, toJsonLines, unnestLines } from './bulkValues.js';
+import { loadBodies, toArrayLiteral, toJsonLines, unnestArray, unnestLines } from './bulkValues.js';
 
 /** Returns the stored verdicts of `actionIds`, by action id. */
 export async function loadVerdicts(client, herdId, actionIds) {
@@ -10,7 +10,7 @@ export async function loadVerdicts(client, herdId, actionIds) {
 export function buildVerdictsQuery(herdId, verdicts) {
   return {
     name: 'store-verdicts',
-    text: `INSERT INTO verdicts SELECT $1, unnest($2::uuid[]), ${unnestLines('$3')}`,
+    text: `INSERT INTO verdicts SELECT $1, ${unnestArray('$2', 'uuid')}, ${unnestLines('$3')}`,
     values: [
       herdId,
       toArrayLiteral(verdicts.map(({ actionId }) => actionId)),

@@ -1,6 +1,6 @@
 import { mapValues, omit } from 'es-toolkit';
 import { z } from 'zod';
-import { getBreedingStatus, getProjection } from '../../src/herd/breedings.js';
+import { getBreedingStatus, getLinkedCalf, getProjection } from '../../src/herd/breedings.js';
 import { getCowStatus } from '../../src/herd/cowStatus.js';
 import { PLANS } from '../../src/herd/plans.js';
 import { RECORD_TYPES } from '../../src/herd/records.js';
@@ -50,7 +50,7 @@ const EXTENSIONS = {
     deriveFields: (herd, breeding) => ({
       ...getProjection(breeding, herd.settings),
       status: getBreedingStatus(herd, breeding),
-      calfId: herd.getLiveRecord(breeding.calfId)?.id,
+      calfId: getLinkedCalf(herd, breeding)?.id,
     }),
   },
   breedingGroups: {

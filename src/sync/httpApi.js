@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { ApiError, createUnreachableError } from './apiError.js';
-import { encodeRequestBody } from './requestBody.js';
+import { encodePushBody } from './requestBody.js';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 const UPLOAD_TIMEOUT_MS = 600_000;
@@ -17,7 +17,7 @@ function getRetryAfterMs({ headers }) {
 
 /** One action cannot be split, so a large one needs the time that a slow link takes to send it. */
 function buildPushRequest(body) {
-  const { data, headers } = encodeRequestBody(body);
+  const { data, headers } = encodePushBody(body);
   const timeout = REQUEST_TIMEOUT_MS + Math.ceil(data.length / SLOW_LINK_BYTES_PER_MS);
   return { method: 'POST', url: '/sync/push', data, headers, timeout };
 }

@@ -1,8 +1,9 @@
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { getHerdState } from '../store/herds.js';
 import { loadPendingBatch } from '../store/outbox.js';
 import { applyPushReply, getStateAfterPush } from '../store/pushReplies.js';
 import { createBatchLimit } from './batchLimit.js';
+import { encodeChanges } from './requestBody.js';
 
 // At the minimum a batch is one action. The maximum finishes on a weak signal.
 const BATCH_CHARACTERS = { min: 64, max: 500_000 };
@@ -75,16 +76,24 @@ export function createPusher({ store, sendRequest }) {
     });
   }
 
+  /** Returns null when no action follows `batch`. */
+  async function prepareNextBatch(herdState, batch) {
+    if (!batch.hasMore) return null;
+    // Lets the request for `batch` leave before compression blocks this thread.
+    await delay(0);
+    const nextBatch = await database.runRead((sql) => loadBatch(sql, herdState, batch.changes));
+    encodeChanges(nextBatch.changes);
+    return nextBatch.changes.length > 0 ? nextBatch : null;
+  }
+
   /**
    * Stores the reply to `request`, which sent `batch`. Meanwhile it reads and sends the next batch,
    * with one request in flight at a time. Resolves as `pushOutbox` does.
    */
   async function completePush(herdState, batch, request) {
-    const nextBatchRead =
-      batch.hasMore && database.runRead((sql) => loadBatch(sql, herdState, batch.changes));
-    const [exchange, nextBatch] = await Promise.all([request, nextBatchRead]);
+    const [exchange, nextBatch] = await Promise.all([request, prepareNextBatch(herdState, batch)]);
     if (!exchange) return false;
-    if (!nextBatch || nextBatch.changes.length === 0) {
+    if (!nextBatch) {
       const isApplied = await storeReply(herdState, batch.changes, exchange);
       return isApplied && exchange.reply.since !== undefined;
     }

@@ -45,7 +45,7 @@ function buildValidInputs({ owner, herd }) {
   };
 }
 
-function callRoute({ name, parameters, bodyFieldNames }, inputs, user) {
+function callRoute({ name, parameters, bodyFieldNames }, inputs, user, accessToken) {
   const query = new URLSearchParams();
   let route = name;
   for (const parameter of parameters) {
@@ -55,7 +55,7 @@ function callRoute({ name, parameters, bodyFieldNames }, inputs, user) {
     else route = route.replace(`{${parameter.name}}`, encodeURIComponent(value.toWellFormed()));
   }
   const body = bodyFieldNames.length > 0 ? inputs : undefined;
-  return sendRequest(`${route}?${query}`, { user, body });
+  return sendRequest(`${route}?${query}`, { user, accessToken, body });
 }
 
 test('docs/openapi.json is current (run "npm run openapi")', async () => {
@@ -76,6 +76,14 @@ test('every route has a summary and a response schema', () => {
 for (const route of routes.filter(({ name }) => !/ \/(auth\/|health$)/.test(name))) {
   test(`${route.name} requires a sign-in`, async () => {
     const reply = await callRoute(route, buildValidInputs(await backend.addHerd()));
+    assert.equal(reply.status, 401);
+  });
+
+  test(`${route.name} refuses the token of a session that has ended`, async () => {
+    const { owner, herd } = await backend.addHerd();
+    const { accessToken, refreshToken } = await backend.signIn(owner);
+    await sendRequest('POST /auth/logout', { body: { refreshToken } });
+    const reply = await callRoute(route, buildValidInputs({ owner, herd }), undefined, accessToken);
     assert.equal(reply.status, 401);
   });
 }

@@ -2,6 +2,7 @@ import { ApiError, createUnreachableError } from '../../src/sync/apiError.js';
 
 const FAULT_PROBABILITY = 0.08;
 const INTERLEAVE_PROBABILITY = 0.2;
+const OVERSIZE_PROBABILITY = 0.3;
 const MAX_PAGE_SIZE = 12;
 
 /** No phone receives the reply to a repeated request, so a 4xx has no effect. */
@@ -10,7 +11,7 @@ function ignoreClientError(error) {
 }
 
 /**
- * Wraps `api` with lost requests, lost replies, repeats, expired tokens and short pages.
+ * Wraps `api` with lost requests, lost replies, repeats, expired tokens, small batches and short pages.
  * `runStep` runs other work while a request or its reply is in flight. `onPush` receives every push
  * that the server answered, whether or not the phone got the reply.
  */
@@ -20,6 +21,11 @@ export function createFaultyNetwork({ api, random, runStep, onPush }) {
 
   function drawFault(probability = FAULT_PROBABILITY) {
     return isFaulty && random.drawBoolean(probability);
+  }
+
+  /** Makes the phone split its outbox into several pushes. */
+  function drawOversizeFault({ changes }) {
+    return changes[0].actionId !== changes.at(-1).actionId && drawFault(OVERSIZE_PROBABILITY);
   }
 
   async function sendUnreliably(sendRequest) {
@@ -45,12 +51,14 @@ export function createFaultyNetwork({ api, random, runStep, onPush }) {
     return {
       ...api,
       refreshTokens: (parameters) => sendUnreliably(() => api.refreshTokens(parameters)),
-      pushChanges: (parameters, options) =>
-        sendSyncRequest(async () => {
+      async pushChanges(parameters, options) {
+        if (drawOversizeFault(parameters)) throw createUnreachableError({ proxyStatus: 413 });
+        return sendSyncRequest(async () => {
           const reply = await api.pushChanges(parameters, options);
           await onPush(userId, parameters.changes, reply);
           return reply;
-        }),
+        });
+      },
       waitForChanges: (parameters, options) =>
         sendUnreliably(() => api.waitForChanges(parameters, options)).finally(interleaveSteps),
       pullRecords(parameters, options) {

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { range } from 'es-toolkit';
+import { countAnimals } from '../../src/store/queries/animals.js';
 import { createUnreachableError } from '../../src/sync/apiError.js';
 import { createHttpApi } from '../../src/sync/httpApi.js';
 import { createSyncEngine } from '../../src/sync/syncEngine.js';
-import { openNodePhone } from '../support/nodePhone.js';
+import { createNodePhone, openNodePhone } from '../support/nodePhone.js';
 import { buildCow } from '../support/records.js';
 import { readServerRecords } from '../support/serverHerd.js';
 import { buildCreateAction, openHerdClient } from '../support/syncClient.js';
@@ -71,5 +72,30 @@ test('the page prefetched after a dropped page is dropped too', async () => {
   assert.deepEqual(
     await phone.readRecords(),
     await readServerRecords(testServer.pool, phone.herdId),
+  );
+});
+
+test('a first download that is interrupted and resumed lists every cow', async () => {
+  const records = range(ROW_COUNT).map((index) => buildCow(String(index)));
+  const { owner, herd } = await testServer.addHerd({ records });
+  let requestCount = 0;
+  async function pullRecords(parameters, options) {
+    requestCount += 1;
+    if (requestCount === 4) throw createUnreachableError();
+    return httpApi.pullRecords({ ...parameters, limit: PAGE_SIZE }, options);
+  }
+  const signInReply = await testServer.signIn(owner);
+  const phone = await createNodePhone({
+    api: { ...httpApi, pullRecords },
+    signInReply,
+    herdId: herd.id,
+  });
+  await phone.engine.refreshHerdList();
+  await assert.rejects(phone.syncHerds(), { code: 'unreachable' });
+  const partialCount = await phone.runQuery(countAnimals, { kind: 'cow' });
+  await phone.syncHerds();
+  assert.deepEqual(
+    [partialCount, await phone.runQuery(countAnimals, { kind: 'cow' })],
+    [4, ROW_COUNT],
   );
 });

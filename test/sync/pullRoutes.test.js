@@ -4,7 +4,12 @@ import { range } from 'es-toolkit';
 import { PULL_PAGE_BYTES } from '../../src/herd/limits.js';
 import { buildCow } from '../support/records.js';
 import { deleteHelper, insertHelper } from '../support/serverHerd.js';
-import { buildCreateAction, openHerdClient, signInClient } from '../support/syncClient.js';
+import {
+  buildCreateAction,
+  buildEditAction,
+  openHerdClient,
+  signInClient,
+} from '../support/syncClient.js';
 import { startTestServer } from '../support/testServer.js';
 
 const testServer = await startTestServer();
@@ -107,6 +112,28 @@ test("a wait tells another herd's user nothing about its cursor", async () => {
     });
     assert.deepEqual(reply, { changedHerdIds: [herd.id], pages: {} });
   }
+});
+
+test('a wait gets a small write as the page that a pull returns', async () => {
+  const { herd, client } = await openHerdClient(testServer);
+  const { since } = await client.callApi('pullRecords');
+  const { reply } = await startWait(client, herd);
+  const cow = buildCow('101');
+  await client.pushActions(
+    buildCreateAction(cow, buildCow('102')),
+    buildEditAction(cow, { name: 'Niña\0' }),
+  );
+  const page = (await reply).pages[herd.id];
+  const pulledPage = await client.callApi('pullRecords', { since });
+  assert.deepEqual([page.records, page.since], [pulledPage.records, pulledPage.since]);
+});
+
+test('a wait gets a write that is too large for a notification', async () => {
+  const { herd, client } = await openHerdClient(testServer);
+  const { reply } = await startWait(client, herd);
+  const notes = 'ñ'.repeat(4000);
+  await client.pushActions(buildCreateAction(buildCow('101', { notes })));
+  assert.equal((await reply).pages[herd.id].records[0].fields.notes, notes);
 });
 
 test('a shutdown answers the open waits', async () => {

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { createId } from '../../src/herd/ids.js';
 import { MAX_PUSH_BYTES, MAX_PUSH_CHANGES, MAX_RECORD_CHARACTERS } from '../../src/herd/limits.js';
-import { encodeRequestBody } from '../../src/sync/requestBody.js';
+import { encodePushBody } from '../../src/sync/requestBody.js';
 import { buildBreeding, buildBull, buildCalf, buildCow, buildRecord } from '../support/records.js';
 import {
   buildAction,
@@ -162,7 +162,7 @@ test('a small gzip body that expands past the size limit gets 413', async () => 
 
 test('a compressed push is accepted without Content-Encoding, which Android drops', async () => {
   const changes = buildCreateAction(buildCow('101', { notes: 'x'.repeat(2000) }));
-  const { data, headers } = encodeRequestBody({ changes });
+  const { data, headers } = encodePushBody({ changes });
   const reply = await sendPushBody(Buffer.from(data), { 'content-type': headers['Content-Type'] });
   assert.equal(reply.status, 200);
 });

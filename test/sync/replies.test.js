@@ -11,6 +11,8 @@ import { backUpHerd, readServerRecords, restoreHerd } from '../support/serverHer
 import { buildCreateAction, openHerdClient } from '../support/syncClient.js';
 import { startTestServer } from '../support/testServer.js';
 
+const HOUR_MS = 3_600_000;
+
 const testServer = await startTestServer();
 const httpApi = createHttpApi(testServer.url);
 after(() => testServer.stop());
@@ -84,4 +86,14 @@ test("a long poll's page cannot hide a restore that lost an accepted save", asyn
   await runLongPoll(phone);
   await phone.syncHerds();
   assert.deepEqual((await readServerRecords(testServer.pool, phone.herdId))[cow.id], cow.fields);
+});
+
+test('an empty page after a change of the clock corrects the offset', async () => {
+  const { owner, herd } = await testServer.addHerd();
+  let clockErrorMs = 0;
+  const getTime = () => Date.now() + clockErrorMs;
+  const phone = await openNodePhone(testServer, { user: owner, herd, getTime });
+  clockErrorMs = HOUR_MS;
+  await phone.syncHerds();
+  assert.equal(Math.round((await phone.getHerdState()).clockOffset / HOUR_MS), -1);
 });

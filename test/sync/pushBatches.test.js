@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { range } from 'es-toolkit';
+import { createUnreachableError } from '../../src/sync/apiError.js';
+import { createHttpApi } from '../../src/sync/httpApi.js';
+import { openNodePhone } from '../support/nodePhone.js';
+import { buildCow } from '../support/records.js';
+import { backUpHerd, readServerRecords, restoreHerd } from '../support/serverHerd.js';
+import { startTestServer } from '../support/testServer.js';
+
+const BATCH_COUNT = 3;
+// One action of this many cows with full notes leaves no room in its batch for another.
+const COWS_PER_BATCH = 70;
+const NOTES = 'n'.repeat(4000);
+
+const testServer = await startTestServer();
+const httpApi = createHttpApi(testServer.url);
+after(() => testServer.stop());
+
+/** A phone with three batches to push. `onPush(requestCount)` runs before a push is sent. */
+async function openPushingPhone(onPush = () => {}) {
+  const { owner, herd } = await testServer.addHerd();
+  const api = { ...httpApi };
+  const phone = await openNodePhone(testServer, { user: owner, herd, api });
+  for (const batchIndex of range(BATCH_COUNT)) {
+    const cows = range(COWS_PER_BATCH).map(() => buildCow(String(batchIndex), { notes: NOTES }));
+    await phone.saveRecords(...cows);
+  }
+  const requests = [];
+  api.pushChanges = async (parameters, options) => {
+    await onPush(requests.push(`push ${parameters.changes[0].fields.tag}`));
+    return httpApi.pushChanges(parameters, options);
+  };
+  api.pullRecords = (...parameters) => {
+    requests.push('pull');
+    return httpApi.pullRecords(...parameters);
+  };
+  return { phone, requests };
+}
+
+test('each batch is sent once and in order, with no pull after the last', async () => {
+  const { phone, requests } = await openPushingPhone();
+  await phone.syncHerds();
+  assert.deepEqual(requests, ['push 0', 'push 1', 'push 2']);
+});
+
+test('a failed batch fails the sync and keeps the reply before it', async () => {
+  const { phone } = await openPushingPhone((requestCount) => {
+    if (requestCount === 2) throw createUnreachableError();
+  });
+  await assert.rejects(phone.syncHerds(), { code: 'unreachable' });
+  assert.equal((await phone.countActions()).pendingCount, BATCH_COUNT - 1);
+});
+
+test('a server restore between two batches loses neither', async () => {
+  const { pool } = testServer;
+  const { phone } = await openPushingPhone(async (requestCount) => {
+    if (requestCount === 2) await restoreHerd(pool, phone.herdId, backup);
+  });
+  const backup = await backUpHerd(pool, phone.herdId);
+  const expectedRecords = await phone.readRecords();
+  await phone.syncHerds();
+  assert.deepEqual(await readServerRecords(pool, phone.herdId), expectedRecords);
+});
