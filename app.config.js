@@ -21,6 +21,7 @@ export default function buildAppConfig() {
     // The chute keypad does not fit a phone in landscape. An iPad still rotates.
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    experiments: { reactCompiler: true },
     ios: {
       bundleIdentifier: APP_IDENTIFIER,
       buildNumber,

@@ -2,6 +2,13 @@ function buildProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        // The preset's own options, and React Compiler as in app.config.js.
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     testMatch: ['<rootDir>/test/phone/*.jest.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/nativeModules.js'],
     // Animations then advance only inside `waitFor`, whatever the machine's speed.

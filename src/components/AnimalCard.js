@@ -1,9 +1,9 @@
-import { memo } from 'react';
 import { getTagLabel } from '../herd/animals.js';
 import { CALF_MARK_LABELS } from '../herd/calvings.js';
-import { formatDay, getToday, getYear } from '../herd/dates.js';
+import { formatDay, getYear } from '../herd/dates.js';
 import { describeWithdrawal, isUnderWithdrawal } from '../herd/health.js';
 import { getChoiceLabel } from '../herd/records.js';
+import { useToday } from '../state/today.js';
 import { Badge, StatusBadge } from './Badge.js';
 import { Card, CardTitle, Facts } from './Card.js';
 import { CheckMark } from './Checkbox.js';
@@ -15,7 +15,8 @@ import { useColors } from './theme.js';
 /** Renders nothing once the withdrawal is over. */
 export function WithdrawalWarning({ withdrawalEnd }) {
   const color = useColors().danger;
-  if (!withdrawalEnd || !isUnderWithdrawal(withdrawalEnd, getToday())) return null;
+  const today = useToday();
+  if (!withdrawalEnd || !isUnderWithdrawal(withdrawalEnd, today)) return null;
   return (
     <Row>
       <Icon name="alert" size={18} color={color} />
@@ -46,8 +47,7 @@ function AnimalFacts({ animal }) {
   return <Facts facts={{ 'Last calving': lastCalving, Born: birthYear }} />;
 }
 
-// A list renders on every search keystroke, mostly with the animals that it already shows.
-const AnimalSummary = memo(function AnimalSummary({ animal, isSelected, showsKind }) {
+function AnimalSummary({ animal, isSelected, showsKind }) {
   return (
     <>
       <CardTitle title={getTagLabel(animal)} subtitle={getAnimalSubtitle(animal, showsKind)}>
@@ -59,7 +59,7 @@ const AnimalSummary = memo(function AnimalSummary({ animal, isSelected, showsKin
       <WithdrawalWarning withdrawalEnd={animal.withdrawalEnd} />
     </>
   );
-});
+}
 
 /**
  * A cow, bull or calf in any list. `animal` is a summary from `listAnimals`. A boolean `isSelected`

@@ -1,4 +1,5 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { createContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button.js';
@@ -9,11 +10,7 @@ const styles = StyleSheet.create({
   header: { ...CONTENT_COLUMN, alignItems: 'flex-start', padding: 4, pointerEvents: 'box-none' },
 });
 
-/** True for every screen but the first of its stack. */
-export function useHasBackButton() {
-  const { key } = useRoute();
-  return useNavigationState((state) => state.routes[0].key !== key);
-}
+export const HasBackButtonContext = createContext(false);
 
 /**
  * Overlays the start of `Screen`'s header. It is mounted outside the screen, because a loaded screen
@@ -22,7 +19,6 @@ export function useHasBackButton() {
 export function BackButton() {
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
-  if (!useHasBackButton()) return null;
   return (
     <View style={[styles.overlay, { top, left, right }]}>
       <View style={styles.header}>

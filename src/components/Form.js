@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy, omit } from 'es-toolkit';
 import { createContext, useEffect, useMemo, useRef } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { Button } from './Button.js';
@@ -69,6 +69,8 @@ export function FormScreen({
   const { form, table, submit, isSubmitting } = state;
   const { scrollRef, tracking, formError } = useFieldScrolling(form);
   const layout = useMemo(() => ({ table, ...tracking }), [table, tracking]);
+  // A change of `formState` would render every field again. Each subscribes to its own part.
+  const formMethods = omit(form, ['formState']);
   const footer = (
     <>
       <ErrorText message={formError} />
@@ -87,7 +89,7 @@ export function FormScreen({
   );
   return (
     <Screen footer={footer} {...screenProps}>
-      <FormProvider {...form}>
+      <FormProvider {...formMethods}>
         <FormLayoutContext value={layout}>
           <ScrollBody
             ref={scrollRef}

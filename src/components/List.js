@@ -1,3 +1,4 @@
+import { identity } from 'es-toolkit';
 import { FlatList } from 'react-native';
 import { FIRST_PAGE_SIZE } from '../state/usePagedQuery.js';
 import { QueryContent } from './States.js';
@@ -18,7 +19,7 @@ function getPreloadScreenCount(items) {
  */
 export function List({
   query,
-  selectItems = (data) => data,
+  selectItems = identity,
   renderItem,
   empty,
   header,
@@ -38,7 +39,7 @@ export function List({
           ListEmptyComponent={empty}
           onEndReached={query.loadMore}
           onEndReachedThreshold={getPreloadScreenCount(selectItems(data))}
-          initialNumToRender={8}
+          initialNumToRender={7}
           windowSize={5}
           keyboardDismissMode="on-drag"
           {...scrollProps}

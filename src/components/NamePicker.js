@@ -6,6 +6,10 @@ import { List } from './List.js';
 import { FilterBar, SearchInput } from './SearchBar.js';
 import { Sheet } from './Sheet.js';
 
+function getLabel(choice) {
+  return choice.label;
+}
+
 /**
  * A searchable sheet of the choices in `query`, which also offers a typed name that is not among
  * them. Each choice has a `label`, and `getSearchText(choice)` is what the search matches.
@@ -15,7 +19,7 @@ export function NamePicker({
   searchLabel,
   focusesSearch,
   query,
-  getSearchText = (choice) => choice.label,
+  getSearchText = getLabel,
   onSelectNewName,
   onClose,
   empty,

@@ -1,6 +1,7 @@
+import { useContext } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHasBackButton } from './BackButton.js';
+import { HasBackButtonContext } from './BackButton.js';
 import { HerdProgress } from './HerdProgress.js';
 import { KeyboardSafeView } from './KeyboardSafeView.js';
 import { layoutStyles } from './Layout.js';
@@ -86,7 +87,7 @@ function ScreenTitle({ variant, children }) {
 /** An inner screen: room for `BackButton`, a title and an optional `action` at the end of the header. */
 export function Screen({ title, action, children, ...pageProps }) {
   const styles = useStyles();
-  const hasBackButton = useHasBackButton();
+  const hasBackButton = useContext(HasBackButtonContext);
   if (!title) return <Page {...pageProps}>{children}</Page>;
   return (
     <Page {...pageProps}>

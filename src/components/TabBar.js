@@ -17,6 +17,7 @@ const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
     ...SHADOW,
   },
+  hidden: { display: 'none' },
   tabs: {
     flex: 1,
     flexDirection: 'row',
@@ -36,37 +37,46 @@ const useStyles = createStylesHook((colors) => ({
   selectedLabel: { fontWeight: 'bold', color: colors.primary },
 }));
 
-/** The floating tab bar. `tabs` is `[{ name, label, accessibilityLabel?, icon }]`. */
-export function TabBar({ tabs, selectedName, onSelect }) {
+function TabButton({ tab: { name, label, accessibilityLabel, icon }, isSelected, onSelect }) {
   const styles = useStyles();
   const colors = useColors();
-  const width = Math.min(useWindowDimensions().width - SIZES.gutter, MAX_WIDTH);
   return (
-    <View role="navigation" style={[styles.bar, { width, bottom: useTabBarOffset() }]}>
+    <Touchable
+      role="tab"
+      aria-label={accessibilityLabel ?? label}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Icon name={icon} color={isSelected ? colors.primary : colors.text} />
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={[styles.label, isSelected && styles.selectedLabel]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The floating tab bar. `tabs` is `[{ name, label, accessibilityLabel?, icon }]`. */
+export function TabBar({ tabs, selectedName, isHidden, onSelect }) {
+  const styles = useStyles();
+  const width = Math.min(useWindowDimensions().width - SIZES.gutter, MAX_WIDTH);
+  const bottom = useTabBarOffset();
+  return (
+    <View role="navigation" style={[styles.bar, { width, bottom }, isHidden && styles.hidden]}>
       <BlurView intensity={40} tint={useColorSchemeName()} style={StyleSheet.absoluteFill} />
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, label, accessibilityLabel, icon }) => {
-          const isSelected = name === selectedName;
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={accessibilityLabel ?? label}
-              aria-selected={isSelected}
-              onPress={() => onSelect(name)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-            >
-              <Icon name={icon} color={isSelected ? colors.primary : colors.text} />
-              <Text
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
-                style={[styles.label, isSelected && styles.selectedLabel]}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={tab.name === selectedName}
+            onSelect={onSelect}
+          />
+        ))}
       </View>
     </View>
   );

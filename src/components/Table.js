@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { Animated, FlatList, StyleSheet } from 'react-native';
 import { sortRows } from '../herd/reports/cells.js';
+import { BelowTheFold } from './BelowTheFold.js';
 import { layoutStyles } from './Layout.js';
 import { TableFrame, useTableLayout } from './table/TableFrame.js';
 import { BodyRow, HeaderRow, TotalsRow } from './table/TableRows.js';
@@ -12,6 +13,8 @@ import { useBottomClearance } from './useBottomClearance.js';
 const HEADER_ITEM = { id: 'header' };
 // Index 0 is the list's header component.
 const STICKY_INDICES = [1];
+// What fits on the first screen below the content that precedes an inline table.
+const INITIAL_ROW_COUNT = 5;
 
 const styles = StyleSheet.create({
   inline: { flexGrow: 0, flexShrink: 0, borderRadius: SIZES.cardRadius },
@@ -32,7 +35,8 @@ function VirtualizedRows({ rows, header, headerRow, totalsRow, renderRow }) {
       testID="table-list"
       tabIndex={0}
       data={items}
-      keyExtractor={(item) => String(item.id)}
+      // Keyed by position, so that sorting updates the rendered rows instead of mounting others.
+      keyExtractor={(item, index) => String(index)}
       renderItem={({ item, index }) => (index === 0 ? headerRow : renderRow(item, index - 1))}
       getItemLayout={(data, index) => ({
         index,
@@ -57,7 +61,7 @@ function VirtualizedRows({ rows, header, headerRow, totalsRow, renderRow }) {
       // The header fills most of the first screen, and a row has up to twenty cells.
       initialNumToRender={4}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       style={layoutStyles.fill}
       contentContainerStyle={{ paddingBottom }}
     />
@@ -94,7 +98,7 @@ export function Table({
   const totalsRow = totals && rows.length > 0 ? <TotalsRow totals={totals} /> : null;
   const renderRow = (row, index) => (
     <BodyRow
-      key={row.id}
+      key={index}
       row={row}
       index={index}
       onRowPress={onRowPress}
@@ -121,7 +125,8 @@ export function Table({
       ) : (
         <>
           {headerRow}
-          {sortedRows.map(renderRow)}
+          {sortedRows.slice(0, INITIAL_ROW_COUNT).map(renderRow)}
+          <BelowTheFold>{sortedRows.map(renderRow).slice(INITIAL_ROW_COUNT)}</BelowTheFold>
           {totalsRow}
         </>
       )}

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { describeLockedFeature, getRequiredPlanLabel, hasFeature } from '../herd/plans.js';
 import { confirmWithUser } from '../state/dialogs.js';
 import { useHerd } from '../state/useSession.js';
@@ -8,7 +9,8 @@ import { useHerd } from '../state/useSession.js';
  * screen instead, and `accessibilityLabel` names the plan.
  */
 export function useFeatureGate(feature, { label, onPress }) {
-  const navigation = useNavigation();
+  // Toasts and questions have buttons too, outside any navigator.
+  const navigation = useContext(NavigationContext);
   const herd = useHerd();
   if (!feature || hasFeature(herd.plan, feature)) {
     return { isLocked: false, accessibilityLabel: label, onPress };

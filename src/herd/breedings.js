@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { getBirthCowId } from './animals.js';
 import { listBorneCalves } from './calvings.js';
 import { addDays, countDaysBetween } from './dates.js';
 import { getSeason } from './seasons.js';
@@ -65,8 +66,14 @@ export function isChecked(breeding) {
   return breeding.status === 'confirmed' || breeding.status === 'open';
 }
 
+/** One phone may link a calf while another moves it to a different cow, which voids the link. */
+export function getLinkedCalf(herd, breeding) {
+  const calf = herd.getLiveRecord(breeding.calfId);
+  return calf && getBirthCowId(calf) === breeding.cowId ? calf : undefined;
+}
+
 export function isCalved(herd, breeding) {
-  return herd.getLiveRecord(breeding.calfId) !== undefined;
+  return getLinkedCalf(herd, breeding) !== undefined;
 }
 
 /** The data model's status: pending, confirmed, open or calved. */

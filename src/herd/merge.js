@@ -49,10 +49,9 @@ function mergeEdit(row, change, stamp) {
  */
 export function mergeChange(row, change, stamp) {
   if (change.stamps) return mergeRestoredRow(row, change, stamp);
-  if (change.create) {
-    return { fields: { ...change.fields, ...row?.fields }, stamps: row?.stamps ?? {} };
-  }
-  return row && mergeEdit(row, change, stamp);
+  if (!row) return change.create ? { fields: change.fields, stamps: {} } : undefined;
+  if (change.create) return { fields: { ...change.fields, ...row.fields }, stamps: row.stamps };
+  return mergeEdit(row, change, stamp);
 }
 
 /** Whether `change` edits `row`, as opposed to creating it or repeating its create. */

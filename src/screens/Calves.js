@@ -7,9 +7,10 @@ import { List } from '../components/List.js';
 import { TabScreen } from '../components/Screen.js';
 import { FilterBar, SearchInput } from '../components/SearchBar.js';
 import { EmptyState } from '../components/States.js';
-import { countDaysBetween, getToday } from '../herd/dates.js';
+import { countDaysBetween } from '../herd/dates.js';
 import { formatCount } from '../herd/numbers.js';
 import { formatSeason } from '../herd/seasons.js';
+import { useToday } from '../state/today.js';
 import { useHerdQuery } from '../state/useHerdQuery.js';
 import { usePagedQuery } from '../state/usePagedQuery.js';
 import { useHerd } from '../state/useSession.js';
@@ -30,7 +31,6 @@ export function Calves({ route, navigation }) {
   const selection = route.params?.selection ?? DEFAULT_SELECTION;
   const setSelection = (nextSelection) => navigation.setParams({ selection: nextSelection });
   const { readyFor, ...filters } = toCalfFilters(selection);
-  // Queries resolve in order: the header has rendered before a card can be tapped.
   const { data: choices } = useHerdQuery(getCalfFilterChoices, { season: selection.season });
   const { data: matchCount } = useHerdQuery(countCalves, { search, readyFor, ...filters });
   const query = usePagedQuery(listCalves, { search, readyFor, ...filters });
@@ -116,7 +116,6 @@ export function Calves({ route, navigation }) {
 }
 
 function CalfAge({ calf }) {
-  return (
-    <Facts facts={{ Age: formatCount(countDaysBetween(calf.birthDate, getToday()), 'day') }} />
-  );
+  const ageDays = countDaysBetween(calf.birthDate, useToday());
+  return <Facts facts={{ Age: formatCount(ageDays, 'day') }} />;
 }

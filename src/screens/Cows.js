@@ -35,7 +35,6 @@ export function Cows({ route, navigation }) {
   const setStatusFilter = (filter) => navigation.setParams({ filter });
   const { conditions } = STATUS_FILTERS.find(({ value }) => value === statusFilter);
   const filters = { pasture, ...conditions };
-  // Queries resolve in order: the header has rendered before a card can be tapped.
   const { data: overview } = useHerdQuery(getCowListOverview, { search, ...filters });
   const query = usePagedQuery(listAnimals, { kind: 'cow', search, ...filters });
   const bullListFeature = useBullListFeature();

@@ -1,8 +1,10 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { Button } from '../components/Button.js';
 import { Page } from '../components/Screen.js';
 import { ScreenLayout } from '../components/ScreenLayout.js';
 import { EmptyState } from '../components/States.js';
+import { COLOR_SCHEMES, useColorSchemeName } from '../components/theme.js';
 import { AccountContext, HerdContext, useSession, useSessionActions } from '../state/useSession.js';
 import { useSyncTriggers } from '../state/useSyncTriggers.js';
 import { NO_HERD_SCREENS, SIGNED_OUT_SCREENS } from './account-sections/routes.js';
@@ -10,6 +12,15 @@ import { HerdNavigator } from './HerdNavigator.js';
 import { STACK_OPTIONS } from './stackOptions.js';
 
 const Stack = createStackNavigator();
+
+function buildNavigationTheme(baseTheme, colors) {
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+}
+
+const NAVIGATION_THEMES = {
+  light: buildNavigationTheme(DefaultTheme, COLOR_SCHEMES.light),
+  dark: buildNavigationTheme(DarkTheme, COLOR_SCHEMES.dark),
+};
 
 function ScreenStack({ screens }) {
   return (
@@ -20,18 +31,6 @@ function ScreenStack({ screens }) {
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
-    </Stack.Navigator>
-  );
-}
-
-/**
- * Starts the navigator in `children` afresh for each `name`. A navigator that directly replaces
- * another inherits its open screens, wherever the two share a route name.
- */
-function NavigationScope({ name, children }) {
-  return (
-    <Stack.Navigator key={name} screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name={name}>{() => children}</Stack.Screen>
     </Stack.Navigator>
   );
 }
@@ -54,23 +53,26 @@ export function RootNavigator() {
   const status = useSession((session) => session.status);
   const account = useSession((session) => session.account);
   const herd = useSession(({ herds, herdId }) => herds.find(({ id }) => id === herdId));
+  const colorSchemeName = useColorSchemeName();
   useSyncTriggers(account?.scheduler);
 
   if (status === 'starting') return <Page />;
   if (status === 'failed') return <StartupFailure />;
-  if (status === 'signedOut') {
-    return (
-      <NavigationScope name="SignedOut">
-        <ScreenStack screens={SIGNED_OUT_SCREENS} />
-      </NavigationScope>
-    );
-  }
+  // Without the key, a navigator that replaces another would inherit its open screens.
   return (
     <AccountContext value={account}>
       <HerdContext value={herd}>
-        <NavigationScope name={herd?.id ?? 'NoHerd'}>
-          {herd ? <HerdNavigator /> : <ScreenStack screens={NO_HERD_SCREENS} />}
-        </NavigationScope>
+        <NavigationContainer
+          key={herd?.id ?? status}
+          theme={NAVIGATION_THEMES[colorSchemeName]}
+          documentTitle={{ enabled: false }}
+        >
+          {herd ? (
+            <HerdNavigator />
+          ) : (
+            <ScreenStack screens={status === 'signedOut' ? SIGNED_OUT_SCREENS : NO_HERD_SCREENS} />
+          )}
+        </NavigationContainer>
       </HerdContext>
     </AccountContext>
   );

@@ -29,10 +29,7 @@ const SECTIONS = [
   ACCOUNT_ROUTES,
 ];
 
-export const TABS = SECTIONS.filter((section) => section.tab).map(({ tab }) => ({
-  ...tab,
-  name: `${tab.screenName}Tab`,
-}));
+export const TABS = SECTIONS.map((section) => section.tab).filter(Boolean);
 
 /** Screens over which the tab bar floats, by route name. */
 export const SCREENS = Object.assign({}, ...SECTIONS.map((section) => section.screens));

@@ -1,8 +1,9 @@
-import { isEqual } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { addHerd } from '../store/herds.js';
 import { loadCredentials, saveCredentials } from '../sync/credentials.js';
 import { getDatabaseName, loadHerdOverview, openAccount } from './account.js';
+import { shareEqualParts } from './structuralSharing.js';
 
 const OPEN_HERD_PREFERENCE = 'openHerdId';
 
@@ -26,10 +27,10 @@ export function createSession(services) {
   let startup = null;
 
   async function refreshHerds(store) {
-    const { herds, outboxes } = await loadHerdOverview(store);
+    const overview = await loadHerdOverview(store);
     if (getState().account?.store !== store) return;
-    // Keeping the same array spares every screen a render after each sync.
-    setState({ outboxes, herds: isEqual(herds, getState().herds) ? getState().herds : herds });
+    // Keeping the same herd object spares every screen a render after each sync.
+    setState(shareEqualParts(pick(getState(), ['herds', 'outboxes']), overview));
   }
 
   function setDownloadProgress(herdId, progress) {

@@ -1,15 +1,18 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 import { getToday } from '../herd/dates.js';
 import { resolveInBatch } from './queryBatch.js';
 import { useServices } from './services.js';
+import { shareEqualParts } from './structuralSharing.js';
+import { subscribeToDayChanges } from './today.js';
 import { useAccount, useHerd } from './useSession.js';
 
+const SKIPPED = Symbol('skipped');
+
 /**
- * Runs `query(reader, parameters)` on the open herd, and again whenever its records change while
- * the screen has focus. `parameters` must be JSON. `data` keeps its last value during a reload, and
- * `isCurrent` is false while that value belongs to earlier parameters.
+ * Runs `query(reader, parameters)` on the open herd, and again whenever its records or the day change
+ * while the screen has focus. `parameters` must be JSON. `data` keeps its last value during a reload,
+ * and `isCurrent` is false while that value belongs to earlier parameters.
  */
 export function useHerdQuery(query, parameters = {}) {
   const navigation = useNavigation();
@@ -19,40 +22,45 @@ export function useHerdQuery(query, parameters = {}) {
   const [state, setState] = useState({});
   const parametersJson = JSON.stringify(parameters);
   const latestRequest = useRef(null);
+  const shownRevision = useRef(0);
 
-  const reload = useCallback(async () => {
-    const request = { query, key: `${store.getRevision()}:${getToday()}:${parametersJson}` };
-    if (latestRequest.current?.query === query && latestRequest.current.key === request.key) return;
+  const reload = useCallback(() => {
+    const revision = store.getRevision();
+    const request = { query, inputKey: `${getToday()}:${parametersJson}`, revision };
+    const hasLatestInput = () =>
+      latestRequest.current?.query === query && latestRequest.current.inputKey === request.inputKey;
+    if (hasLatestInput() && latestRequest.current.revision === revision) return;
     latestRequest.current = request;
     const isLatest = () => latestRequest.current === request;
 
     /** While a request waits in the queue it may be superseded, or its screen may close. */
     function runIfNeeded(reader) {
       if (isLatest() && !navigation.isFocused()) latestRequest.current = null;
-      return isLatest() && query(reader, JSON.parse(parametersJson));
+      return isLatest() ? query(reader, JSON.parse(parametersJson)) : SKIPPED;
     }
 
-    try {
-      const data = await resolveInBatch(store.runQuery(herdId, runIfNeeded));
-      if (isLatest()) setState({ data, parametersJson });
-    } catch (error) {
+    /** A result is shown even while a later revision loads, since a sync follows every save. */
+    function showData(data) {
+      if (data === SKIPPED || !hasLatestInput() || revision < shownRevision.current) return;
+      shownRevision.current = revision;
+      setState((previous) => shareEqualParts(previous, { data, parametersJson }));
+    }
+
+    function showError(error) {
       if (!isLatest()) return;
       latestRequest.current = null;
       crashReports.recordError(error);
       setState({ error });
     }
+
+    resolveInBatch(store.runQuery(herdId, runIfNeeded)).then(showData, showError);
   }, [store, herdId, query, parametersJson, crashReports, navigation]);
 
   useFocusEffect(
     useCallback(() => {
       reload();
-      const unsubscribe = store.subscribe(reload);
-      // The day may have changed while the app was in the background.
-      const appStateSubscription = AppState.addEventListener('change', reload);
-      return () => {
-        unsubscribe();
-        appStateSubscription.remove();
-      };
+      const unsubscribers = [store.subscribe(reload), subscribeToDayChanges(reload)];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     }, [store, reload]),
   );
 

@@ -65,7 +65,7 @@ export function useRecordForm({ table, recordId, initialValues: currentValues, o
         formState: { values: true },
         callback: ({ type }) => {
           // Suggestions that the form fills in by itself are not the user's entries.
-          hasUserInput.current ||= type === 'change';
+          if (type === 'change') hasUserInput.current = true;
           updateDraft();
         },
       }),
@@ -76,10 +76,11 @@ export function useRecordForm({ table, recordId, initialValues: currentValues, o
   useFocusEffect(updateDraft);
 
   /** Drops the draft, and calls `navigate` to close the screen without a question. */
-  function closeForm(navigate = navigation.goBack) {
+  function closeForm(navigate) {
+    if (!isFinished.current) discardDraft(store, herdId);
     isFinished.current = true;
-    discardDraft(store, herdId);
-    navigate();
+    if (navigate) navigate();
+    else navigation.goBack();
   }
 
   usePreventRemove(hasEntries, async ({ data }) => {

@@ -24,16 +24,16 @@ export function useSubmit(form, onSubmit) {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     const busyTimer = setTimeout(() => setIsSubmitting(true), BUSY_DELAY_MS);
-    form.clearErrors();
+    // Clearing renders every field again.
+    if (Object.keys(form.getErrors()).length > 0) form.clearErrors();
     try {
       await onSubmit(form.getValues(), ...extraArguments);
     } catch (error) {
       showError(error);
-    } finally {
-      clearTimeout(busyTimer);
-      isSubmittingRef.current = false;
-      setIsSubmitting(false);
     }
+    clearTimeout(busyTimer);
+    isSubmittingRef.current = false;
+    setIsSubmitting(false);
   }
 
   return { submit, isSubmitting };

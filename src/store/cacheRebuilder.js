@@ -60,7 +60,7 @@ export function createCacheRebuilder({ database, createReaderAtNow, onProgress, 
       const herdState = await getHerdState(sql, herdId);
       if (isFirstDownload(herdState)) return 0;
       await expandHerdMark(sql, herdState);
-      return countStaleAnimals(sql, herdId);
+      return countStaleAnimals(sql, herdState.key);
     }
 
     async function reportProgress() {

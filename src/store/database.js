@@ -1,4 +1,5 @@
 import { Semaphore } from 'async-mutex';
+import { createReadCache } from './readCache.js';
 import { createTransactionRunner } from './transactions.js';
 
 // A read takes one unit of the semaphore, and a transaction takes all of them.
@@ -31,19 +32,19 @@ export async function createDatabase(connection) {
   `);
   const semaphore = new Semaphore(MAX_READER_COUNT);
   const transactions = createTransactionRunner(connection);
-  let transactionCount = 0;
+  const readCache = createReadCache(connection);
 
-  /** Returns the result of `work(sql)`, which must not write. */
+  /** Returns the result of `work(sql)`, where `sql` can only read. */
   function runRead(work) {
-    return semaphore.runExclusive(() => work(connection), 1, INTERACTIVE_PRIORITY);
+    return semaphore.runExclusive(() => work(readCache.sql), 1, INTERACTIVE_PRIORITY);
   }
 
   function runExclusive(work, priority = BACKGROUND_PRIORITY) {
-    function countAndRun() {
-      transactionCount += 1;
+    function clearAndRun() {
+      readCache.clear();
       return work();
     }
-    return semaphore.runExclusive(countAndRun, MAX_READER_COUNT, priority);
+    return semaphore.runExclusive(clearAndRun, MAX_READER_COUNT, priority);
   }
 
   /**
@@ -63,8 +64,6 @@ export async function createDatabase(connection) {
     runRead,
     runTransaction,
     commitDeferred,
-    /** Two equal results mean that no transaction ran between the two calls. */
-    getTransactionCount: () => transactionCount,
     close: () => runExclusive(() => transactions.commit().finally(() => connection.closeAsync())),
   };
 }

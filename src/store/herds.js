@@ -1,37 +1,38 @@
 import { DEFAULT_HERD_SETTINGS } from '../herd/records.js';
+import { selectJson } from './statements.js';
 
-const HERD_QUERY = `
-  SELECT herds.*, records.fields,
-    EXISTS (SELECT 1 FROM outbox WHERE herd_key = key AND state = 'pending') AS has_pending,
-    EXISTS (SELECT 1 FROM outbox WHERE herd_key = key AND state = 'accepted') AS has_accepted
-  FROM herds
-  CROSS JOIN records ON records.herd_key = herds.key AND records.id = herds.id`;
+const HERDS_QUERY = `
+  SELECT json_object(
+    'key', key, 'id', herds.id, 'settings', json(fields), 'cursor', cursor, 'syncedAt', synced_at,
+    'highestReceipt', highest_receipt, 'replyCount', reply_count, 'clockOffset', clock_offset,
+    'isRemoved', ${toJsonBoolean('is_removed')},
+    'isCacheStale', ${toJsonBoolean('is_cache_stale')},
+    'hasStaleAnimals', ${toJsonBoolean('EXISTS (SELECT 1 FROM stale_animals WHERE herd_key = key)')},
+    'hasPendingActions', ${toJsonBoolean(buildActionCondition('pending'))},
+    'hasAcceptedActions', ${toJsonBoolean(buildActionCondition('accepted'))}
+  ) AS json
+  FROM herds CROSS JOIN records ON records.herd_key = key AND records.id = herds.id ORDER BY key`;
 
-function toHerdState(row) {
-  return {
-    key: row.key,
-    id: row.id,
-    settings: { ...DEFAULT_HERD_SETTINGS, ...JSON.parse(row.fields), id: row.id },
-    isRemoved: Boolean(row.is_removed),
-    isCacheStale: Boolean(row.is_cache_stale),
-    cursor: row.cursor,
-    highestReceipt: row.highest_receipt,
-    replyCount: row.reply_count,
-    clockOffset: row.clock_offset,
-    syncedAt: row.synced_at,
-    hasPendingActions: Boolean(row.has_pending),
-    hasAcceptedActions: Boolean(row.has_accepted),
-  };
+function buildActionCondition(state) {
+  return `EXISTS (SELECT 1 FROM outbox WHERE herd_key = key AND state = '${state}')`;
+}
+
+function toJsonBoolean(condition) {
+  return `json(iif(${condition}, 'true', 'false'))`;
 }
 
 export async function listHerdStates(sql) {
-  return (await sql.getAllAsync(`${HERD_QUERY} ORDER BY herds.key`)).map(toHerdState);
+  return (await selectJson(sql, HERDS_QUERY)).map((state) => ({
+    ...state,
+    settings: { ...DEFAULT_HERD_SETTINGS, ...state.settings, id: state.id },
+  }));
 }
 
+/** A user has few herds, and one statement for all callers lets them share its cached result. */
 export async function getHerdState(sql, herdId) {
-  const row = await sql.getFirstAsync(`${HERD_QUERY} WHERE herds.id = ?`, [herdId]);
-  if (!row) throw new Error(`No herd with herdId ${herdId} is stored`);
-  return toHerdState(row);
+  const herdState = (await listHerdStates(sql)).find(({ id }) => id === herdId);
+  if (!herdState) throw new Error(`No herd with herdId ${herdId} is stored`);
+  return herdState;
 }
 
 /** Stores a herd as the API lists it, so that it opens before its first pull has finished. */

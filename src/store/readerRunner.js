@@ -1,6 +1,6 @@
 import { getHerdState } from './herds.js';
 import { IncompleteCacheError } from './incompleteCache.js';
-import { countStaleAnimals, expandHerdMark, listStaleIds } from './staleAnimals.js';
+import { expandHerdMark, hasMoreAnimalsThan, listStaleIds } from './staleAnimals.js';
 import { refreshSummaries } from './summaryCache.js';
 
 // A larger backlog is refreshed in the background.
@@ -11,43 +11,29 @@ const MAX_INLINE_REFRESH_COUNT = 250;
  * many to wait for, `reader.isCacheComplete` is false: see incompleteCache.js.
  */
 export function createReaderRunner({ database, rebuilder, createReaderAtNow }) {
-  const refreshesByHerdId = new Map();
-  let lastStatusRead = null;
-
-  async function loadStatus(sql, herdId) {
-    const [herdState, staleCount] = await Promise.all([
-      getHerdState(sql, herdId),
-      countStaleAnimals(sql, herdId, MAX_INLINE_REFRESH_COUNT + 1),
-    ]);
-    return { herdState, staleCount, isStale: staleCount > 0 || herdState.isCacheStale };
+  function isCacheCurrent(herdState) {
+    const { isCacheStale, hasStaleAnimals } = herdState;
+    return !isCacheStale && !hasStaleAnimals && !rebuilder.isFirstDownload(herdState);
   }
 
-  /** As `loadStatus`, but the reads between two transactions share one result. */
-  function loadSharedStatus(sql, herdId) {
-    const key = `${herdId}:${database.getTransactionCount()}`;
-    if (lastStatusRead?.key !== key) lastStatusRead = { key, status: loadStatus(sql, herdId) };
-    return lastStatusRead.status.catch((error) => {
-      lastStatusRead = null;
-      throw error;
-    });
-  }
-
-  function needsRebuild({ herdState, staleCount }) {
-    return staleCount > MAX_INLINE_REFRESH_COUNT || rebuilder.isFirstDownload(herdState);
-  }
-
-  /** Runs in a transaction. */
-  async function prepareReader(sql, herdId) {
-    const status = await loadStatus(sql, herdId);
-    const { herdState } = status;
-    const isCacheComplete = !needsRebuild(status);
-    if (!isCacheComplete) {
-      rebuilder.rebuildCache(herdId);
-    } else if (status.isStale) {
+  /** Runs in a transaction. Returns false when the backlog is left to the rebuilder. */
+  async function refreshSmallBacklog(sql, herdState) {
+    if (isCacheCurrent(herdState)) return true;
+    if (rebuilder.isFirstDownload(herdState)) return false;
+    if (herdState.isCacheStale) {
+      if (await hasMoreAnimalsThan(sql, herdState.key, MAX_INLINE_REFRESH_COUNT)) return false;
       await expandHerdMark(sql, herdState);
-      const staleIds = await listStaleIds(sql, herdState.key, MAX_INLINE_REFRESH_COUNT);
-      await refreshSummaries(createReaderAtNow(sql, herdState), staleIds);
     }
+    const staleIds = await listStaleIds(sql, herdState.key, MAX_INLINE_REFRESH_COUNT + 1);
+    if (staleIds.length > MAX_INLINE_REFRESH_COUNT) return false;
+    await refreshSummaries(createReaderAtNow(sql, herdState), staleIds);
+    return true;
+  }
+
+  async function prepareReader(sql, herdId) {
+    const herdState = await getHerdState(sql, herdId);
+    const isCacheComplete = await refreshSmallBacklog(sql, herdState);
+    if (!isCacheComplete) rebuilder.rebuildCache(herdId);
     return { ...createReaderAtNow(sql, herdState), herdState, isCacheComplete };
   }
 
@@ -65,31 +51,17 @@ export function createReaderRunner({ database, rebuilder, createReaderAtNow }) {
     }
   }
 
-  /** The queries of one screen share one refresh. */
-  function refreshCache(herdId) {
-    if (!refreshesByHerdId.has(herdId)) {
-      const refresh = database
-        .runTransaction((sql) => prepareReader(sql, herdId), 'cacheRefresh')
-        .finally(() => refreshesByHerdId.delete(herdId));
-      refreshesByHerdId.set(herdId, refresh);
-    }
-    return refreshesByHerdId.get(herdId);
-  }
-
   /** Returns the result of `work(reader)`, which must not write records. */
   async function runRead(herdId, work) {
     const attempt = await database.runRead(async (sql) => {
-      const status = await loadSharedStatus(sql, herdId);
-      if (status.isStale || needsRebuild(status)) return { status };
-      const reader = { ...createReaderAtNow(sql, status.herdState), isCacheComplete: true };
-      return { result: await work(reader) };
+      const herdState = await getHerdState(sql, herdId);
+      if (!isCacheCurrent(herdState)) return null;
+      return {
+        result: await work({ ...createReaderAtNow(sql, herdState), isCacheComplete: true }),
+      };
     });
-    if (!attempt.status) return attempt.result;
-    // With an incomplete cache, `work` may refresh the summaries that it reads.
-    if (needsRebuild(attempt.status)) return runTransaction(herdId, work, 'cacheRefresh');
-    await refreshCache(herdId);
-    return runRead(herdId, work);
+    return attempt ? attempt.result : runTransaction(herdId, work, 'cacheRefresh');
   }
 
-  return { runRead, runTransaction };
+  return { runRead, runTransaction, refreshSmallBacklog };
 }

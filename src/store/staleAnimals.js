@@ -38,16 +38,18 @@ export function listNewerAdults(sql, herdKey, { afterRowid, limit }) {
   );
 }
 
-/** Stops counting at `limit`. */
-export async function countStaleAnimals(sql, herdId, limit = -1) {
+export async function countStaleAnimals(sql, herdKey) {
   const { staleCount } = await sql.getFirstAsync(
-    `SELECT count(*) AS staleCount FROM (
-       SELECT 1 FROM stale_animals WHERE herd_key = (SELECT key FROM herds WHERE id = ?)
-       UNION ALL
-       SELECT 1 FROM records
-       WHERE herd_key = (SELECT key FROM herds WHERE id = ? AND is_cache_stale) AND ${ANIMAL_CONDITION}
-       LIMIT ?)`,
-    [herdId, herdId, limit],
+    'SELECT count(*) AS staleCount FROM stale_animals WHERE herd_key = ?',
+    [herdKey],
   );
   return staleCount;
+}
+
+export async function hasMoreAnimalsThan(sql, herdKey, animalCount) {
+  const row = await sql.getFirstAsync(
+    `SELECT 1 FROM records WHERE herd_key = ? AND ${ANIMAL_CONDITION} LIMIT 1 OFFSET ?`,
+    [herdKey, animalCount],
+  );
+  return row !== null;
 }

@@ -35,12 +35,3 @@ export async function insertRows(sql, tableName, rows, conflictClause = '') {
     [JSON.stringify(rows.map(Object.values))],
   );
 }
-
-/**
- * Waits for independent writes that were started together. Unlike `Promise.all`, it rejects only
- * after all have ended, so that none can run after the rollback.
- */
-export async function waitForWrites(writes) {
-  await Promise.allSettled(writes);
-  await Promise.all(writes);
-}

@@ -50,10 +50,11 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
     return runner.runRead(herdId, (reader) => query(reader, parameters));
   }
 
-  /** Lets lists show a save at once, where its animals would wait behind a large backlog. */
+  /** With a large backlog it refreshes only the command's own animals, so that lists show a save. */
   async function refreshSavedAnimals({ sql, herd, settings }, changes) {
-    const reader = createReaderAtNow(sql, await getHerdState(sql, settings.id));
-    await refreshSummaries(reader, listSavedIds(herd, changes));
+    const herdState = await getHerdState(sql, settings.id);
+    if (await runner.refreshSmallBacklog(sql, herdState)) return;
+    await refreshSummaries(createReaderAtNow(sql, herdState), listSavedIds(herd, changes));
   }
 
   async function executeCommand(reader, { command, input, answers }) {
@@ -63,7 +64,7 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
     const result = await command(context, input);
     await enqueueActions(reader.sql, reader.herdState, changeSet.listActions(), time);
     const undoChanges = changeSet.listUndoChanges();
-    if (!reader.isCacheComplete) await refreshSavedAnimals(reader, undoChanges);
+    await refreshSavedAnimals(reader, undoChanges);
     return { result, warnings: context.warnings, undoChanges };
   }
 

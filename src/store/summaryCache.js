@@ -1,6 +1,6 @@
 import { uniq, without } from 'es-toolkit';
 import { buildCacheRows } from './cacheRows.js';
-import { insertRows, JSON_LIST, waitForWrites } from './statements.js';
+import { insertRows, JSON_LIST } from './statements.js';
 
 function listCalfIds(herd, cowIds) {
   return ['damId', 'recipId', 'fosterId']
@@ -51,7 +51,8 @@ function deleteStaleMarks({ sql, herd, herdKey }, staleIds) {
 export async function refreshSummaries(reader, staleIds) {
   const animalIds = await loadAffectedAnimals(reader, staleIds);
   const tables = buildCacheRows(reader, animalIds);
-  await waitForWrites([
+  // No two of these touch the same row, so their order does not matter.
+  await Promise.all([
     ...tables.map((table) => upsertRows(reader, table)),
     ...tables.map((table) => deleteObsoleteRows(reader, table, animalIds)),
     deleteStaleMarks(reader, staleIds),

@@ -3,20 +3,21 @@
 
 const VALUE_CODEC = { encode: (value) => value, decode: (value) => value };
 
-/** For an object or null. An undefined field decodes as null. */
+/** An undefined field decodes as null. */
 function defineObjectCodec(plainFieldNames, nestedCodecs = {}) {
   const fieldNames = [...plainFieldNames, ...Object.keys(nestedCodecs)];
   const codecs = fieldNames.map((name) => nestedCodecs[name] ?? VALUE_CODEC);
+  const blankObject = Object.fromEntries(fieldNames.map((name) => [name, null]));
 
   function encode(object) {
     return object && fieldNames.map((name, index) => codecs[index].encode(object[name]));
   }
 
   function decode(values) {
-    if (values === null) return null;
-    const object = {};
+    // Copying an object is several times faster than adding its fields one by one.
+    const object = { ...blankObject };
     for (let index = 0; index < fieldNames.length; index += 1) {
-      object[fieldNames[index]] = codecs[index].decode(values[index]);
+      if (values[index] !== null) object[fieldNames[index]] = codecs[index].decode(values[index]);
     }
     return object;
   }

@@ -2,6 +2,33 @@ import { noop } from 'es-toolkit';
 
 // Bounds the work that a killed app repeats, and the commit for which a save may have to wait.
 const MAX_COMMIT_DELAY_MS = 3000;
+const STATEMENT_METHOD_NAMES = ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync'];
+
+/**
+ * Returns the result of `work(sql)`, and lets none of its statements outlive it. Where `work` runs
+ * several at once and one fails, the others must not write after the rollback.
+ */
+async function runInScope(connection, work) {
+  const statements = [];
+  let isEnded = false;
+
+  function scopeMethod(name) {
+    return async (source, parameters) => {
+      if (isEnded) throw new Error(`${name} was called after its transaction ended`);
+      statements.push(connection[name](source, parameters));
+      return statements.at(-1);
+    };
+  }
+
+  try {
+    return await work(
+      Object.fromEntries(STATEMENT_METHOD_NAMES.map((name) => [name, scopeMethod(name)])),
+    );
+  } finally {
+    isEnded = true;
+    await Promise.allSettled(statements);
+  }
+}
 
 /**
  * Runs transactions on a connection that the caller holds exclusively.
@@ -27,7 +54,7 @@ export function createTransactionRunner(sql) {
 
   async function rollBackOnError(work) {
     try {
-      return await work(sql);
+      return await work();
     } catch (error) {
       await rollBack();
       throw error;
@@ -43,7 +70,7 @@ export function createTransactionRunner(sql) {
   async function runInSavepoint(work) {
     await sql.execAsync('SAVEPOINT work');
     try {
-      const result = await work(sql);
+      const result = await work();
       await sql.execAsync('RELEASE work');
       return result;
     } catch (error) {
@@ -55,9 +82,10 @@ export function createTransactionRunner(sql) {
   async function runTransaction(work, { isDurable, defersCommit }) {
     const isCommitDue = defersCommit && performance.now() - beginTime > MAX_COMMIT_DELAY_MS;
     if (isDurable || isCommitDue) await commit();
-    if (beginTime !== null) return runInSavepoint(work);
+    const runWork = () => runInScope(sql, work);
+    if (beginTime !== null) return runInSavepoint(runWork);
     await begin(isDurable);
-    const result = await rollBackOnError(work);
+    const result = await rollBackOnError(runWork);
     if (!defersCommit) await commit();
     return result;
   }

@@ -1,9 +1,10 @@
 /* global beforeAll, describe, expect, jest, test */
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import { Dropdown } from '../../src/components/Dropdown.js';
 import { ErrorText } from '../../src/components/ErrorText.js';
 import { KeyboardSafeView } from '../../src/components/KeyboardSafeView.js';
+import { useToday } from '../../src/state/today.js';
 
 describe('Dropdown', () => {
   const options = [
@@ -55,4 +56,11 @@ describe('a KeyboardSafeView that mounts while the keyboard is open', () => {
     await emitKeyboardEvent(eventName, 250);
     expect(screen.queryByTestId('keyboard-spacer')).toBeNull();
   });
+});
+
+test('a mounted component gets the new day at midnight', async () => {
+  jest.setSystemTime(new Date('2026-03-01T23:59:00'));
+  const { result } = renderHook(useToday);
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(result.current).toBe('2026-03-02');
 });

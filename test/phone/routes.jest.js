@@ -6,7 +6,7 @@ import { JOB_TYPES } from '../../src/herd/chute/jobs.js';
 import { getToday } from '../../src/herd/dates.js';
 import { REPORT_TYPES } from '../../src/herd/reports/reportTypes.js';
 import { NO_HERD_SCREENS, SIGNED_OUT_SCREENS } from '../../src/screens/account-sections/routes.js';
-import { FULL_SCREENS, SCREENS } from '../../src/screens/routes.js';
+import { FULL_SCREENS, SCREENS, TABS } from '../../src/screens/routes.js';
 import { BULK_ACTIONS } from '../../src/screens/search-sections/bulkActions.js';
 import { saveChuteJob } from '../../src/store/chute/jobCommands.js';
 import { loadShippedEntry, prepareSignedInPhone } from './signedInPhone.js';
@@ -64,13 +64,11 @@ const ROUTE_PARAMETERS = {
 };
 
 const logError = jest.spyOn(console, 'error');
-let store;
 let RootComponent;
 
 beforeAll(async () => {
-  const phone = await prepareSignedInPhone(herd);
-  store = phone.store;
-  await store.runCommand(phone.herdId, saveChuteJob, {
+  const { store, herdId } = await prepareSignedInPhone(herd);
+  await store.runCommand(herdId, saveChuteJob, {
     jobType: 'pregnancyCheck',
     values: { date: getToday() },
   });
@@ -79,19 +77,22 @@ beforeAll(async () => {
 
 beforeEach(() => jest.clearAllMocks());
 
-/** Resolves once the store's queue has run what is in it now. */
-function flushQueries() {
-  return act(() => store.database.runTransaction(() => {}));
+function flushPromises() {
+  return act(async () => {});
 }
 
 async function renderApp() {
   render(<RootComponent />);
-  await flushQueries();
+  await flushPromises();
 }
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
-  await flushQueries();
+  await flushPromises();
+}
+
+function findScreenProps(ScreenComponent) {
+  return waitFor(() => screen.UNSAFE_getByType(ScreenComponent).props);
 }
 
 /** A browser shows a string outside `Text`, but a phone does not. */
@@ -107,7 +108,7 @@ function defineRouteTests(screens, InitialScreen) {
 
   test.each(cases)('%s renders with %j', async (name, parameters) => {
     await renderApp();
-    const { navigation } = await waitFor(() => screen.UNSAFE_getByType(InitialScreen).props);
+    const { navigation } = await findScreenProps(InitialScreen);
     await act(async () => navigation.navigate(name, parameters));
     await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 
@@ -119,7 +120,8 @@ function defineRouteTests(screens, InitialScreen) {
 
 // The entry point has one session, so these groups run in order and each starts from the last.
 describe('with a herd open', () => {
-  defineRouteTests({ ...SCREENS, ...FULL_SCREENS }, SCREENS.Home);
+  const tabScreens = Object.fromEntries(TABS.map(({ name, component }) => [name, component]));
+  defineRouteTests({ ...tabScreens, ...SCREENS, ...FULL_SCREENS }, tabScreens.Home);
 });
 
 describe('with no herd open', () => {
@@ -127,6 +129,7 @@ describe('with no herd open', () => {
     await renderApp();
     await pressButton('Settings');
     await pressButton('Switch herd');
+    await findScreenProps(NO_HERD_SCREENS.HerdPicker);
     screen.unmount();
   });
 
@@ -138,6 +141,7 @@ describe('signed out', () => {
     await renderApp();
     await pressButton('Sign out');
     await pressButton('Yes, sign out');
+    await findScreenProps(SIGNED_OUT_SCREENS.SignIn);
     screen.unmount();
   });
 

@@ -59,7 +59,7 @@ test('the order in which records were entered changes no report', () =>
     }
   }));
 
-test('the phone’s partial loads give the same reports as the whole herd', () =>
+test('the phone’s cached summaries give the same reports as the whole herd', () =>
   assertForAllHerds(async (records) => {
     const { runQuery } = await createLocalHerd({ records, today: TODAY });
     for (const type of TYPES) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { range, sortBy } from 'es-toolkit';
+import { omit, range, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { createLocalHerd } from '../../dev/localHerd.js';
 import { addDays } from '../../src/herd/dates.js';
@@ -8,10 +8,11 @@ import { createId } from '../../src/herd/ids.js';
 import { roundNumber } from '../../src/herd/numbers.js';
 import { computeGroupTotals } from '../../src/herd/ratios.js';
 import { ANIMAL_KINDS } from '../../src/herd/records.js';
+import { summarizeExposures } from '../../src/herd/reports/exposures.js';
 import { summarizeAnimal } from '../../src/herd/summaries.js';
 import { selectJson } from '../../src/store/statements.js';
 import { loadGroupTotals } from '../../src/store/queries/groupTotals.js';
-import { ANIMAL_CODEC } from '../../src/store/summaryCodecs.js';
+import { ANIMAL_CODEC, BREEDING_CODEC, EXPOSURE_CODEC } from '../../src/store/summaryCodecs.js';
 
 const [cowIds, calfIds, breedingIds, eventIds] = [4, 5, 3, 3].map((count) =>
   range(count).map(() => createId()),
@@ -57,6 +58,7 @@ const writeArbitrary = fc.oneof(
     fc.record({
       cowId: pickFrom(cowIds),
       method: fc.constant('ai'),
+      calfId: makeMostlyNull(pickFrom(calfIds)),
       date: dayFrom('2024-05-01', 500),
       status: pickFrom(['pending', 'confirmed', 'open']),
       deleted,
@@ -90,9 +92,15 @@ async function writeUnvalidated(context, { table, id, fields }) {
 
 async function computeAllSummaries(reader) {
   await reader.loadWhere('true', []);
-  const animals = Object.keys(ANIMAL_KINDS).flatMap(reader.herd.listRecords);
-  const summaries = animals.map((animal) => summarizeAnimal(reader.herd, animal));
-  return JSON.parse(JSON.stringify(sortBy(summaries, ['id']), (key, value) => value ?? null));
+  const { herd } = reader;
+  const animals = sortBy(Object.keys(ANIMAL_KINDS).flatMap(herd.listRecords), ['id']);
+  const exposures = animals.flatMap((animal) => summarizeExposures(herd, animal));
+  const summaries = {
+    animals: animals.map((animal) => summarizeAnimal(herd, animal)),
+    exposures: exposures.map((exposure) => omit(exposure, ['season', 'breedings'])),
+    breedings: exposures.flatMap((exposure) => exposure.breedings),
+  };
+  return JSON.parse(JSON.stringify(summaries, (key, value) => value ?? null));
 }
 
 async function hasBothHeiferRecords(reader) {
@@ -100,8 +108,13 @@ async function hasBothHeiferRecords(reader) {
 }
 
 async function listCachedSummaries({ sql }) {
-  const rows = await selectJson(sql, 'SELECT summary AS json FROM animals ORDER BY id');
-  return rows.map(ANIMAL_CODEC.decode);
+  const decodeRows = async (codec, query) => (await selectJson(sql, query)).map(codec.decode);
+  const breedings = 'AS json FROM breeding_summaries ORDER BY cow_id, season, date, id';
+  return {
+    animals: await decodeRows(ANIMAL_CODEC, 'SELECT summary AS json FROM animals ORDER BY id'),
+    exposures: await decodeRows(EXPOSURE_CODEC, `SELECT exposure ${breedings}`),
+    breedings: await decodeRows(BREEDING_CODEC, `SELECT summary ${breedings}`),
+  };
 }
 
 test('after any sequence of writes, the cache equals summaries computed from every record', async () => {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { getTagLabel, STATUS_LABELS } from '../../herd/animals.js';
-import { getAgeInYears, getToday } from '../../herd/dates.js';
+import { getAgeInYears } from '../../herd/dates.js';
 import { formatCount } from '../../herd/numbers.js';
+import { useToday } from '../../state/today.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { getAnimal } from '../../store/queries/animals.js';
 import { AddCowButton } from '../AddCowButton.js';
@@ -10,8 +11,8 @@ import { AnimalPicker } from '../AnimalPicker.js';
 import { Field, useField } from './Field.js';
 import { PickerBox } from './PickerBox.js';
 
-function describeAnimal({ name, breed, birthDate, isPresent, status }) {
-  const ageInYears = birthDate && getAgeInYears(birthDate, getToday());
+function describeAnimal({ name, breed, birthDate, isPresent, status }, today) {
+  const ageInYears = birthDate && getAgeInYears(birthDate, today);
   const age = ageInYears > 0 && formatCount(ageInYears, 'year');
   return [name, breed, age, !isPresent && STATUS_LABELS[status]].filter(Boolean).join(', ');
 }
@@ -25,13 +26,14 @@ export function AnimalField({
   name,
   label,
   kind,
-  placeholder = `Choose a ${kind}`,
+  placeholder,
   feature,
   isOptional,
   opensWhenEmpty,
   renderFooter,
 }) {
   const field = useField({ name, label });
+  const today = useToday();
   const [isPicking, setIsPicking] = useState(Boolean(opensWhenEmpty) && !field.value);
   const { data: animal } = useHerdQuery(getAnimal, { id: field.value });
   const closePicker = () => setIsPicking(false);
@@ -57,8 +59,8 @@ export function AnimalField({
       <PickerBox
         field={field}
         title={animal && getTagLabel(animal)}
-        detail={animal && describeAnimal(animal)}
-        placeholder={placeholder}
+        detail={animal && describeAnimal(animal, today)}
+        placeholder={placeholder ?? `Choose a ${kind}`}
         feature={feature}
         onPress={() => setIsPicking(true)}
         onClear={isOptional ? () => field.setValue(null) : undefined}

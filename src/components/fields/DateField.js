@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { addDays, formatDay, getToday } from '../../herd/dates.js';
+import { addDays, formatDay } from '../../herd/dates.js';
 import { useServices } from '../../state/services.js';
+import { useToday } from '../../state/today.js';
 import { Segments } from '../Segments.js';
 import { Field, useField } from './Field.js';
 
@@ -15,7 +16,7 @@ export function DateField({ name, label, blankLabel, startDay, hint }) {
   const { DatePicker } = useServices();
   const field = useField({ name, label });
   const [isPicking, setIsPicking] = useState(false);
-  const today = getToday();
+  const today = useToday();
   const shortcuts = blankLabel
     ? [{ value: BLANK, label: blankLabel }]
     : [

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { formatCell, formatTotal, getNextSort } from '../../herd/reports/cells.js';
 import { Icon } from '../Icon.js';
@@ -94,7 +93,7 @@ export function HeaderRow({ sort, onSortChange }) {
   return <RowCells background={styles.header} renderCell={renderCell} />;
 }
 
-export const BodyRow = memo(function BodyRow({ row, index, onRowPress, onCellPress }) {
+export function BodyRow({ row, index, onRowPress, onCellPress }) {
   const styles = useStyles();
   const { columns } = useTableLayout();
   const background = styles[row.tone ?? (index % 2 === 1 ? 'striped' : 'plain')];
@@ -152,7 +151,7 @@ export const BodyRow = memo(function BodyRow({ row, index, onRowPress, onCellPre
       )}
     </Pressable>
   );
-});
+}
 
 export function TotalsRow({ totals }) {
   const renderCell = (column, cellStyle) => (

@@ -65,13 +65,15 @@ function describeLateness({ herd, today }, cow, startDaysBySeason) {
 function buildRow(source, cow, startDaysBySeason) {
   const { herd, today, groupTotals } = source;
   const { mppa, averageWeaningRatio } = computeCowProductivity(cow.countedWeanings, groupTotals);
+  const { sireKey, sire } = getSireCells(herd, cow);
   const isOpen = cow.status === 'open';
   const lateness = describeLateness(source, cow, startDaysBySeason);
   const flags = [isOpen && 'Open', lateness, cow.hasLostLastCalf && 'Lost calf'].filter(Boolean);
   return {
     id: cow.id,
     animal: { kind: 'cow', id: cow.id },
-    ...getSireCells(herd, cow),
+    sireKey,
+    sire,
     tag: cow.tag,
     mppa,
     averageWeaningRatio,

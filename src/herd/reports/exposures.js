@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { hasDeparted } from '../animals.js';
 import {
   canExplainBirth,

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { WithdrawalWarning } from '../../components/AnimalCard.js';
 import { StatusBadge } from '../../components/Badge.js';
 import { Button } from '../../components/Button.js';
@@ -56,7 +55,7 @@ function BreedingTitle({ breeding, showsCow }) {
 }
 
 /** `breeding` is from `listBreedingsById`. `showsCow` is for lists of more than one cow. */
-export const BreedingCard = memo(function BreedingCard({ breeding, showsCow }) {
+export function BreedingCard({ breeding, showsCow }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const { id, cow, calf, status, checkDate } = breeding;
@@ -90,4 +89,4 @@ export const BreedingCard = memo(function BreedingCard({ breeding, showsCow }) {
       ) : null}
     </Card>
   );
-});
+}

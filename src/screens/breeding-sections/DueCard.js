@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { WithdrawalWarning } from '../../components/AnimalCard.js';
 import { Badge } from '../../components/Badge.js';
 import { Card, CardTitle, Facts } from '../../components/Card.js';
 
 /** A cow from `listDueCows`. Tapping her starts her calving. */
-export const DueCard = memo(function DueCard({ cow }) {
+export function DueCard({ cow }) {
   const navigation = useNavigation();
   const { label, isOverdue, isVetEstimate, daysLabel, sireLabel } = cow.due;
+  const daysTitle = isVetEstimate ? 'Vet’s estimate' : 'Due';
   return (
     <Card
       testID={`due-${cow.tag}`}
@@ -17,8 +17,8 @@ export const DueCard = memo(function DueCard({ cow }) {
       <CardTitle title={cow.tag} subtitle={cow.name}>
         <Badge label={label} tone={isOverdue ? 'warning' : 'info'} />
       </CardTitle>
-      <Facts facts={{ Sire: sireLabel, [isVetEstimate ? 'Vet’s estimate' : 'Due']: daysLabel }} />
+      <Facts facts={{ Sire: sireLabel, [daysTitle]: daysLabel }} />
       <WithdrawalWarning withdrawalEnd={cow.withdrawalEnd} />
     </Card>
   );
-});
+}

@@ -8,14 +8,7 @@ import { DueList } from './DueList.js';
 import { HeatWatchList } from './HeatWatchList.js';
 
 export const BREEDING_ROUTES = {
-  tab: { screenName: 'Breeding', label: 'Breeding', icon: 'calendar-heart' },
-  screens: {
-    Breeding,
-    BreedingGroups,
-    BreedingGroupDetail,
-    CalvingCalendar,
-    DueList,
-    HeatWatchList,
-  },
+  tab: { name: 'Breeding', component: Breeding, label: 'Breeding', icon: 'calendar-heart' },
+  screens: { BreedingGroups, BreedingGroupDetail, CalvingCalendar, DueList, HeatWatchList },
   fullScreens: { BreedingForm, BreedingGroupForm },
 };

@@ -1,5 +1,6 @@
 import { getAnimalSubtitle, WithdrawalWarning } from '../../components/AnimalCard.js';
 import { StatusBadge } from '../../components/Badge.js';
+import { BelowTheFold } from '../../components/BelowTheFold.js';
 import { IconButton } from '../../components/Button.js';
 import { Card, CardTitle, Facts } from '../../components/Card.js';
 import { DeleteButton } from '../../components/DeleteButton.js';
@@ -98,16 +99,18 @@ export function CalfDetail({ route, navigation }) {
                 <WeighingSection weighing="weaning" calf={calf} performance={performance} />
                 <WeighingSection weighing="yearling" calf={calf} performance={performance} />
                 <CalfActions calf={calf} needsCowTag={needsCowTag} />
-                <HealthHistory animalId={id} />
               </>
             )}
-            <DeleteButton
-              noun={tag ? `calf ${tag}` : 'this calf'}
-              command={deleteCalf}
-              id={id}
-              onDeleted={navigation.goBack}
-            />
-            <LastChange recordId={id} />
+            <BelowTheFold>
+              {calf.status === 'stillborn' ? null : <HealthHistory animalId={id} />}
+              <DeleteButton
+                noun={tag ? `calf ${tag}` : 'this calf'}
+                command={deleteCalf}
+                id={id}
+                onDeleted={navigation.goBack}
+              />
+              <LastChange recordId={id} />
+            </BelowTheFold>
           </ScrollBody>
         )}
       </QueryContent>

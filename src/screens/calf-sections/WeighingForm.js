@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { DeleteButton } from '../../components/DeleteButton.js';
 import { DateField } from '../../components/fields/DateField.js';
@@ -6,8 +7,9 @@ import { TextField } from '../../components/fields/TextField.js';
 import { FormScreen } from '../../components/Form.js';
 import { FormLoader } from '../../components/FormLoader.js';
 import { getTagLabel } from '../../herd/animals.js';
-import { formatDay, getToday } from '../../herd/dates.js';
+import { formatDay } from '../../herd/dates.js';
 import { describeWeighingAge, getSuggestedWeighingDay, WEIGHINGS } from '../../herd/weighings.js';
+import { useToday } from '../../state/today.js';
 import { useCommand } from '../../state/useCommand.js';
 import { useRecordForm } from '../../state/useRecordForm.js';
 import { useHerd } from '../../state/useSession.js';
@@ -17,8 +19,9 @@ import { getRecord } from '../../store/queries/records.js';
 function WeighingDateFields({ calf, weighing }) {
   const field = useField({ name: WEIGHINGS[weighing].dateField });
   const suggestedDay = getSuggestedWeighingDay(calf, weighing, useHerd());
+  const today = useToday();
   const offersSuggestedDay =
-    !calf[field.name] && suggestedDay < getToday() && suggestedDay !== field.value;
+    !calf[field.name] && suggestedDay < today && suggestedDay !== field.value;
   return (
     <>
       <DateField name={field.name} hint={describeWeighingAge(calf, weighing, field.value)} />
@@ -36,7 +39,9 @@ function WeighingDateFields({ calf, weighing }) {
 function WeighingFields({ calf, weighing }) {
   const runCommand = useCommand();
   const { label, dateField, weightField } = WEIGHINGS[weighing];
-  const dateValue = { [dateField]: calf[dateField] ?? getToday() };
+  const today = useToday();
+  // Fixed at mount, so that a save after midnight keeps the date that the form shows.
+  const [dateValue] = useState({ [dateField]: calf[dateField] ?? today });
   const state = useRecordForm({
     table: 'calves',
     recordId: calf.id,

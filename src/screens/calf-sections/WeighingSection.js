@@ -76,7 +76,8 @@ export function WeighingSection({ weighing, calf, performance }) {
   const navigation = useNavigation();
   const suggestedDay = getSuggestedWeighingDay(calf, weighing, useHerd());
   const { label, dateField, weightField } = WEIGHINGS[weighing];
-  const { [dateField]: day, [weightField]: weight } = calf;
+  const day = calf[dateField];
+  const weight = calf[weightField];
   const openForm = () => navigation.navigate('WeighingForm', { id: calf.id, weighing });
   return (
     <>

@@ -6,7 +6,7 @@ import { PromotionForm } from './PromotionForm.js';
 import { WeighingForm } from './WeighingForm.js';
 
 export const CALF_ROUTES = {
-  tab: { screenName: 'Calves', label: 'Calves', icon: 'tag-heart' },
-  screens: { Calves, CalfDetail },
+  tab: { name: 'Calves', component: Calves, label: 'Calves', icon: 'tag-heart' },
+  screens: { CalfDetail },
   fullScreens: { CalvingForm, WeighingForm, CalfStatusForm, PromotionForm },
 };

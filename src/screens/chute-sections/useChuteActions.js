@@ -49,9 +49,8 @@ export function useChuteActions(job, inputStore) {
     // Switching at once sends the keys that arrive during the lookup to the weight.
     if (weighing) setInput({ activeField: 'value' });
     const { animal } = await findMatches(input);
-    if (getInput().tag !== input.tag) return;
-    if (animal) selectAnimal(animal);
-    else setInput({ activeField: 'tag' });
+    // Without a match the weight stays active, or its digits would be added to the tag.
+    if (animal && getInput().tag === input.tag) selectAnimal(animal);
   }
 
   /** Puts back an entry that was not saved, unless the next animal's tag has been started. */
@@ -110,8 +109,8 @@ export function useChuteActions(job, inputStore) {
 
   /** Handles Enter, from a tag reader or a hardware keyboard. */
   function submitField() {
-    const { activeField, [activeField]: text } = getInput();
-    const { typedText, electronicId } = splitReaderInput(text);
+    const { activeField } = getInput();
+    const { typedText, electronicId } = splitReaderInput(getInput()[activeField]);
     if (!electronicId) return activeField === 'value' && weighing ? saveEntry() : confirmTag();
     setInput({ [activeField]: typedText });
     const input = getInput();

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { AnimalCard, WithdrawalWarning } from '../../components/AnimalCard.js';
 import { StatusBadge } from '../../components/Badge.js';
+import { BelowTheFold } from '../../components/BelowTheFold.js';
 import { Button, IconButton } from '../../components/Button.js';
 import { Card, CardTitle, Facts } from '../../components/Card.js';
 import { Row } from '../../components/Layout.js';
@@ -118,30 +119,36 @@ export function CowDetail({ route, navigation }) {
             <CowCard cow={cow} />
             <CowActions cowId={id} navigation={navigation} />
             <Productivity cow={cow} productivity={productivity} calfRows={calfRows} />
-            {cow.isPresent ? (
-              <Button
-                label="Sold, culled or died"
-                variant="outline"
-                onPress={() => navigation.navigate('CowDepartureForm', { id, tag: cow.tag })}
+            <BelowTheFold>
+              {cow.isPresent ? (
+                <Button
+                  label="Sold, culled or died"
+                  variant="outline"
+                  onPress={() => navigation.navigate('CowDepartureForm', { id, tag: cow.tag })}
+                />
+              ) : null}
+              <CalfSection
+                title="Her embryo calves"
+                calves={donatedCalves}
+                navigation={navigation}
               />
-            ) : null}
-            <CalfSection title="Her embryo calves" calves={donatedCalves} navigation={navigation} />
-            <CalfSection
-              title="Calves she fostered"
-              calves={fosteredCalves}
-              navigation={navigation}
-            />
-            <BreedingHistory cowId={id} />
-            <HealthHistory animalId={id} />
-            {sourceCalf ? (
-              <LinkRow
-                icon="tag-heart"
-                label="Her calf record"
-                detail="Birth, weaning and yearling weights"
-                onPress={() => openAnimal(navigation, { kind: 'calf', id: sourceCalf.id })}
+              <CalfSection
+                title="Calves she fostered"
+                calves={fosteredCalves}
+                navigation={navigation}
               />
-            ) : null}
-            <LastChange recordId={id} />
+              <BreedingHistory cowId={id} />
+              <HealthHistory animalId={id} />
+              {sourceCalf ? (
+                <LinkRow
+                  icon="tag-heart"
+                  label="Her calf record"
+                  detail="Birth, weaning and yearling weights"
+                  onPress={() => openAnimal(navigation, { kind: 'calf', id: sourceCalf.id })}
+                />
+              ) : null}
+              <LastChange recordId={id} />
+            </BelowTheFold>
           </ScrollBody>
         )}
       </QueryContent>

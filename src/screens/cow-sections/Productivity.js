@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { BarChart } from '../../components/BarChart.js';
+import { BelowTheFold } from '../../components/BelowTheFold.js';
 import { ExplanationSheet } from '../../components/ExplanationSheet.js';
 import { FigureTile } from '../../components/FigureTile.js';
 import { Row } from '../../components/Layout.js';
@@ -118,7 +119,9 @@ export function Productivity({ cow, productivity, calfRows }) {
         onCellPress={({ id }, { figure }) => setExplained({ animalId: id, figure })}
       />
       {footnotes.length > 0 ? <Text variant="caption">{footnotes.join('\n')}</Text> : null}
-      <RatioChart calfRows={calfRows} />
+      <BelowTheFold>
+        <RatioChart calfRows={calfRows} />
+      </BelowTheFold>
       {explained ? <ExplanationSheet {...explained} onClose={() => setExplained(null)} /> : null}
     </>
   );

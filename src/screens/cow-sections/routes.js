@@ -4,7 +4,7 @@ import { CowDetail } from './CowDetail.js';
 import { CowForm } from './CowForm.js';
 
 export const COW_ROUTES = {
-  tab: { screenName: 'Cows', label: 'Cows', icon: 'cow' },
-  screens: { Cows, CowDetail },
+  tab: { name: 'Cows', component: Cows, label: 'Cows', icon: 'cow' },
+  screens: { CowDetail },
   fullScreens: { CowForm, CowDepartureForm },
 };

@@ -4,11 +4,11 @@ import { ChoiceField } from '../../components/fields/ChoiceField.js';
 import { useField } from '../../components/fields/Field.js';
 import { TextField } from '../../components/fields/TextField.js';
 import { layoutStyles, Row } from '../../components/Layout.js';
-import { getToday } from '../../herd/dates.js';
 import { describeWithdrawal, getWithdrawalEnd } from '../../herd/health.js';
 import { getField } from '../../herd/records.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { findValueError, parseFieldInput } from '../../herd/validation.js';
+import { useToday } from '../../state/today.js';
 import { useHerdQuery } from '../../state/useHerdQuery.js';
 import { listRecentTreatments } from '../../store/queries/healthEvents.js';
 
@@ -57,6 +57,7 @@ function getWithdrawalHint(typedDays, date) {
 export function TreatmentFields() {
   const { setValue } = useFormContext();
   const [date, withdrawalDays] = useWatch({ name: ['date', 'withdrawalDays'] });
+  const today = useToday();
   const productField = useField({ name: 'product' });
   const routeField = useField({ name: 'route' });
   const { data: treatments = [] } = useHerdQuery(listRecentTreatments);
@@ -83,10 +84,7 @@ export function TreatmentFields() {
         typedText={routeField.value}
         onSelect={routeField.setValue}
       />
-      <TextField
-        name="withdrawalDays"
-        hint={getWithdrawalHint(withdrawalDays, date ?? getToday())}
-      />
+      <TextField name="withdrawalDays" hint={getWithdrawalHint(withdrawalDays, date ?? today)} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { SIZES } from '../../components/theme.js';
 import { DUE_SOON_DAYS } from '../../herd/due.js';
 import { formatNumber } from '../../herd/numbers.js';
 import { DEFAULT_SELECTION } from '../calf-sections/CalfFilters.js';
+import { openTab } from '../tabRoutes.js';
 
 const styles = StyleSheet.create({
   tile: {
@@ -38,7 +39,6 @@ function CountTile({ icon, label, count, onPress }) {
 
 export function CountTiles({ summary }) {
   const navigation = useNavigation();
-  const openTab = (screen, params) => navigation.navigate(`${screen}Tab`, { screen, params });
   // The season filter offers only seasons that have calves.
   const season = summary.calfCount > 0 ? summary.season : undefined;
   return (
@@ -47,19 +47,21 @@ export function CountTiles({ summary }) {
         icon="cow"
         label="Cows"
         count={summary.cowCount}
-        onPress={() => openTab('Cows', { filter: 'present' })}
+        onPress={() => openTab(navigation, 'Cows', { filter: 'present' })}
       />
       <CountTile
         icon="cow-off"
         label="Open cows"
         count={summary.openCowCount}
-        onPress={() => openTab('Cows', { filter: 'open' })}
+        onPress={() => openTab(navigation, 'Cows', { filter: 'open' })}
       />
       <CountTile
         icon="tag-heart"
         label="Calves this season"
         count={summary.calfCount}
-        onPress={() => openTab('Calves', { selection: { ...DEFAULT_SELECTION, season } })}
+        onPress={() =>
+          openTab(navigation, 'Calves', { selection: { ...DEFAULT_SELECTION, season } })
+        }
       />
       <CountTile
         icon="calendar-clock"

@@ -1,6 +1,5 @@
 import { Home } from '../Home.js';
 
 export const HOME_ROUTES = {
-  tab: { screenName: 'Home', label: 'Home', icon: 'home' },
-  screens: { Home },
+  tab: { name: 'Home', component: Home, label: 'Home', icon: 'home' },
 };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { BarChart } from '../../components/BarChart.js';
 import { ExplanationSheet } from '../../components/ExplanationSheet.js';
 import { Segments } from '../../components/Segments.js';
@@ -10,7 +10,7 @@ import { EmptyReport } from './EmptyReport.js';
 import { ReportActions } from './ReportActions.js';
 import { ReportFigures } from './ReportFigures.js';
 
-export const ReportBody = memo(function ReportBody({ report, onFiltersChange }) {
+export function ReportBody({ report, onFiltersChange }) {
   const navigation = useNavigation();
   const [tableTitle, setTableTitle] = useState(null);
   const [sort, setSort] = useState(null);
@@ -75,4 +75,4 @@ export const ReportBody = memo(function ReportBody({ report, onFiltersChange }) 
       ) : null}
     </>
   );
-});
+}

@@ -2,6 +2,6 @@ import { Reports } from '../Reports.js';
 import { Exports } from './Exports.js';
 
 export const REPORT_ROUTES = {
-  tab: { screenName: 'Reports', label: 'Reports', icon: 'chart-bar' },
-  screens: { Reports, Exports },
+  tab: { name: 'Reports', component: Reports, label: 'Reports', icon: 'chart-bar' },
+  screens: { Exports },
 };

@@ -4,7 +4,13 @@ import { LotDetail } from './LotDetail.js';
 import { LotForm } from './LotForm.js';
 
 export const TANK_ROUTES = {
-  tab: { screenName: 'Tank', label: 'Tank', accessibilityLabel: 'Semen Tank', icon: 'snowflake' },
-  screens: { Tank, LotDetail },
+  tab: {
+    name: 'Tank',
+    component: Tank,
+    label: 'Tank',
+    accessibilityLabel: 'Semen Tank',
+    icon: 'snowflake',
+  },
+  screens: { LotDetail },
   fullScreens: { LotForm, LotAdjustForm },
 };

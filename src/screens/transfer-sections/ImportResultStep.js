@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen.js';
 import { Heading, Text } from '../../components/Text.js';
 import { useColors } from '../../components/theme.js';
 import { formatCount } from '../../herd/numbers.js';
+import { openTab } from '../tabRoutes.js';
 import { ImportRowList } from './ImportRowCard.js';
 import { UndoImportButton } from './UndoImportButton.js';
 
@@ -17,7 +18,7 @@ export function ImportResultStep({ result: { plan, historyEntry }, onRestart }) 
   const { addedRows, skippedRows } = plan;
 
   function openCowRanking() {
-    navigation.navigate('ReportsTab', { screen: 'Reports', params: { type: 'cow-ranking' } });
+    openTab(navigation, 'Reports', { type: 'cow-ranking' });
   }
 
   const header = (

@@ -12,7 +12,7 @@ import { formatSeason, getSeason } from '../../herd/seasons.js';
 import { computeAdjustedWeights } from '../../herd/weights.js';
 import { getAnimal, listAnimalsById } from './animals.js';
 import { findAdultByTag } from './cows.js';
-import { getDueStatus } from './due.js';
+import { describeDueCows } from './due.js';
 import { loadGroupTotals } from './groupTotals.js';
 
 async function listSummariesNewestFirst(reader, calves) {
@@ -41,14 +41,16 @@ function toProductivityRow(herd, calf, groupTotals) {
 /** Returns null for a deleted cow. `calfRows` has one row for each calf she bore, oldest first. */
 export async function getCowDetail(reader, { id }) {
   const { herd } = reader;
-  const summary = await getAnimal(reader, { id });
+  const [summary, cow] = await Promise.all([getAnimal(reader, { id }), reader.loadFamily(id)]);
   if (!summary) return null;
-  const cow = await reader.loadFamily(id);
   const calves = listBorneCalves(herd, id);
   const groupKeys = calves.map((calf) => computeAdjustedWeights(herd, calf).groupKey);
-  const groupTotals = await loadGroupTotals(reader, groupKeys);
+  const [groupTotals, [due]] = await Promise.all([
+    loadGroupTotals(reader, groupKeys),
+    describeDueCows(reader, [summary]),
+  ]);
   return {
-    cow: { ...cow, ...summary, due: await getDueStatus(reader, { cowId: id }) },
+    cow: { ...cow, ...summary, due },
     productivity: computeCowProductivity(listCountedWeanings(herd, id), groupTotals),
     calfRows: calves.map((calf) => toProductivityRow(herd, calf, groupTotals)),
     donatedCalves: await listSummariesNewestFirst(reader, listDonatedCalves(herd, id)),
@@ -63,15 +65,17 @@ export async function getCowDetail(reader, { id }) {
 /** Returns null for a deleted calf. Each relative is a record, or undefined. */
 export async function getCalfDetail(reader, { id }) {
   const { herd } = reader;
-  const summary = await getAnimal(reader, { id });
+  const [summary, calf] = await Promise.all([getAnimal(reader, { id }), reader.loadFamily(id)]);
   if (!summary) return null;
-  const calf = await reader.loadFamily(id);
-  const groupTotals = await loadGroupTotals(reader, [computeAdjustedWeights(herd, calf).groupKey]);
+  const [groupTotals, adultWithTag] = await Promise.all([
+    loadGroupTotals(reader, [summary.groupKey]),
+    calf.tag && findAdultByTag(reader, calf.tag),
+  ]);
   const isEmbryo = summary.marks.includes('embryo');
   return {
     calf: { ...calf, ...summary },
     performance: computeCalfPerformance(herd, calf, groupTotals),
-    needsCowTag: !calf.tag || (await findAdultByTag(reader, calf.tag)) !== undefined,
+    needsCowTag: !calf.tag || adultWithTag !== undefined,
     relatives: {
       dam: calf.donorTag ? undefined : herd.getLiveRecord(calf.damId),
       recipient: isEmbryo ? herd.getLiveRecord(getBirthCowId(calf)) : undefined,

@@ -118,6 +118,7 @@ export async function selectAnimalsByIdentifier(reader, identifier, clauses, par
 }
 
 export async function getAnimal(reader, { id }) {
+  if (!id) return null;
   const [animal] = await listAnimalsById(reader, { ids: [id] });
   return animal ?? null;
 }

@@ -1,11 +1,11 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy, uniq } from 'es-toolkit';
 import { getSireLabel } from '../../herd/animals.js';
-import { getProjection } from '../../herd/breedings.js';
+import { getLinkedCalf, getProjection } from '../../herd/breedings.js';
 import { isDueFromOtherBreeding } from '../../herd/due.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { JSON_LIST, selectJson } from '../statements.js';
 import { refreshAnimals } from '../incompleteCache.js';
-import { buildAnimalFilter, buildAnimalOrder, listAnimalsById } from './animals.js';
+import { buildAnimalFilter, buildAnimalOrder, selectAnimalsById } from './animals.js';
 
 // Takes one parameter: a status, or null for any.
 const STATUS_CONDITION = 'summary.status = coalesce(?, summary.status)';
@@ -24,10 +24,14 @@ async function loadDisplayStatuses({ sql, herdKey }, cowIds) {
 export async function listBreedingsById(reader, ids) {
   const { herd, settings } = reader;
   const breedings = await reader.loadRecords(ids);
-  const cowIds = breedings.map((breeding) => breeding.cowId);
-  const cowsById = keyBy(await listAnimalsById(reader, { ids: cowIds }), (cow) => cow.id);
-  const statuses = await loadDisplayStatuses(reader, cowIds);
-  await reader.loadRecords(breedings.flatMap(({ sireId, calfId }) => [sireId, calfId]));
+  const cowIds = uniq(breedings.map((breeding) => breeding.cowId));
+  await refreshAnimals(reader, cowIds);
+  const [cows, statuses] = await Promise.all([
+    selectAnimalsById(reader, cowIds),
+    loadDisplayStatuses(reader, cowIds),
+    reader.loadRecords(breedings.flatMap(({ sireId, calfId }) => [sireId, calfId])),
+  ]);
+  const cowsById = keyBy(cows, (cow) => cow.id);
   // An incomplete cache can list a breeding that has since been deleted.
   const liveBreedings = breedings.filter(({ id }) => statuses.has(id));
   return liveBreedings.map((breeding) => ({
@@ -37,7 +41,7 @@ export async function listBreedingsById(reader, ids) {
     isDueFromOtherBreeding: isDueFromOtherBreeding(breeding, cowsById[breeding.cowId]),
     sireLabel: getSireLabel(herd, breeding),
     cow: cowsById[breeding.cowId],
-    calf: herd.getLiveRecord(breeding.calfId),
+    calf: getLinkedCalf(herd, breeding),
   }));
 }
 

@@ -14,14 +14,13 @@ async function listUnlinkedLots(reader) {
 
 /** Sire names that name no bull record, as `[{ id, name, spellings, recordCount }]`. */
 export async function listTypedSires(reader) {
-  const rows = await reader.sql.getAllAsync(
+  const recordRows = await reader.sql.getAllAsync(
     `SELECT fields ->> '$.sireName' AS name, count(*) AS recordCount FROM records
      WHERE herd_key = ? AND ${HAS_TYPED_SIRE} GROUP BY name`,
     [reader.herdKey],
   );
-  for (const lot of await listUnlinkedLots(reader)) {
-    rows.push({ name: lot.bullLabel, recordCount: 1 });
-  }
+  const lots = await listUnlinkedLots(reader);
+  const rows = [...recordRows, ...lots.map((lot) => ({ name: lot.bullLabel, recordCount: 1 }))];
   const rowsByKey = groupBy(rows, ({ name }) => `name:${normalizeTag(name)}`);
   const sires = Object.entries(rowsByKey).map(([id, matches]) => ({
     id,

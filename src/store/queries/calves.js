@@ -43,37 +43,41 @@ export async function countCalves(reader, filters) {
   return calfCount;
 }
 
-/** Most used first. `filters` should narrow calves to one season. */
-function listBreeds({ sql, herdKey }, filters) {
-  const { where, parameters } = buildAnimalFilter(filters);
+/** Most used first. Only calves have a `season`. */
+function listBreeds({ sql, herdKey }, kind, season = null) {
   return selectJson(
     sql,
-    `SELECT json_quote(breed) AS json FROM animals WHERE herd_key = ? AND ${where}
-     AND breed IS NOT NULL GROUP BY breed COLLATE NOCASE ORDER BY count(*) DESC`,
-    [herdKey, ...parameters],
+    `SELECT json_quote(breed) AS json FROM animals
+     WHERE herd_key = ? AND kind = ? AND season IS ? AND breed IS NOT NULL
+     GROUP BY breed COLLATE NOCASE ORDER BY count(*) DESC`,
+    [herdKey, kind, season],
   );
 }
 
 /** The breeds of the calves of `season` (by default the latest), then of the cows and bulls. */
 export async function listHerdBreeds(reader, { season }) {
   const calfSeason = season ?? (await listCalfSeasons(reader))[0];
-  const breeds = [
-    ...(await listBreeds(reader, { kind: 'calf', season: calfSeason })),
-    ...(await listBreeds(reader, { kind: 'cow' })),
-    ...(await listBreeds(reader, { kind: 'bull' })),
-    reader.settings.defaultBreed,
-  ];
+  const breedsByKind = await Promise.all([
+    listBreeds(reader, 'calf', calfSeason),
+    listBreeds(reader, 'cow'),
+    listBreeds(reader, 'bull'),
+  ]);
+  const breeds = [...breedsByKind.flat(), reader.settings.defaultBreed];
   return uniqBy(breeds.filter(Boolean), normalizeTag);
 }
 
 export async function getCalfFilterChoices(reader, { season }) {
+  const [seasons, breeds, pastures, weaning, yearling] = await Promise.all([
+    listCalfSeasons(reader),
+    listHerdBreeds(reader, { season }),
+    listPastures(reader),
+    countCalves(reader, { readyFor: 'weaning' }),
+    countCalves(reader, { readyFor: 'yearling' }),
+  ]);
   return {
-    seasons: await listCalfSeasons(reader),
-    pastures: await listPastures(reader),
-    breeds: sortBy(await listHerdBreeds(reader, { season }), [normalizeTag]),
-    readyCounts: {
-      weaning: await countCalves(reader, { readyFor: 'weaning' }),
-      yearling: await countCalves(reader, { readyFor: 'yearling' }),
-    },
+    seasons,
+    pastures,
+    breeds: sortBy(breeds, [normalizeTag]),
+    readyCounts: { weaning, yearling },
   };
 }

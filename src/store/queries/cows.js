@@ -27,9 +27,10 @@ export async function getCowFormValues(reader, { id }) {
 
 /** What the Cows tab shows around its list. `filters` are those of `listAnimals`. */
 export async function getCowListOverview(reader, filters) {
-  return {
-    hasCows: (await countAnimals(reader, { kind: 'cow' })) > 0,
-    matchCount: await countAnimals(reader, { ...filters, kind: 'cow' }),
-    pastures: await listPastures(reader),
-  };
+  const [cowCount, matchCount, pastures] = await Promise.all([
+    countAnimals(reader, { kind: 'cow' }),
+    countAnimals(reader, { ...filters, kind: 'cow' }),
+    listPastures(reader),
+  ]);
+  return { hasCows: cowCount > 0, matchCount, pastures };
 }

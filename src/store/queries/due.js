@@ -10,26 +10,34 @@ import { buildAnimalFilter, selectAnimals, selectAnimalsById } from './animals.j
 // One row for each cow that is due. Its parameters are the herd's key and today.
 const CURRENT_SPANS = 'due_spans WHERE herd_key = ? AND ? BETWEEN current_from AND current_until';
 
+/** Returns the `due` of each of `cows`, which are summaries, or null for a cow that is not due. */
+export async function describeDueCows({ herd, today, loadRecords }, cows) {
+  const spans = cows.map((cow) => selectDueSpan(cow.dueSpans, today));
+  await loadRecords(spans.map((span) => span?.sireId));
+  return spans.map((span) =>
+    span
+      ? {
+          ...span,
+          ...describeDueStatus(span, today),
+          daysLabel: formatDueSpan(span, today),
+          sireLabel: getSireLabel(herd, span),
+        }
+      : null,
+  );
+}
+
 /** Returns cow summaries with `due` added. `clauses` is the SQL that follows `CURRENT_SPANS`. */
 async function selectDueCows(reader, clauses, parameters) {
-  const { sql, herd, herdKey, today } = reader;
+  const { sql, herdKey, today } = reader;
   const ids = await selectJson(
     sql,
     `SELECT json_quote(cow_id) AS json FROM ${CURRENT_SPANS} ${clauses}`,
     [herdKey, today, ...parameters],
   );
   const cowsById = keyBy(await selectAnimalsById(reader, ids), (cow) => cow.id);
-  const spans = ids.map((id) => selectDueSpan(cowsById[id].dueSpans, today));
-  await reader.loadRecords(spans.map((span) => span.sireId));
-  return spans.map((span, index) => ({
-    ...cowsById[ids[index]],
-    due: {
-      ...span,
-      ...describeDueStatus(span, today),
-      daysLabel: formatDueSpan(span, today),
-      sireLabel: getSireLabel(herd, span),
-    },
-  }));
+  const cows = ids.map((id) => cowsById[id]);
+  const dueStatuses = await describeDueCows(reader, cows);
+  return cows.map((cow, index) => ({ ...cow, due: dueStatuses[index] }));
 }
 
 /** Overdue cows first, then by the next day on which each may calve. Long overdue cows come last. */
@@ -53,12 +61,6 @@ export async function countCowsDueSoon({ sql, herdKey, today }) {
     [herdKey, today, addDays(today, DUE_SOON_DAYS), addDays(today, -MAX_OVERDUE_DAYS)],
   );
   return cowCount;
-}
-
-/** The `due` of a cow in `listDueCows`, or null for a cow that is not listed. */
-export async function getDueStatus(reader, { cowId }) {
-  const [cow] = await selectDueCows(reader, 'AND cow_id = ?', [cowId]);
-  return cow?.due ?? null;
 }
 
 export async function getDueListCounts(reader) {

@@ -5,9 +5,9 @@ import {
   isUnderWithdrawal,
   listHealthEvents,
 } from '../../herd/health.js';
-import { ANIMAL_KINDS } from '../../herd/records.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { selectJson } from '../statements.js';
+import { getAnimal } from './animals.js';
 
 // These match the partial index `health_events_by_product`. The rows take the herd's key.
 const PRODUCT = "fields ->> '$.product'";
@@ -49,12 +49,16 @@ export async function listRecentTreatments({ sql, herdKey }) {
 /** The Health form's initial values: the event with `id`, or the defaults for a new one. */
 export async function getHealthEventFormValues(reader, { id, animalId, animalKind = 'cow' }) {
   const event = await reader.loadRecord(id);
-  const animal = await reader.loadRecord(event?.animalId ?? animalId);
+  // The form's fields repeat both queries, and then find their statements in the read cache.
+  const [animal] = await Promise.all([
+    getAnimal(reader, { id: event?.animalId ?? animalId }),
+    listRecentTreatments(reader),
+  ]);
   return {
     animalId,
     date: reader.today,
     type: 'treatment',
     ...event,
-    animalKind: ANIMAL_KINDS[animal?.table] ?? animalKind,
+    animalKind: animal?.kind ?? event?.animalKind ?? animalKind,
   };
 }

@@ -51,17 +51,22 @@ export function listPresentCows(reader) {
   return selectAnimals(reader, "kind = 'cow' AND season IS NULL AND is_present = 1");
 }
 
-export async function loadRankingSource(reader) {
-  const { sql, herd, herdKey, today } = reader;
-  const seasons = await listCalfSeasons(reader);
-  const births = await selectJson(
+function listBirths({ sql, herdKey }, seasons) {
+  return selectJson(
     sql,
     `SELECT json_object('season', season, 'birthDate', birth_date,
        'birthCowId', birth_cow_id, 'isDamMature', is_dam_mature) AS json
      FROM animals WHERE herd_key = ? AND kind = 'calf' AND season IN ${JSON_LIST}`,
-    [herdKey, JSON.stringify(seasons.slice(0, RECENT_SEASON_COUNT))],
+    [herdKey, JSON.stringify(seasons)],
   );
-  const cows = await listPresentCows(reader);
-  const groupTotals = await loadGroupTotals(reader, seasons.flatMap(listSeasonGroupKeys));
-  return { herd, today, cows, births, groupTotals };
+}
+
+export async function loadRankingSource(reader) {
+  const seasons = await listCalfSeasons(reader);
+  const [groupTotals, births, cows] = await Promise.all([
+    loadGroupTotals(reader, seasons.flatMap(listSeasonGroupKeys)),
+    listBirths(reader, seasons.slice(0, RECENT_SEASON_COUNT)),
+    listPresentCows(reader),
+  ]);
+  return { herd: reader.herd, today: reader.today, cows, births, groupTotals };
 }

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { memoize, orderBy } from 'es-toolkit';
 import { toLocalDay } from '../../herd/dates.js';
 import { normalizeTag } from '../../herd/tags.js';
 import { reconcileCorrections, summarizeTank } from '../../herd/tank.js';
@@ -28,13 +28,13 @@ export async function getLotDetail(reader, { id, limit }) {
   const lot = await getLot(reader, { id });
   if (!lot || lot.deleted) return null;
   const records = await reader.loadChildren([id]);
-  const allMovements = reconcileCorrections(records).map((movement) => ({
-    ...movement,
-    day: toLocalDay(new Date(movement.date)),
-  }));
+  // The straws of one day's breedings share their `date`.
+  const getDay = memoize((date) => toLocalDay(new Date(date)));
   // A breeding has no time of day, so the time-ordered ids give the order within a day.
-  const getEntryId = (movement) => movement.breedingId ?? movement.id;
-  const movements = orderBy(allMovements, ['day', getEntryId], ['desc', 'desc']).slice(0, limit);
+  const sortKeys = [({ date }) => getDay(date), ({ id, breedingId }) => breedingId ?? id];
+  const movements = orderBy(reconcileCorrections(records), sortKeys, ['desc', 'desc'])
+    .slice(0, limit)
+    .map((movement) => ({ ...movement, day: getDay(movement.date) }));
   const breedings = await reader.loadRecords(movements.map((movement) => movement.breedingId));
   await reader.loadRecords(breedings.map((breeding) => breeding.cowId));
   for (const movement of movements) {

@@ -54,6 +54,7 @@ export const CACHE_TABLES = `
     ON animals (herd_key, kind, status, season, birth_date, missing_weights);
   CREATE INDEX calves_by_birth
     ON animals (herd_key, kind, season, birth_date, id, birth_cow_id, is_dam_mature) WHERE kind = 'calf';
+  CREATE INDEX animals_by_breed ON animals (herd_key, kind, season, breed COLLATE NOCASE);
   CREATE INDEX animals_by_tag ON animals (herd_key, tag_key, kind, is_present);
   CREATE INDEX animals_by_sire ON animals (herd_key, sire_key, kind, season DESC, sort_key, is_present)
     WHERE sire_key IS NOT NULL;
