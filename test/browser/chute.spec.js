@@ -36,6 +36,17 @@ test('a repeated tag is saved only after the user chooses the calf', async ({ op
   await expect(phone.getByTestId('calf-502')).not.toContainText('101A');
 });
 
+test('a weight that is entered for an unknown tag is not added to that tag', async ({
+  openHerd,
+}) => {
+  const phone = await openHerd({ records });
+  await startJob(phone, 'Weaning weights');
+  await enterWeight(phone, '9', '548');
+  await expect(phone.getText('Not saved. Check the tag.')).toBeVisible();
+  await expect(phone.getField('Tag')).toHaveValue('9');
+  await expect(phone.getField('Weight (lb)')).toHaveValue('548');
+});
+
 test('a correction from the day’s list can be undone', async ({ openHerd }) => {
   const phone = await openHerd({ records });
   await startJob(phone, 'Weaning weights');
