@@ -84,7 +84,7 @@ async function syncPhones({ phones }) {
 async function clearFaults(world) {
   world.network.setFaulty(false);
   for (const phone of world.phones) {
-    phone.scheduleStop(Infinity);
+    await phone.scheduleStop(Infinity);
     await addMember(world, phone);
   }
 }

@@ -72,7 +72,7 @@ function resolveRefusal({ random, model, herd }, phone) {
 }
 
 function scheduleStop({ random }, phone) {
-  phone.scheduleStop(random.drawInteger(0, MAX_STATEMENTS_BEFORE_STOP));
+  return phone.scheduleStop(random.drawInteger(0, MAX_STATEMENTS_BEFORE_STOP));
 }
 
 function setClock({ random }, phone) {

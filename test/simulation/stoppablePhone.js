@@ -39,31 +39,40 @@ function createStoppableConnection(database) {
 export async function createStoppablePhone({ api, signInReply, herdId }) {
   const database = openNodeDatabase();
   let clockErrorMs = 0;
-  let connection;
-  let app;
+  let startup;
 
   async function startApp(credentials) {
-    connection = createStoppableConnection(database);
+    const connection = createStoppableConnection(database);
     const getTime = () => Date.now() + clockErrorMs;
-    app = await createNodePhone({ api, signInReply: credentials, herdId, connection, getTime });
+    const app = await createNodePhone({
+      api,
+      signInReply: credentials,
+      herdId,
+      connection,
+      getTime,
+    });
+    return { ...app, connection };
   }
 
-  /** Runs `work(app)`. If the app stops meanwhile, it is started again on the same database. */
+  /** Runs `work(app)`. If the app stops meanwhile, it is started again, once, on the same database. */
   async function runInApp(work) {
-    const runningApp = app;
+    const usedStartup = startup;
+    const app = await usedStartup;
     try {
-      await work(runningApp);
+      await work(app);
     } catch (error) {
       if (!(error instanceof PhoneStoppedError)) throw error;
-      if (app === runningApp) await startApp(await loadCredentials(app.secureStorage));
+      if (startup === usedStartup) startup = loadCredentials(app.secureStorage).then(startApp);
+      await startup;
     }
   }
 
-  await startApp(signInReply);
+  startup = startApp(signInReply);
+  await startup;
   return {
     user: signInReply.user,
     runInApp,
-    scheduleStop: (statementCount) => connection.scheduleStop(statementCount),
+    scheduleStop: async (statementCount) => (await startup).connection.scheduleStop(statementCount),
     setClockError(errorMs) {
       clockErrorMs = errorMs;
     },
