@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { openNodeDatabase } from '../../dev/nodeSqlite.js';
 import { generateHerd } from '../../dev/sample-herd/generateHerd.js';
 import { createId } from '../../src/herd/ids.js';
 import { saveCow } from '../../src/store/commands/cows.js';
@@ -11,10 +12,10 @@ import { PASSWORD, startTestServer } from '../support/testServer.js';
 import { listCowTags, RELEASES_DIRECTORY } from './releases.js';
 
 /** A phone with a synced herd, one synced edit and one unsent cow. */
-async function preparePhone(backend) {
+async function preparePhone(backend, connection) {
   const sample = generateHerd({ cowCount: 6, seasonCount: 2 });
   const { owner, herd } = await backend.addHerd(sample);
-  const phone = await openNodePhone(backend, { user: owner, herd });
+  const phone = await openNodePhone(backend, { user: owner, herd, connection });
   const cow = sample.records.find(({ table }) => table === 'cows');
   await phone.runCommand(saveCow, {
     id: cow.id,
@@ -48,10 +49,9 @@ mkdirSync(outputDirectory);
 
 const backend = await startTestServer();
 try {
-  const { phone, expected } = await preparePhone(backend);
-  await phone.store.database.runRead((sql) =>
-    sql.runAsync('VACUUM INTO ?', [join(outputDirectory, 'phone.db')]),
-  );
+  const connection = openNodeDatabase();
+  const { phone, expected } = await preparePhone(backend, connection);
+  await connection.runAsync('VACUUM INTO ?', [join(outputDirectory, 'phone.db')]);
   writeFileSync(
     join(outputDirectory, 'server.sql'),
     dumpDatabase(backend.environment.DATABASE_URL),

@@ -52,10 +52,10 @@ test('a failed batch fails the sync and keeps the reply before it', async () => 
   assert.equal((await phone.countActions()).pendingCount, BATCH_COUNT - 1);
 });
 
-test('a server restore between two batches loses neither', async () => {
+test('a server restore before the last batch loses none of them', async () => {
   const { pool } = testServer;
   const { phone } = await openPushingPhone(async (requestCount) => {
-    if (requestCount === 2) await restoreHerd(pool, phone.herdId, backup);
+    if (requestCount === BATCH_COUNT) await restoreHerd(pool, phone.herdId, backup);
   });
   const backup = await backUpHerd(pool, phone.herdId);
   const expectedRecords = await phone.readRecords();
