@@ -2,31 +2,47 @@ import { noop } from 'es-toolkit';
 
 // Bounds the work that a killed app repeats, and the commit for which a save may have to wait.
 const MAX_COMMIT_DELAY_MS = 3000;
-const STATEMENT_METHOD_NAMES = ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync'];
 
 /**
- * Returns the result of `work(sql)`, and lets none of its statements outlive it. Where `work` runs
- * several at once and one fails, the others must not write after the rollback.
+ * Returns the result of `work(sql)`, and lets none of its statements outlive it. Its writes run in
+ * order and stop at the first failure: SQLite may answer a disk error with a rollback of its own,
+ * and would commit each later write by itself.
  */
 async function runInScope(connection, work) {
-  const statements = [];
+  const reads = [];
+  let lastWrite = Promise.resolve();
   let isEnded = false;
 
-  function scopeMethod(name) {
+  function assertNotEnded(name) {
+    if (isEnded) throw new Error(`${name} was called after its transaction ended`);
+  }
+
+  function scopeRead(name) {
     return async (source, parameters) => {
-      if (isEnded) throw new Error(`${name} was called after its transaction ended`);
-      statements.push(connection[name](source, parameters));
-      return statements.at(-1);
+      assertNotEnded(name);
+      reads.push(connection[name](source, parameters));
+      return reads.at(-1);
+    };
+  }
+
+  function scopeWrite(name) {
+    return async (source, parameters) => {
+      assertNotEnded(name);
+      lastWrite = lastWrite.then(() => connection[name](source, parameters));
+      return lastWrite;
     };
   }
 
   try {
-    return await work(
-      Object.fromEntries(STATEMENT_METHOD_NAMES.map((name) => [name, scopeMethod(name)])),
-    );
+    return await work({
+      getAllAsync: scopeRead('getAllAsync'),
+      getFirstAsync: scopeRead('getFirstAsync'),
+      execAsync: scopeWrite('execAsync'),
+      runAsync: scopeWrite('runAsync'),
+    });
   } finally {
     isEnded = true;
-    await Promise.allSettled(statements);
+    await Promise.allSettled([...reads, lastWrite]);
   }
 }
 

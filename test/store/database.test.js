@@ -101,6 +101,18 @@ test('a concurrent branch of a failed transaction cannot write after the rollbac
   assert.deepEqual(await listValues(), []);
 });
 
+test('a concurrent write is not committed after SQLite has rolled back by itself', async () => {
+  const { database, listCommittedValues } = await openItemDatabase();
+  const failure = database.runTransaction((sql) =>
+    Promise.all([
+      sql.runAsync('INSERT OR ROLLBACK INTO items VALUES (1), (1)'),
+      insertValue(sql, 2),
+    ]),
+  );
+  await assert.rejects(failure, /UNIQUE/);
+  assert.deepEqual(await listCommittedValues(), []);
+});
+
 test('a transaction waits for the reads in progress', async () => {
   const { database, addValue } = await openItemDatabase();
   const read = database.runRead(async (sql) => {
