@@ -40,11 +40,9 @@ export async function createDatabase(connection) {
   }
 
   function runExclusive(work, priority = BACKGROUND_PRIORITY) {
-    function clearAndRun() {
-      readCache.clear();
-      return work();
-    }
-    return semaphore.runExclusive(clearAndRun, MAX_READER_COUNT, priority);
+    // Cleared afterwards, because a branch of a failed read can still cache a result during `work`.
+    const runAndClear = () => work().finally(readCache.clear);
+    return semaphore.runExclusive(runAndClear, MAX_READER_COUNT, priority);
   }
 
   /**

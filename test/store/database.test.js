@@ -113,6 +113,21 @@ test('a concurrent write is not committed after SQLite has rolled back by itself
   assert.deepEqual(await listCommittedValues(), []);
 });
 
+test('a branch that outlives its failed read leaves no outdated result in the cache', async () => {
+  const { database, listValues } = await openItemDatabase();
+  let resumeBranch;
+  const failure = database.runRead((sql) => {
+    resumeBranch = () => selectJson(sql, SELECT_VALUES);
+    throw new Error('first branch failed');
+  });
+  await assert.rejects(failure);
+  await database.runTransaction(async (sql) => {
+    await resumeBranch();
+    await insertValue(sql, 1);
+  });
+  assert.deepEqual(await listValues(), [1]);
+});
+
 test('a transaction waits for the reads in progress', async () => {
   const { database, addValue } = await openItemDatabase();
   const read = database.runRead(async (sql) => {
