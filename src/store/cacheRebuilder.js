@@ -10,6 +10,8 @@ import { refreshSummaries } from './summaryCache.js';
 // A query or a frame waits for at most one batch.
 const BATCH_SIZE = 50;
 const BATCHES_PER_PROGRESS_REPORT = 16;
+// Progress makes screens query again, and those queries would restart a failing rebuild endlessly.
+const RETRY_DELAY_MS = 1000;
 
 /**
  * Refreshes a large backlog of summaries in the background, a batch at a time.
@@ -18,6 +20,7 @@ const BATCHES_PER_PROGRESS_REPORT = 16;
 export function createCacheRebuilder({ database, createReaderAtNow, onProgress, onError }) {
   const downloadingHerdIds = new Set();
   const rebuildsByHerdId = new Map();
+  const failuresByHerdId = new Map();
   const pageListenersByHerdId = new Map();
 
   /** Called after each page of a multi-page pull, and when that pull ends. */
@@ -82,13 +85,18 @@ export function createCacheRebuilder({ database, createReaderAtNow, onProgress, 
 
   /** Starts the herd's rebuild unless one is running. Resolves once its cache is complete. */
   function rebuildCache(herdId) {
+    const failure = failuresByHerdId.get(herdId);
+    if (failure && performance.now() < failure.retryTime) return failure.rebuild;
     if (!rebuildsByHerdId.has(herdId)) {
       const rebuild = runBatches(herdId)
         .finally(database.commitDeferred)
         .finally(() => rebuildsByHerdId.delete(herdId))
         .then(() => onProgress(herdId, null));
-      // After a failure the last progress stays on screen, and the next query starts again.
-      rebuild.catch(onError);
+      // After a failure the last progress stays on screen, and a later query starts again.
+      rebuild.catch((error) => {
+        failuresByHerdId.set(herdId, { rebuild, retryTime: performance.now() + RETRY_DELAY_MS });
+        onError(error);
+      });
       rebuildsByHerdId.set(herdId, rebuild);
     }
     return rebuildsByHerdId.get(herdId);

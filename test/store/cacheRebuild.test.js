@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { range } from 'es-toolkit';
-import { createLocalHerd } from '../../dev/localHerd.js';
+import { delay, range } from 'es-toolkit';
+import { createLocalHerd, storePulledHerd } from '../../dev/localHerd.js';
+import { openNodeDatabase } from '../../dev/nodeSqlite.js';
 import { createId } from '../../src/herd/ids.js';
 import { saveCalf } from '../../src/store/commands/calvings.js';
 import { saveCow } from '../../src/store/commands/cows.js';
@@ -14,6 +15,7 @@ import { listHerdBreedings } from '../../src/store/queries/breedings.js';
 import { getHomeSummary } from '../../src/store/queries/home.js';
 import { getReport } from '../../src/store/queries/reports.js';
 import { findOnlyAnimal } from '../../src/store/queries/search.js';
+import { openStore } from '../../src/store/store.js';
 import { buildBreeding, buildCalf, buildCow } from '../support/records.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -57,6 +59,26 @@ async function createOutdatedHerd(record, fields) {
   const otherEdits = COWS.slice(1).map((cow) => ({ ...cow, fields: { pasture: 'North' } }));
   await writeUncached(herd, [{ ...record, fields }, ...otherEdits]);
   return herd;
+}
+
+/** An uncached herd whose cache writes fail as on a disk error, until `writeMock` is restored. */
+async function createFailingHerd(context) {
+  const connection = openNodeDatabase();
+  const errors = [];
+  const onError = (error) => errors.push(error);
+  const store = await openStore(connection, { userId: createId(), onError });
+  const herdId = await storePulledHerd(store, {});
+  await writeUncached(
+    { store, herdId },
+    COWS.map((cow) => ({ ...cow, create: true })),
+  );
+  const { runAsync } = connection;
+  const writeMock = context.mock.method(connection, 'runAsync', async (source, parameters) => {
+    if (!source.startsWith('INSERT INTO animals')) return runAsync(source, parameters);
+    connection.execSync('ROLLBACK');
+    throw new Error('disk I/O error');
+  }).mock;
+  return { store, herdId, errors, writeMock };
 }
 
 function addCow(herd, tag) {
@@ -157,4 +179,24 @@ test('a first download lists its cows, and keeps the cache incomplete until it e
   herd.store.setDownloading(herd.herdId, false);
   await completion;
   assert.equal((await herd.runQuery(getHomeSummary)).cowCount, COW_COUNT);
+});
+
+test('a failed rebuild is not restarted by the queries that its progress caused', async (context) => {
+  const { store, herdId, errors } = await createFailingHerd(context);
+  const queryHome = () => store.runQuery(herdId, getHomeSummary);
+  store.subscribe(queryHome);
+  await queryHome();
+  await waitUntil(() => errors.length > 0);
+  await delay(200);
+  assert.equal(errors.length, 1);
+});
+
+test('a later query restarts a failed rebuild', async (context) => {
+  const { store, herdId, writeMock } = await createFailingHerd(context);
+  await assert.rejects(store.waitForCompleteCache(herdId), /disk I\/O error/);
+  writeMock.restore();
+  const laterTime = performance.now() + 60_000;
+  context.mock.method(performance, 'now', () => laterTime);
+  await store.waitForCompleteCache(herdId);
+  assert.equal((await store.runQuery(herdId, getHomeSummary)).cowCount, COW_COUNT);
 });
