@@ -86,26 +86,32 @@ export function createPusher({ store, sendRequest }) {
     return nextBatch.changes.length > 0 ? nextBatch : null;
   }
 
+  function startPush(herdState, batch) {
+    const request = sendBatch(herdState, batch.changes);
+    return { herdState, batch, request, requestEnd: request.catch(noop) };
+  }
+
   /**
-   * Stores the reply to `request`, which sent `batch`. Meanwhile it reads and sends the next batch,
-   * with one request in flight at a time. Resolves as `pushOutbox` does.
+   * Sends `firstBatch` and those after it, with one request in flight at a time. Each reply is stored
+   * while the next batch is sent. Resolves as `pushOutbox` does.
    */
-  async function completePush(herdState, batch, request) {
-    const [exchange, nextBatch] = await Promise.all([request, prepareNextBatch(herdState, batch)]);
-    if (!exchange) return false;
-    if (!nextBatch) {
-      const isApplied = await storeReply(herdState, batch.changes, exchange);
-      return isApplied && exchange.reply.since !== undefined;
-    }
-    const nextState = getStateAfterPush(herdState, exchange);
-    const nextRequest = sendBatch(nextState, nextBatch.changes);
-    const nextRequestEnd = nextRequest.catch(noop);
+  async function pushBatches(initialState, firstBatch) {
+    let push = startPush(initialState, firstBatch);
     try {
-      // The next reply is valid only on top of this one.
-      if (!(await storeReply(herdState, batch.changes, exchange))) return false;
-      return await completePush(nextState, nextBatch, nextRequest);
+      for (;;) {
+        const { herdState, batch, request } = push;
+        const [exchange, nextBatch] = await Promise.all([
+          request,
+          prepareNextBatch(herdState, batch),
+        ]);
+        if (!exchange) return false;
+        if (nextBatch) push = startPush(getStateAfterPush(herdState, exchange), nextBatch);
+        // The next reply is valid only on top of this one.
+        if (!(await storeReply(herdState, batch.changes, exchange))) return false;
+        if (!nextBatch) return exchange.reply.since !== undefined;
+      }
     } finally {
-      await nextRequestEnd;
+      await push.requestEnd;
     }
   }
 
@@ -119,7 +125,7 @@ export function createPusher({ store, sendRequest }) {
     for (;;) {
       const { herdState, batch } = await database.runRead((sql) => loadFirstBatch(sql, herdId));
       if (!batch) break;
-      isCurrent = await completePush(herdState, batch, sendBatch(herdState, batch.changes));
+      isCurrent = await pushBatches(herdState, batch);
     }
     // The next sync may take a network without the proxy that set the ceiling.
     batchLimit.clearCeiling();

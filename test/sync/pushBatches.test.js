@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { range } from 'es-toolkit';
 import { createUnreachableError } from '../../src/sync/apiError.js';
 import { createHttpApi } from '../../src/sync/httpApi.js';
@@ -17,18 +19,18 @@ const testServer = await startTestServer();
 const httpApi = createHttpApi(testServer.url);
 after(() => testServer.stop());
 
-/** A phone with three batches to push. `onPush(requestCount)` runs before a push is sent. */
-async function openPushingPhone(onPush = () => {}) {
+/** A phone with `batchCount` batches to push. `onPush(requestCount, changes)` precedes a push. */
+async function openPushingPhone(onPush = () => {}, batchCount = BATCH_COUNT) {
   const { owner, herd } = await testServer.addHerd();
   const api = { ...httpApi };
   const phone = await openNodePhone(testServer, { user: owner, herd, api });
-  for (const batchIndex of range(BATCH_COUNT)) {
+  for (const batchIndex of range(batchCount)) {
     const cows = range(COWS_PER_BATCH).map(() => buildCow(String(batchIndex), { notes: NOTES }));
     await phone.saveRecords(...cows);
   }
   const requests = [];
   api.pushChanges = async (parameters, options) => {
-    await onPush(requests.push(`push ${parameters.changes[0].fields.tag}`));
+    await onPush(requests.push(`push ${parameters.changes[0].fields.tag}`), parameters.changes);
     return httpApi.pushChanges(parameters, options);
   };
   api.pullRecords = (...parameters) => {
@@ -36,6 +38,11 @@ async function openPushingPhone(onPush = () => {}) {
     return httpApi.pullRecords(...parameters);
   };
   return { phone, requests };
+}
+
+function collectGarbage() {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc')();
 }
 
 test('each batch is sent once and in order, with no pull after the last', async () => {
@@ -61,4 +68,18 @@ test('a server restore before the last batch loses none of them', async () => {
   const expectedRecords = await phone.readRecords();
   await phone.syncHerds();
   assert.deepEqual(await readServerRecords(pool, phone.herdId), expectedRecords);
+});
+
+test('a stored batch is freed while later batches are pushed', async () => {
+  const batchCount = 6;
+  let secondBatchReference;
+  let isFreed;
+  const { phone } = await openPushingPhone((requestCount, changes) => {
+    if (requestCount === 2) secondBatchReference = new WeakRef(changes);
+    if (requestCount < batchCount) return;
+    collectGarbage();
+    isFreed = secondBatchReference.deref() === undefined;
+  }, batchCount);
+  await phone.syncHerds();
+  assert.equal(isFreed, true);
 });
