@@ -1,5 +1,9 @@
+import { chunk } from 'es-toolkit';
 import { mergeChange } from '../herd/merge.js';
 import { insertRows, JSON_LIST, selectJson } from './statements.js';
+
+// A reset ends with a replay of the whole herd, which is too large for one string on a phone.
+const REPLAY_BATCH_SIZE = 5000;
 
 /** Returns the rows as the server last sent them, by id. */
 export async function loadPulledRows(sql, herdKey, recordIds) {
@@ -29,9 +33,7 @@ function loadReplayedChanges(sql, herdKey, recordIds) {
   );
 }
 
-/** Restores the invariant for `recordIds`: `fields` is the pulled row with the outbox on top. */
-export async function replayOutbox(sql, herdKey, recordIds) {
-  if (recordIds.length === 0) return;
+async function replayBatch(sql, herdKey, recordIds) {
   const [pulledRows, replayedChanges] = await Promise.all([
     loadPulledRows(sql, herdKey, recordIds),
     loadReplayedChanges(sql, herdKey, recordIds),
@@ -60,4 +62,11 @@ export async function replayOutbox(sql, herdKey, recordIds) {
     herdKey,
     JSON.stringify(orphanedIds),
   ]);
+}
+
+/** Restores the invariant for `recordIds`: `fields` is the pulled row with the outbox on top. */
+export async function replayOutbox(sql, herdKey, recordIds) {
+  for (const batchIds of chunk(recordIds, REPLAY_BATCH_SIZE)) {
+    await replayBatch(sql, herdKey, batchIds);
+  }
 }
