@@ -61,6 +61,21 @@ test('a correction from the day’s list can be undone', async ({ openHerd }) =>
   await expectLastSave(phone, 'Undid 501. 501 saved: 548 lb');
 });
 
+test('a tag read after Undo goes to the tag field', async ({ openHerd }) => {
+  const phone = await openHerd({ records });
+  await startJob(phone, 'Pregnancy check');
+  for (const tag of ['7', '10']) {
+    await tapKeys(phone, tag);
+    await phone.tapButton('Open');
+    await expectLastSave(phone, `${tag} saved`);
+  }
+  await phone.tapButton('Undo');
+  await expectLastSave(phone, 'Undid 10. 7 saved');
+  await typeAndSubmit(phone, '101');
+  await expect(phone.getField('Tag')).toHaveValue('101');
+  await expectLastSave(phone, '7 saved');
+});
+
 test('a tag read neither discards a typed weight nor moves it', async ({ openHerd }) => {
   const phone = await openHerd({ records });
   await startJob(phone, 'Weaning weights');

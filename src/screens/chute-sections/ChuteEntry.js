@@ -47,7 +47,7 @@ export function ChuteEntry({ progress }) {
   const isCardCurrent = query.isCurrent || query.data?.text === input.tag;
   const isIdle = isInputEmpty(input);
   const matches = isCardCurrent && !isIdle ? query.data : undefined;
-  const fieldProps = { inputStore, isCompact, onSubmit: actions.submitField };
+  const fieldProps = { inputStore, lastEntry, isCompact, onSubmit: actions.submitField };
 
   function clearInput() {
     inputStore.setState(EMPTY_INPUT);

@@ -19,7 +19,15 @@ const styles = StyleSheet.create({
  * The tag or the value. The active one holds the focus with no soft keyboard, so that a tag reader
  * can type into it while the keypad stays visible.
  */
-export function EntryField({ name, label, placeholder, inputStore, isCompact, onSubmit }) {
+export function EntryField({
+  name,
+  label,
+  placeholder,
+  inputStore,
+  lastEntry,
+  isCompact,
+  onSubmit,
+}) {
   const inputStyles = useInputStyles();
   const inputRef = useRef(null);
   const isFocusRequested = useRef(false);
@@ -29,12 +37,12 @@ export function EntryField({ name, label, placeholder, inputStore, isCompact, on
   const isActive = input.activeField === name;
   const text = input[name];
 
-  // Runs after every render, since a dialog or another control may have taken the focus.
+  // A control that changes `input` or `lastEntry`, such as Undo, may have taken the focus.
   useLayoutEffect(() => {
     if (!isActive || !isScreenFocused || hasDialog || inputRef.current.isFocused()) return;
     isFocusRequested.current = true;
     inputRef.current.focus();
-  });
+  }, [isActive, isScreenFocused, hasDialog, input, lastEntry]);
 
   /** A requested focus is reported asynchronously, when the other field may already be active. */
   function handleFocus() {
