@@ -89,7 +89,7 @@ export function createCacheRebuilder({ database, createReaderAtNow, onProgress, 
     if (failure && performance.now() < failure.retryTime) return failure.rebuild;
     if (!rebuildsByHerdId.has(herdId)) {
       const rebuild = runBatches(herdId)
-        .finally(database.commitDeferred)
+        .finally(database.checkpoint)
         .finally(() => rebuildsByHerdId.delete(herdId))
         .then(() => onProgress(herdId, null));
       // After a failure the last progress stays on screen, and a later query starts again.

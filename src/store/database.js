@@ -14,7 +14,7 @@ const BACKGROUND_PRIORITY = 0;
 const TRANSACTION_MODES = {
   save: { priority: INTERACTIVE_PRIORITY, isDurable: true },
   cacheRefresh: { priority: INTERACTIVE_PRIORITY },
-  syncReply: { priority: BACKGROUND_PRIORITY },
+  background: { priority: BACKGROUND_PRIORITY },
   bulk: { priority: BACKGROUND_PRIORITY, defersCommit: true },
 };
 
@@ -47,7 +47,7 @@ export async function createDatabase(connection) {
 
   /**
    * Returns the result of `work(sql)`. `modeName` is a key of `TRANSACTION_MODES`. A series of `bulk`
-   * transactions must end with `commitDeferred`.
+   * transactions must end with `commitDeferred` or `checkpoint`.
    */
   function runTransaction(work, modeName = 'save') {
     const mode = TRANSACTION_MODES[modeName];
@@ -58,10 +58,17 @@ export async function createDatabase(connection) {
     if (transactions.isOpen()) await runExclusive(transactions.commit);
   }
 
+  /** Also empties the write-ahead log, which SQLite would read and copy again after a restart. */
+  async function commitAndTruncateLog() {
+    await transactions.commit();
+    await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+  }
+
   return {
     runRead,
     runTransaction,
     commitDeferred,
+    checkpoint: () => runExclusive(commitAndTruncateLog),
     close: () => runExclusive(() => transactions.commit().finally(() => connection.closeAsync())),
   };
 }

@@ -69,7 +69,7 @@ export function createPuller({ store, sendRequest, onProgress }) {
     if (reply.hasMore) await prefetchPage(getStateAfterPage(herdState, exchange));
     const isApplied = await database.runTransaction(
       (sql) => applyPullReply(sql, herdState, exchange),
-      reply.hasMore ? 'bulk' : 'syncReply',
+      reply.hasMore ? 'bulk' : 'background',
     );
     if (isApplied) recordProgress(herdId, reply);
     // The next page is valid only on top of this one.

@@ -61,7 +61,7 @@ export function createPusher({ store, sendRequest }) {
     }
     const isApplied = await database.runTransaction(
       (sql) => applyPushReply(sql, herdState, { ...exchange, changes, userId: store.userId }),
-      'syncReply',
+      'background',
     );
     const isCurrent = isApplied && since !== undefined;
     const hasRecordChanges = isCurrent || verdicts.some(({ status }) => status !== 'accepted');

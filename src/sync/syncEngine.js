@@ -51,7 +51,7 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
       if (error.code === 'reset') {
         await database.runTransaction(
           (sql) => applyReset(sql, error.herdState, store.userId),
-          'syncReply',
+          'background',
         );
         // A second reset in one sync is thrown, so that the scheduler backs off.
         if (resetHerdIds.has(herdId)) throw error;
@@ -59,7 +59,7 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
         return true;
       }
       if (error.code !== 'not_member') throw error;
-      await database.runTransaction((sql) => markHerdRemoved(sql, herdId), 'syncReply');
+      await database.runTransaction((sql) => markHerdRemoved(sql, herdId), 'background');
       return false;
     } finally {
       if (!hasMore) await puller.finishDownload(herdId);
@@ -93,7 +93,7 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
   /** Stores the herds that the user belongs to, and returns the server's reply. */
   async function refreshHerdList() {
     const reply = await client.callApi('listHerds');
-    await database.runTransaction((sql) => applyHerdList(sql, reply.herds), 'syncReply');
+    await database.runTransaction((sql) => applyHerdList(sql, reply.herds), 'background');
     store.notifyListeners({});
     return reply;
   }
@@ -103,7 +103,7 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
     return mutex.runExclusive(async () => {
       const isApplied = await database.runTransaction(
         (sql) => applyPullReply(sql, herdState, exchange),
-        'syncReply',
+        'background',
       );
       store.notifyListeners({ herdId: herdState.id, hasRecordChanges: isApplied });
     });

@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { delay, range } from 'es-toolkit';
 import { createLocalHerd, storePulledHerd } from '../../dev/localHerd.js';
@@ -15,6 +18,7 @@ import { listHerdBreedings } from '../../src/store/queries/breedings.js';
 import { getHomeSummary } from '../../src/store/queries/home.js';
 import { getReport } from '../../src/store/queries/reports.js';
 import { findOnlyAnimal } from '../../src/store/queries/search.js';
+import { openStore } from '../../src/store/store.js';
 import { openStore } from '../../src/store/store.js';
 import { buildBreeding, buildCalf, buildCow } from '../support/records.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -199,4 +203,14 @@ test('a later query restarts a failed rebuild', async (context) => {
   context.mock.method(performance, 'now', () => laterTime);
   await store.waitForCompleteCache(herdId);
   assert.equal((await store.runQuery(herdId, getHomeSummary)).cowCount, COW_COUNT);
+});
+
+test('a rebuild leaves no write-ahead log for the next start to recover', async (context) => {
+  const directory = mkdtempSync(join(tmpdir(), 'calfside-'));
+  context.after(() => rmSync(directory, { recursive: true }));
+  const path = join(directory, 'phone.db');
+  const store = await openStore(openNodeDatabase(path), { userId: createId() });
+  await storePulledHerd(store, { records: RECORDS });
+  assert.equal(statSync(`${path}-wal`).size, 0);
+  await store.database.close();
 });
