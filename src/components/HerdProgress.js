@@ -16,7 +16,8 @@ export function HerdProgress({ style }) {
   return (
     <Column style={style}>
       <Text variant="muted">
-        {label}: {formatNumber(doneCount)} of {formatNumber(totalCount)}
+        {label}
+        {totalCount > 0 ? `: ${formatNumber(doneCount)} of ${formatNumber(totalCount)}` : null}
       </Text>
       <ProgressBar label={label} value={doneCount} total={totalCount} />
       <Text variant="caption">Lists and figures are not final yet. You can keep recording.</Text>

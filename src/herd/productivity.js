@@ -14,11 +14,14 @@ export function listCountedWeanings(herd, cowId) {
 }
 
 export function computeCowProductivity(countedWeanings, groupTotals) {
-  const ratios = countedWeanings
-    .map((weights) => computeRatios(weights, groupTotals.get(weights.groupKey)))
-    .filter(({ weaning }) => weaning !== null);
-  const weaningRatios = ratios.map(({ weaning }) => weaning);
-  const damAdjustedRatios = ratios.map(({ damAdjusted }) => damAdjusted);
+  const weaningRatios = [];
+  const damAdjustedRatios = [];
+  for (const weights of countedWeanings) {
+    const { weaning, damAdjusted } = computeRatios(weights, groupTotals.get(weights.groupKey));
+    if (weaning === null) continue;
+    weaningRatios.push(weaning);
+    damAdjustedRatios.push(damAdjusted);
+  }
   return {
     weaningRatios,
     damAdjustedRatios,

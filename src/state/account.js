@@ -35,7 +35,7 @@ export async function openAccount(
 
 /** Returns each herd's settings, and its outbox counts by herd id. */
 export function loadHerdOverview(store) {
-  return store.database.runRead(async (sql) => {
+  return store.database.runBackgroundRead(async (sql) => {
     const herds = [];
     const outboxes = {};
     for (const { id, key, settings, isRemoved, cursor, syncedAt } of await listHerdStates(sql)) {

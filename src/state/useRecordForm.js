@@ -9,7 +9,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { createId } from '../herd/ids.js';
 import { confirmWithUser } from './dialogs.js';
-import { discardDraft, saveDraft } from './drafts.js';
+import { discardDraft, discardDraftLater, saveDraft } from './drafts.js';
 import { useAccount, useHerd } from './useSession.js';
 import { useSubmit } from './useSubmit.js';
 
@@ -77,7 +77,7 @@ export function useRecordForm({ table, recordId, initialValues: currentValues, o
 
   /** Drops the draft, and calls `navigate` to close the screen without a question. */
   function closeForm(navigate) {
-    if (!isFinished.current) discardDraft(store, herdId);
+    if (!isFinished.current) discardDraftLater(store, herdId, id);
     isFinished.current = true;
     if (navigate) navigate();
     else navigation.goBack();

@@ -72,6 +72,8 @@ export function createCacheRebuilder({ database, createReaderAtNow, onProgress, 
       onProgress(herdId, { refreshedCount: totalCount - staleCount, totalCount });
     }
 
+    // Counting a large backlog takes a while, during which screens must not look final.
+    onProgress(herdId, { refreshedCount: 0, totalCount });
     for (let batchIndex = 0; ; batchIndex += 1) {
       if (batchIndex % BATCHES_PER_PROGRESS_REPORT === 0) await reportProgress();
       const nextPage = new Promise((resolve) => pageListenersByHerdId.set(herdId, resolve));

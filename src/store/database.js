@@ -8,11 +8,12 @@ const INTERACTIVE_PRIORITY = 1;
 const BACKGROUND_PRIORITY = 0;
 
 /**
- * Only `save` is flushed to disk at its commit. A power loss can undo the latest transactions of
- * the other modes, each as a whole, and the next sync or query then repeats them.
+ * Only a durable transaction is flushed to disk at its commit. A power loss can undo the latest of
+ * the others, each as a whole, and the next sync or query then repeats them.
  */
 const TRANSACTION_MODES = {
   save: { priority: INTERACTIVE_PRIORITY, isDurable: true },
+  cleanup: { priority: BACKGROUND_PRIORITY, isDurable: true },
   cacheRefresh: { priority: INTERACTIVE_PRIORITY },
   background: { priority: BACKGROUND_PRIORITY },
   bulk: { priority: BACKGROUND_PRIORITY, defersCommit: true },
@@ -37,6 +38,11 @@ export async function createDatabase(connection) {
   /** Returns the result of `work(sql)`, where `sql` can only read. */
   function runRead(work) {
     return semaphore.runExclusive(() => work(readCache.sql), 1, INTERACTIVE_PRIORITY);
+  }
+
+  /** As `runRead`, but once no screen is loading, so that it takes no time from one. */
+  function runBackgroundRead(work) {
+    return semaphore.runExclusive(() => work(readCache.sql), MAX_READER_COUNT, BACKGROUND_PRIORITY);
   }
 
   function runExclusive(work, priority = BACKGROUND_PRIORITY) {
@@ -66,6 +72,7 @@ export async function createDatabase(connection) {
 
   return {
     runRead,
+    runBackgroundRead,
     runTransaction,
     commitDeferred,
     checkpoint: () => runExclusive(commitAndTruncateLog),

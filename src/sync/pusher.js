@@ -123,7 +123,9 @@ export function createPusher({ store, sendRequest }) {
   return async function pushOutbox(herdId) {
     let isCurrent = false;
     for (;;) {
-      const { herdState, batch } = await database.runRead((sql) => loadFirstBatch(sql, herdId));
+      const { herdState, batch } = await database.runBackgroundRead((sql) =>
+        loadFirstBatch(sql, herdId),
+      );
       if (!batch) break;
       isCurrent = await pushBatches(herdState, batch);
     }

@@ -19,7 +19,6 @@ import { getHomeSummary } from '../../src/store/queries/home.js';
 import { getReport } from '../../src/store/queries/reports.js';
 import { findOnlyAnimal } from '../../src/store/queries/search.js';
 import { openStore } from '../../src/store/store.js';
-import { openStore } from '../../src/store/store.js';
 import { buildBreeding, buildCalf, buildCow } from '../support/records.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -102,6 +101,7 @@ test('a rebuild reports its progress, and then null', async () => {
   herd.store.subscribe(({ rebuildProgress }) => reports.push(rebuildProgress));
   await herd.store.waitForCompleteCache(herd.herdId);
   assert.deepEqual(reports, [
+    { refreshedCount: 0, totalCount: 0 },
     { refreshedCount: 0, totalCount: COW_COUNT },
     { refreshedCount: 800, totalCount: COW_COUNT },
     null,
