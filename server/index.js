@@ -1,4 +1,5 @@
 import { createServer } from './app.js';
+import { limitHeapGrowth } from './heapGrowth.js';
 import { createSmtpMailer } from './mail.js';
 import { readSettings } from './settings.js';
 
@@ -14,6 +15,7 @@ async function shutDown(server, signal) {
   await server.close();
 }
 
+limitHeapGrowth();
 try {
   const settings = readSettings(process.env);
   const server = await createServer({
