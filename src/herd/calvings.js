@@ -3,7 +3,7 @@ import { countDaysBetween } from './dates.js';
 import { averageRecorded } from './numbers.js';
 import { getBirthCowId } from './animals.js';
 
-export const TWIN_WINDOW_DAYS = 2;
+const TWIN_WINDOW_DAYS = 2;
 export const MIN_CALVING_INTERVAL_DAYS = 280;
 
 function listUnsortedBorneCalves(herd, cowId) {

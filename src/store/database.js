@@ -1,4 +1,5 @@
 import { Semaphore } from 'async-mutex';
+import { noop } from 'es-toolkit';
 import { createReadCache } from './readCache.js';
 import { createTransactionRunner } from './transactions.js';
 
@@ -67,7 +68,8 @@ export async function createDatabase(connection) {
   /** Also empties the write-ahead log, which SQLite would read and copy again after a restart. */
   async function commitAndTruncateLog() {
     await transactions.commit();
-    await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+    // A failure loses nothing: the committed pages stay in the log.
+    await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)').catch(noop);
   }
 
   return {
