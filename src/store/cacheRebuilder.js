@@ -3,7 +3,8 @@ import {
   countStaleAnimals,
   expandHerdMark,
   listNewerAdults,
-  listStaleIds,
+  listStaleMarks,
+  toFamilyMarks,
 } from './staleAnimals.js';
 import { refreshSummaries } from './summaryCache.js';
 
@@ -39,23 +40,23 @@ export function createCacheRebuilder({ database, createReaderAtNow, onProgress, 
     let afterRowid = 0;
 
     /** Later pages invalidate most summaries again, so each cow is summarized once until the last. */
-    async function takeDownloadedIds(sql, { key }) {
+    async function takeDownloadedMarks(sql, { key }) {
       const adults = await listNewerAdults(sql, key, { afterRowid, limit: BATCH_SIZE });
       afterRowid = adults.at(-1)?.rowid ?? afterRowid;
-      return adults.map(({ id }) => id);
+      return toFamilyMarks(adults.map(({ id }) => id));
     }
 
-    async function takeStaleIds(sql, herdState) {
+    async function takeStaleMarks(sql, herdState) {
       await expandHerdMark(sql, herdState);
-      return listStaleIds(sql, herdState.key, BATCH_SIZE);
+      return listStaleMarks(sql, herdState.key, BATCH_SIZE);
     }
 
     async function refreshBatch(sql) {
       const herdState = await getHerdState(sql, herdId);
       const isDownloading = isFirstDownload(herdState);
-      const ids = await (isDownloading ? takeDownloadedIds : takeStaleIds)(sql, herdState);
-      if (ids.length > 0) await refreshSummaries(createReaderAtNow(sql, herdState), ids);
-      return { isEmpty: ids.length === 0, isDownloading };
+      const marks = await (isDownloading ? takeDownloadedMarks : takeStaleMarks)(sql, herdState);
+      if (marks.length > 0) await refreshSummaries(createReaderAtNow(sql, herdState), marks);
+      return { isEmpty: marks.length === 0, isDownloading };
     }
 
     /** The screens show a download's own progress, so nothing is counted during one. */

@@ -1,6 +1,7 @@
 import { getTagSortKey, normalizeElectronicId, normalizeTag } from '../herd/tags.js';
 import { JSON_LIST, selectJson } from './statements.js';
 import { createReader } from './reader.js';
+import { toFamilyMarks } from './staleAnimals.js';
 import { refreshSummaries } from './summaryCache.js';
 
 // During a first download or a background rebuild, `reader.isCacheComplete` is false and cached rows
@@ -18,7 +19,10 @@ export async function refreshAnimals({ sql, herdKey, settings, today, isCacheCom
   const animalIds = ids.filter(Boolean);
   if (isCacheComplete || animalIds.length === 0) return;
   // The caller's reader may hold a command's unsaved changes.
-  await refreshSummaries(createReader(sql, { key: herdKey, settings }, today), animalIds);
+  await refreshSummaries(
+    createReader(sql, { key: herdKey, settings }, today),
+    toFamilyMarks(animalIds),
+  );
 }
 
 /** Scans the records of `tables` for a tag or an electronic id like `text`, without the cache. */

@@ -1,6 +1,6 @@
 import { getHerdState } from './herds.js';
 import { IncompleteCacheError } from './incompleteCache.js';
-import { expandHerdMark, hasMoreAnimalsThan, listStaleIds } from './staleAnimals.js';
+import { expandHerdMark, hasMoreAnimalsThan, listStaleMarks } from './staleAnimals.js';
 import { refreshSummaries } from './summaryCache.js';
 
 // A larger backlog is refreshed in the background.
@@ -24,9 +24,9 @@ export function createReaderRunner({ database, rebuilder, createReaderAtNow }) {
       if (await hasMoreAnimalsThan(sql, herdState.key, MAX_INLINE_REFRESH_COUNT)) return false;
       await expandHerdMark(sql, herdState);
     }
-    const staleIds = await listStaleIds(sql, herdState.key, MAX_INLINE_REFRESH_COUNT + 1);
-    if (staleIds.length > MAX_INLINE_REFRESH_COUNT) return false;
-    await refreshSummaries(createReaderAtNow(sql, herdState), staleIds);
+    const marks = await listStaleMarks(sql, herdState.key, MAX_INLINE_REFRESH_COUNT + 1);
+    if (marks.length > MAX_INLINE_REFRESH_COUNT) return false;
+    await refreshSummaries(createReaderAtNow(sql, herdState), marks);
     return true;
   }
 

@@ -19,14 +19,21 @@ export async function expandHerdMark(sql, { key, isCacheStale }) {
   await sql.runAsync('UPDATE herds SET is_cache_stale = 0 WHERE key = ?', [key]);
 }
 
-/** Adults first, since a cow's mark also covers her calves, and the newest of those first. */
-export function listStaleIds(sql, herdKey, limit) {
+/**
+ * Returns `[{ id, includesCalves }]`. Marks that include calves come first, since they cover others,
+ * and the newest animals first among them.
+ */
+export function listStaleMarks(sql, herdKey, limit) {
   return selectJson(
     sql,
-    `SELECT json_quote(id) AS json FROM stale_animals WHERE herd_key = ?
-     ORDER BY is_adult DESC, id DESC LIMIT ?`,
+    `SELECT json_object('id', id, 'includesCalves', includes_calves) AS json FROM stale_animals
+     WHERE herd_key = ? ORDER BY includes_calves DESC, id DESC LIMIT ?`,
     [herdKey, limit],
   );
+}
+
+export function toFamilyMarks(ids) {
+  return ids.map((id) => ({ id, includesCalves: true }));
 }
 
 /** Returns `[{ rowid, id }]` for the cows and bulls that were stored after the row `afterRowid`. */
@@ -40,7 +47,7 @@ export function listNewerAdults(sql, herdKey, { afterRowid, limit }) {
 
 export async function countStaleAnimals(sql, herdKey) {
   const { staleCount } = await sql.getFirstAsync(
-    'SELECT count(*) AS staleCount FROM stale_animals WHERE herd_key = ?',
+    'SELECT count(DISTINCT id) AS staleCount FROM stale_animals WHERE herd_key = ?',
     [herdKey],
   );
   return staleCount;

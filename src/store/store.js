@@ -12,6 +12,7 @@ import { enqueueActions } from './outbox.js';
 import { createPreferences } from './preferences.js';
 import { createReader } from './reader.js';
 import { createReaderRunner } from './readerRunner.js';
+import { toFamilyMarks } from './staleAnimals.js';
 import { refreshSummaries } from './summaryCache.js';
 
 // More than the animals of any one family.
@@ -54,7 +55,10 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
   async function refreshSavedAnimals({ sql, herd, settings }, changes) {
     const herdState = await getHerdState(sql, settings.id);
     if (await runner.refreshSmallBacklog(sql, herdState)) return;
-    await refreshSummaries(createReaderAtNow(sql, herdState), listSavedIds(herd, changes));
+    await refreshSummaries(
+      createReaderAtNow(sql, herdState),
+      toFamilyMarks(listSavedIds(herd, changes)),
+    );
   }
 
   async function executeCommand(reader, { command, input, answers }) {

@@ -9,10 +9,10 @@ function listCalfIds(herd, cowIds) {
 }
 
 /** Loads every animal whose summary can depend on one of `staleIds`, and returns their ids. */
-async function loadAffectedAnimals({ herd, loadFamilies }, staleIds) {
+async function loadAffectedAnimals({ herd, loadFamilies }, { staleIds, familyIds }) {
   const staleAnimals = await loadFamilies(staleIds);
   const heiferIds = staleAnimals.map((animal) => animal.promotedCowId ?? animal.sourceCalfId);
-  const dependentIds = [...heiferIds.filter(Boolean), ...listCalfIds(herd, staleIds)];
+  const dependentIds = [...heiferIds.filter(Boolean), ...listCalfIds(herd, familyIds)];
   await loadFamilies(dependentIds);
   return uniq([...staleIds, ...dependentIds]);
 }
@@ -39,22 +39,26 @@ function upsertRows({ sql }, { tableName, keyColumns, rows }) {
   );
 }
 
-function deleteStaleMarks({ sql, herd, herdKey }, staleIds) {
+function deleteStaleMarks({ sql, herd, herdKey }, { staleIds, familyIds }) {
   // A promoted heifer's own mark stays, because it also stands for her cow record.
-  const calfIds = listCalfIds(herd, staleIds).filter((id) => !herd.getRecord(id).promotedCowId);
+  const calfIds = listCalfIds(herd, familyIds).filter((id) => !herd.getRecord(id).promotedCowId);
   return sql.runAsync(
-    `DELETE FROM stale_animals WHERE herd_key = ? AND is_adult IN (0, 1) AND id IN ${JSON_LIST}`,
+    `DELETE FROM stale_animals
+     WHERE herd_key = ? AND includes_calves IN (0, 1) AND id IN ${JSON_LIST}`,
     [herdKey, JSON.stringify([...staleIds, ...calfIds])],
   );
 }
 
-export async function refreshSummaries(reader, staleIds) {
-  const animalIds = await loadAffectedAnimals(reader, staleIds);
-  const tables = buildCacheRows(reader, animalIds);
-  // No two of these touch the same row, so their order does not matter.
-  await Promise.all([
-    ...tables.map((table) => upsertRows(reader, table)),
-    ...tables.map((table) => deleteObsoleteRows(reader, table, animalIds)),
-    deleteStaleMarks(reader, staleIds),
-  ]);
+/** `marks` are as from `listStaleMarks`. */
+export async function refreshSummaries(reader, marks) {
+  const markedIds = {
+    staleIds: marks.map(({ id }) => id),
+    familyIds: marks.filter((mark) => mark.includesCalves).map(({ id }) => id),
+  };
+  const animalIds = await loadAffectedAnimals(reader, markedIds);
+  for (const table of buildCacheRows(reader, animalIds)) {
+    await deleteObsoleteRows(reader, table, animalIds);
+    await upsertRows(reader, table);
+  }
+  await deleteStaleMarks(reader, markedIds);
 }

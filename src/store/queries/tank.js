@@ -25,9 +25,8 @@ export async function getTank(reader, { search, isInStock } = {}) {
 /** The lot with up to `limit` `movements`, newest first, or null when it is deleted. */
 export async function getLotDetail(reader, { id, limit }) {
   const { herd } = reader;
-  const lot = await getLot(reader, { id });
+  const [lot, records] = await Promise.all([getLot(reader, { id }), reader.loadChildren([id])]);
   if (!lot || lot.deleted) return null;
-  const records = await reader.loadChildren([id]);
   // The straws of one day's breedings share their `date`.
   const getDay = memoize((date) => toLocalDay(new Date(date)));
   // A breeding has no time of day, so the time-ordered ids give the order within a day.

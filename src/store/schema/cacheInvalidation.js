@@ -7,7 +7,7 @@ function buildStaleMarkStatements(row) {
   return `
     INSERT INTO stale_animals
     SELECT ${row}.herd_key,
-      ${row}.table_name <> 'healthEvents' OR ${row}.fields ->> '$.animalKind' IS NOT 'calf',
+      ${row}.table_name = 'cows' OR ${row}.table_name = 'calves',
       coalesce(${row}.parent_id, ${row}.id)
     WHERE ${SUMMARIZED_TABLES.map((table) => `${row}.table_name = '${table}'`).join(' OR ')}
     ON CONFLICT DO NOTHING;
@@ -18,13 +18,14 @@ function buildStaleMarkStatements(row) {
 }
 
 export const CACHE_INVALIDATION = `
-  -- Animals whose cached rows are out of date. A cow's mark also covers her calves.
+  -- Animals whose cached rows are out of date. A cow's breedings and health events do not affect
+  -- her calves' rows.
   DROP TABLE IF EXISTS stale_animals;
   CREATE TABLE stale_animals (
     herd_key INTEGER NOT NULL,
-    is_adult INTEGER NOT NULL,
+    includes_calves INTEGER NOT NULL,
     id TEXT NOT NULL,
-    PRIMARY KEY (herd_key, is_adult, id)
+    PRIMARY KEY (herd_key, includes_calves, id)
   ) WITHOUT ROWID;
 
   CREATE TRIGGER records_inserted AFTER INSERT ON records
