@@ -59,16 +59,18 @@ test('a failed batch fails the sync and keeps the reply before it', async () => 
   assert.equal((await phone.countActions()).pendingCount, BATCH_COUNT - 1);
 });
 
-test('a server restore before the last batch loses none of them', async () => {
-  const { pool } = testServer;
-  const { phone } = await openPushingPhone(async (requestCount) => {
-    if (requestCount === BATCH_COUNT) await restoreHerd(pool, phone.herdId, backup);
+for (const batchNumber of [2, BATCH_COUNT]) {
+  test(`a server restore before batch ${batchNumber} loses no batch`, async () => {
+    const { pool } = testServer;
+    const { phone } = await openPushingPhone(async (requestCount) => {
+      if (requestCount === batchNumber) await restoreHerd(pool, phone.herdId, backup);
+    });
+    const backup = await backUpHerd(pool, phone.herdId);
+    const expectedRecords = await phone.readRecords();
+    await phone.syncHerds();
+    assert.deepEqual(await readServerRecords(pool, phone.herdId), expectedRecords);
   });
-  const backup = await backUpHerd(pool, phone.herdId);
-  const expectedRecords = await phone.readRecords();
-  await phone.syncHerds();
-  assert.deepEqual(await readServerRecords(pool, phone.herdId), expectedRecords);
-});
+}
 
 test('a stored batch is freed while later batches are pushed', async () => {
   const batchCount = 6;
