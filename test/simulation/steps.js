@@ -3,6 +3,7 @@ import { FeatureLockedError } from '../../src/store/errors.js';
 import { discardAction, listRefusedActions, retryAction } from '../../src/store/refusals.js';
 import { createChangeWatcher } from '../../src/sync/changeWatcher.js';
 import { createSyncEngine } from '../../src/sync/syncEngine.js';
+import { writeRecords } from '../support/nodePhone.js';
 import {
   backUpHerd,
   deleteHelper,
@@ -19,11 +20,19 @@ const RETRIED_ERROR_CODES = ['unreachable', 'unauthorized', 'reset'];
 // Each step takes the simulation's `world` and a phone drawn at random.
 
 function saveAction({ model, workload }, phone) {
+  let shownRecords;
+  let changes;
+
+  /** Draws inside the save's transaction, since a reply stored before it can remove a record. */
+  async function writeDrawnChanges(context) {
+    shownRecords = await phone.readRecords();
+    changes = workload.drawChanges(shownRecords);
+    await writeRecords(context, changes);
+  }
+
   return phone.runInApp(async (app) => {
-    const shownRecords = await phone.readRecords();
-    const changes = workload.drawChanges(shownRecords);
     try {
-      await app.saveRecords(...changes);
+      await app.runCommand(writeDrawnChanges);
       model.recordSave(phone.user.id, changes, shownRecords);
     } catch (error) {
       if (!(error instanceof FeatureLockedError)) throw error;
