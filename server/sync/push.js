@@ -1,4 +1,4 @@
-import { isEqual, pick } from 'es-toolkit';
+import { groupBy, isEqual, pick } from 'es-toolkit';
 import { listNewerFieldNames } from '../../src/herd/merge.js';
 import { runPipelinedTransaction } from '../database.js';
 import { createNotMemberError } from '../herds/membership.js';
@@ -12,16 +12,6 @@ async function authorizePush(client, push) {
   const values = listCallerValues(push);
   const { rows } = await client.query({ name: 'authorize-push', text: CALLER_QUERY, values });
   return authorizeCaller(rows[0]);
-}
-
-/** Returns each action's changes, in the order of their first appearance. */
-function groupByAction(changes) {
-  const changesByActionId = new Map();
-  for (const change of changes) {
-    if (!changesByActionId.has(change.actionId)) changesByActionId.set(change.actionId, []);
-    changesByActionId.get(change.actionId).push(change);
-  }
-  return [...changesByActionId.values()];
 }
 
 /** Reduces a restored row to what the server lacks, so that only that is checked and written. */
@@ -61,7 +51,7 @@ function decideAction(writer, role, pushedChanges) {
  */
 export function pushChanges(pool, push) {
   const { herdId, userId, since, changes } = push;
-  const actions = groupByAction(changes);
+  const actions = Object.values(groupBy(changes, (change) => change.actionId));
   const actionIds = actions.map(([{ actionId }]) => actionId);
   const recordIds = changes.filter((change) => !change.isMalformed).map(({ id }) => id);
   return runPipelinedTransaction(pool, async (client) => {
