@@ -4,16 +4,16 @@ import { sortBy } from 'es-toolkit';
 // write follows its herd's id as JSON, so that a long poll can answer without a query.
 
 export const CHANGE_CHANNEL = 'herd_changed';
+export const SHORT_PAGE_SIZE = 20;
 
 const ID_LENGTH = 36;
-const MAX_ROW_COUNT = 20;
 // PostgreSQL refuses a payload of this size.
 const PAYLOAD_LIMIT_BYTES = 8000;
 
 /** `previousReceipt` is the herd's latest receipt before `rows` were written. */
 export function formatHerdNotification(herdId, { previousReceipt, rows }) {
   // After a crew change, a long poll must check its user's membership again.
-  if (rows.length > MAX_ROW_COUNT || rows.some(({ table }) => table === 'members')) return herdId;
+  if (rows.length > SHORT_PAGE_SIZE || rows.some(({ table }) => table === 'members')) return herdId;
   const payload = herdId + JSON.stringify({ previousReceipt, records: sortBy(rows, ['receipt']) });
   return Buffer.byteLength(payload) < PAYLOAD_LIMIT_BYTES ? payload : herdId;
 }

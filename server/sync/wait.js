@@ -1,10 +1,10 @@
 import { union } from 'es-toolkit';
 import { HttpError } from '../errors.js';
+import { SHORT_PAGE_SIZE } from './notifications.js';
 import { pullRecords } from './pull.js';
 
 // Shorter than the idle timeout of common proxies and carrier gateways.
 const LONG_POLL_TIMEOUT_MS = 25_000;
-const MAX_PAGE_SIZE = 20;
 
 /** Includes a herd that was restored to a lower receipt, and one that the user joined or left. */
 async function listChangedHerdIds(pool, { userId, cursors }) {
@@ -23,7 +23,7 @@ async function loadShortPages(pool, herdIds, { cursors, ...caller }) {
   const pages = {};
   for (const herdId of herdIds.filter((id) => cursors[id] > 0)) {
     const since = cursors[herdId];
-    const query = { ...caller, herdId, since, lastReceipt: since, limit: MAX_PAGE_SIZE };
+    const query = { ...caller, herdId, since, lastReceipt: since, limit: SHORT_PAGE_SIZE };
     try {
       const page = JSON.parse(await pullRecords(pool, { ...query, skipCount: true }));
       if (!page.hasMore) pages[herdId] = page;

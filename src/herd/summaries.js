@@ -12,8 +12,8 @@ import { isLostBeforeWeaning } from './reports/calfOutcomes.js';
 import { getSeason } from './seasons.js';
 import { computeAdjustedWeights } from './weights.js';
 
-const WEIGHING_FIELD_NAMES = ['ageDays', 'isInRange', 'adjustedWeight'];
-const WEANING_FIELD_NAMES = [...WEIGHING_FIELD_NAMES, 'isEstimated', 'damAdjustedWeight'];
+export const WEIGHING_FIELD_NAMES = ['ageDays', 'isInRange', 'adjustedWeight'];
+export const WEANING_FIELD_NAMES = [...WEIGHING_FIELD_NAMES, 'isEstimated', 'damAdjustedWeight'];
 
 function summarizeCow(herd, cow) {
   const calvings = listCalvings(herd, cow.id);

@@ -1,3 +1,5 @@
+import { WEANING_FIELD_NAMES, WEIGHING_FIELD_NAMES } from '../herd/summaries.js';
+
 // A cached summary is a JSON array of its values, in the order listed here. That halves the bytes
 // that a report reads and a rebuild writes. A change to these lists needs a new migration.
 
@@ -59,11 +61,8 @@ const CALF_CODEC = defineObjectCodec(
     ...['yearlingWeight', 'isPossibleDuplicate', 'ownPasture', 'notes'],
   ],
   {
-    weaning: defineObjectCodec([
-      ...['ageDays', 'isInRange', 'adjustedWeight'],
-      ...['isEstimated', 'damAdjustedWeight'],
-    ]),
-    yearling: defineObjectCodec(['ageDays', 'isInRange', 'adjustedWeight']),
+    weaning: defineObjectCodec(WEANING_FIELD_NAMES),
+    yearling: defineObjectCodec(WEIGHING_FIELD_NAMES),
   },
 );
 
