@@ -22,6 +22,15 @@ const styles = StyleSheet.create({
   listHeader: { paddingHorizontal: 1, paddingTop: 4, paddingBottom: SIZES.gap, gap: SIZES.gap },
 });
 
+function InlineRows({ rowElements }) {
+  return (
+    <>
+      {rowElements.slice(0, INITIAL_ROW_COUNT)}
+      <BelowTheFold>{rowElements.slice(INITIAL_ROW_COUNT)}</BelowTheFold>
+    </>
+  );
+}
+
 function VirtualizedRows({ rows, header, headerRow, totalsRow, renderRow }) {
   const { rowHeight, viewportWidth, isScrollable, pinnedStyle } = useTableLayout();
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -125,8 +134,7 @@ export function Table({
       ) : (
         <>
           {headerRow}
-          {sortedRows.slice(0, INITIAL_ROW_COUNT).map(renderRow)}
-          <BelowTheFold>{sortedRows.map(renderRow).slice(INITIAL_ROW_COUNT)}</BelowTheFold>
+          <InlineRows rowElements={sortedRows.map(renderRow)} />
           {totalsRow}
         </>
       )}
