@@ -9,9 +9,12 @@ import { setFieldText } from '../../herd/chute/entryInput.js';
 import { useDialogStore } from '../../state/dialogs.js';
 
 const MAX_LARGE_TEXT_LENGTH = 6;
+// Half of a 320 pt screen would hide the last digits of an electronic id.
+const MAX_HALF_WIDTH_LENGTH = 11;
 
 const styles = StyleSheet.create({
   field: { flex: 1, gap: 2 },
+  wideField: { flex: 1.5 },
   largeText: { fontSize: 30, fontWeight: 'bold', paddingVertical: 0 },
 });
 
@@ -51,7 +54,7 @@ export function EntryField({
   }
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, text.length > MAX_HALF_WIDTH_LENGTH && styles.wideField]}>
       {isCompact ? null : (
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {label}
