@@ -3,6 +3,7 @@ import { DEFAULT_HERD_SETTINGS } from '../src/herd/records.js';
 import { addHerd, getHerdState } from '../src/store/herds.js';
 import { openStore } from '../src/store/store.js';
 import { applyPullReply } from '../src/store/syncReplies.js';
+import { toPullPage } from '../src/sync/pullPage.js';
 import { openNodeDatabase } from './nodeSqlite.js';
 
 /** Stores a herd and its `records` (`[{ id, table, fields }]`) as if pulled, and returns its id. */
@@ -21,7 +22,12 @@ export async function storePulledHerd(
       ownerId: store.userId,
     });
     const pulledRecords = records.map((record) => ({ ...record, stamps: {} }));
-    const reply = { records: pulledRecords, since: 0, hasMore: false, serverTime: time };
+    const reply = toPullPage({
+      records: pulledRecords,
+      since: 0,
+      hasMore: false,
+      serverTime: time,
+    });
     await applyPullReply(sql, await getHerdState(sql, herdId), { reply, time });
   });
   await store.waitForCompleteCache(herdId);

@@ -64,9 +64,11 @@ export function getAuthorId(change, userId) {
   return change.stamps ? (change.updatedBy ?? null) : userId;
 }
 
-/** The whole row that the server stores when it accepts `change` from `userId` at `stamp`. */
+/** As `mergeChange`, for the whole row that the server stores when it accepts `change` from `userId`. */
 export function mergeRow(row, change, { stamp, userId, receipt }) {
-  const { fields, stamps } = mergeChange(row, change, stamp);
+  const merged = mergeChange(row, change, stamp);
+  if (!merged) return undefined;
+  const { fields, stamps } = merged;
   const isNewest = !row || (isEditOf(row, change) && stamp > row.updatedAt);
   const { updatedAt, updatedBy } = isNewest
     ? { updatedAt: stamp, updatedBy: getAuthorId(change, userId) }

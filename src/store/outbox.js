@@ -42,13 +42,13 @@ export async function insertActions(sql, herdKey, actions, firstSequence) {
 }
 
 /** Queues `[{ label, changes }]` and applies the changes to the records that screens read. */
-export async function enqueueActions(sql, herdState, actions, time) {
+export async function enqueueActions(sql, herdState, actions, { time, userId }) {
   if (actions.length === 0) return;
   const { stamp, sequence } = await getNextPosition(sql, herdState, time);
   const stampedActions = actions.map((action, index) => ({ ...action, stamp: stamp + index }));
   await insertActions(sql, herdState.key, stampedActions, sequence);
   const recordIds = actions.flatMap(({ changes }) => changes.map((change) => change.id));
-  await replayOutbox(sql, herdState.key, recordIds);
+  await replayOutbox(sql, { herdKey: herdState.key, userId }, recordIds);
 }
 
 /**

@@ -1,14 +1,9 @@
-import { uniq } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { mergeRow } from '../herd/merge.js';
-import { JSON_ITEMS, JSON_LIST } from './statements.js';
-import { loadPulledRows, replayOutbox } from './replay.js';
-import {
-  advanceState,
-  claimReply,
-  getClockOffset,
-  listQueuedIds,
-  retireAcceptedActions,
-} from './syncReplies.js';
+import { dropPulledRows, keepPulledRows, loadPulledRows } from './pulledRows.js';
+import { JSON_ITEMS, JSON_LIST, selectJson } from './statements.js';
+import { replayOutbox } from './replay.js';
+import { advanceState, claimReply, getClockOffset, retireAcceptedActions } from './syncReplies.js';
 
 function isRefusal(verdict) {
   return verdict !== undefined && verdict.status !== 'accepted';
@@ -28,52 +23,46 @@ async function storeVerdicts(sql, verdicts) {
   );
 }
 
-/** Returns the rows, by id, that the server made of the accepted `changes`. */
-async function buildServerRows(sql, herdKey, { changes, verdictsById, userId }) {
-  const recordIds = changes.map((change) => change.id);
-  const rowsById = await loadPulledRows(sql, herdKey, recordIds);
+function listRecordIds(changes) {
+  return changes.map((change) => change.id);
+}
+
+/** Those of `recordIds` that the outbox changes. */
+function filterQueuedIds(sql, recordIds) {
+  return selectJson(
+    sql,
+    `SELECT json_quote(value) AS json FROM json_each(?)
+     WHERE EXISTS (SELECT 1 FROM outbox_changes WHERE record_id = value)`,
+    [JSON.stringify(recordIds)],
+  );
+}
+
+/** Merges the accepted `changes` into the pulled rows, as the server did. */
+async function advancePulledRows(sql, herdKey, { changes, verdictsById, userId }) {
+  const rowsById = await loadPulledRows(sql, herdKey, listRecordIds(changes));
   for (const change of changes) {
     const stamp = verdictsById.get(change.actionId)?.stamp ?? change.updatedAt;
     rowsById.set(change.id, mergeRow(rowsById.get(change.id), change, { stamp, userId }));
   }
-  return rowsById;
-}
-
-/**
- * Stores `rowsById` as pulled. `fields` is left alone: it already equals such a row, unless the row
- * is in `replayIds`, which the caller must then replay.
- */
-async function markRowsPulled(sql, herdKey, rowsById, replayIds) {
-  const values = [...rowsById].map(([id, row]) => [
-    id,
-    replayIds.has(id) ? row.fields : null,
-    row.stamps,
-    row.updatedAt,
-    row.updatedBy,
-  ]);
-  await sql.runAsync(
-    `UPDATE records SET pulled_fields = value ->> '$[1]', stamps = value ->> '$[2]',
-       updated_at = value ->> '$[3]', updated_by = value ->> '$[4]'
-     FROM ${JSON_ITEMS}
-     WHERE records.rowid = (SELECT rowid FROM records WHERE herd_key = ? AND id = value ->> '$[0]')`,
-    [JSON.stringify(values), herdKey],
-  );
+  await keepPulledRows(sql, herdKey, [...rowsById.keys()], rowsById);
 }
 
 /** Leaves the tables as storing the verdicts and then pulling the accepted rows would. */
 async function applyAsLastPage(sql, herdKey, push) {
-  const { reply, verdictsById, changedIds } = push;
+  const { reply, verdictsById, changedIds, userId } = push;
   await storeVerdicts(sql, reply.verdicts.filter(isRefusal));
   const changes = push.changes.filter(({ actionId }) => !isRefusal(verdictsById.get(actionId)));
   await sql.runAsync(`DELETE FROM outbox WHERE action_id IN ${JSON_LIST}`, [
-    JSON.stringify(uniq(changes.map((change) => change.actionId))),
+    JSON.stringify(changes.map((change) => change.actionId)),
   ]);
   const retiredIds = await retireAcceptedActions(sql, herdKey, reply.since);
-  const rowsById = await buildServerRows(sql, herdKey, { ...push, changes });
-  const queuedIds = await listQueuedIds(sql, [...rowsById.keys()]);
-  const replayIds = [...changedIds, ...retiredIds, ...queuedIds];
-  await markRowsPulled(sql, herdKey, rowsById, new Set(replayIds));
-  await replayOutbox(sql, herdKey, replayIds);
+  const queuedIds = await filterQueuedIds(sql, listRecordIds(changes));
+  const replayIds = new Set([...changedIds, ...retiredIds, ...queuedIds]);
+  // The replay has already made the other records equal to the server's rows.
+  const [replayedChanges, settledChanges] = partition(changes, ({ id }) => replayIds.has(id));
+  await dropPulledRows(sql, herdKey, listRecordIds(settledChanges));
+  await advancePulledRows(sql, herdKey, { ...push, changes: replayedChanges });
+  await replayOutbox(sql, { herdKey, userId }, [...replayIds]);
 }
 
 /** The state that `applyPushReply` leaves. */
@@ -110,7 +99,7 @@ export async function applyPushReply(sql, herdState, exchange) {
     await applyAsLastPage(sql, herdKey, { changes, reply, userId, verdictsById, changedIds });
   } else {
     await storeVerdicts(sql, verdicts);
-    await replayOutbox(sql, herdKey, changedIds);
+    await replayOutbox(sql, { herdKey, userId }, changedIds);
   }
   return true;
 }

@@ -78,38 +78,38 @@ async function deleteOrphanedEdits(sql, actions, absentIds) {
  * Each action gets a new id, because the server repeats its verdict for a known one. It keeps its
  * position and its stamp, so that it does not overwrite an edit made after it.
  */
-async function requeueActions(sql, herdKey, actions, absentIds) {
+async function requeueActions({ sql, herdKey, userId, absentIds }, actions) {
   await deleteOrphanedEdits(sql, actions, absentIds);
   await sql.runAsync(
     `UPDATE outbox SET action_id = value ->> 1, state = 'pending', reason = NULL, message = NULL
      FROM json_each(?) WHERE action_id = value ->> 0`,
     [JSON.stringify(actions.map(({ actionId }) => [actionId, createId()]))],
   );
-  await replayOutbox(sql, herdKey, listRecordIds(actions));
+  await replayOutbox(sql, { herdKey, userId }, listRecordIds(actions));
 }
 
 async function updateRefusedActions(store, herdId, update) {
   await store.database.runTransaction(async (sql) => {
     const { key: herdKey } = await getHerdState(sql, herdId);
     const actions = await listRefusedActions({ sql, herdKey });
-    await update({ sql, herdKey, actions, absentIds: await findAbsentIds(sql, herdKey, actions) });
+    const absentIds = await findAbsentIds(sql, herdKey, actions);
+    await update({ sql, herdKey, userId: store.userId, actions, absentIds });
   });
   store.notifyListeners({ herdId, hasRecordChanges: true, hasNewActions: true });
 }
 
 /** Also retries the refused create that the action needs, and the refused edits that need it. */
 export function retryAction(store, { herdId, actionId }) {
-  return updateRefusedActions(store, herdId, async ({ sql, herdKey, actions, absentIds }) => {
+  return updateRefusedActions(store, herdId, async (context) => {
+    const { actions, absentIds } = context;
     const action = actions.find((candidate) => candidate.actionId === actionId);
     if (!action) return;
-    await requeueActions(sql, herdKey, listConnectedActions(action, actions, absentIds), absentIds);
+    await requeueActions(context, listConnectedActions(action, actions, absentIds));
   });
 }
 
 export function retryAllActions(store, { herdId }) {
-  return updateRefusedActions(store, herdId, ({ sql, herdKey, actions, absentIds }) =>
-    requeueActions(sql, herdKey, actions, absentIds),
-  );
+  return updateRefusedActions(store, herdId, (context) => requeueActions(context, context.actions));
 }
 
 /** Also discards the refused actions that only edit records which this action alone creates. */

@@ -1,25 +1,11 @@
 import { mapValues, omit, pick } from 'es-toolkit';
 import { SERVER_HERD_FIELDS } from '../herd/merge.js';
 import { getField, getRecordType } from '../herd/records.js';
-import { selectJson } from './statements.js';
 import { insertActions } from './outbox.js';
+import { listPulledRows } from './pulledRows.js';
 import { claimReply } from './syncReplies.js';
 
 const READ_BATCH_SIZE = 5000;
-
-/** The `members` rows are left out: only the server writes them. */
-function loadPulledRows(sql, herdKey, afterId) {
-  return selectJson(
-    sql,
-    `SELECT json_object(
-       'id', id, 'table', table_name, 'fields', json(coalesce(pulled_fields, fields)),
-       'stamps', json(stamps), 'updatedAt', coalesce(updated_at, 0), 'updatedBy', updated_by
-     ) AS json
-     FROM records WHERE herd_key = ? AND id > ? AND stamps IS NOT NULL AND table_name <> 'members'
-     ORDER BY id LIMIT ?`,
-    [herdKey, afterId, READ_BATCH_SIZE],
-  );
-}
 
 function describeRow({ table, fields }) {
   const typeLabel = getRecordType(table)?.label.toLowerCase() ?? 'record';
@@ -31,7 +17,7 @@ function buildRestoreAction(row, fields, label) {
   const stamps = pick(row.stamps, Object.keys(fields));
   return {
     label,
-    stamp: updatedAt,
+    stamp: updatedAt ?? 0,
     changes: [{ id, table, create: true, fields, stamps, updatedBy }],
   };
 }
@@ -45,6 +31,8 @@ function buildSettingsAction(row) {
 
 /** Each plan-gated field is an action of its own, so that a 403 cannot take the record with it. */
 function listRestoreActions(row, userId) {
+  // Only the server writes these.
+  if (row.table === 'members') return [];
   if (row.table === 'herds') return row.fields.ownerId === userId ? [buildSettingsAction(row)] : [];
   const gatedFieldNames = Object.keys(row.fields).filter(
     (fieldName) => getField(row.table, fieldName)?.feature,
@@ -74,15 +62,17 @@ async function prependActions(sql, herdKey, actions) {
 export async function applyReset(sql, herdState, userId) {
   const herdKey = herdState.key;
   if (!(await claimReply(sql, herdState, { ...herdState, cursor: 0, highestReceipt: 0 }))) return;
-  let rows = await loadPulledRows(sql, herdKey, '');
+  const listRowsAfter = (afterId) =>
+    listPulledRows(sql, herdKey, { afterId, limit: READ_BATCH_SIZE });
+  let rows = await listRowsAfter('');
   while (rows.length > 0) {
     const actions = rows.flatMap((row) => listRestoreActions(row, userId));
     await prependActions(sql, herdKey, actions);
-    rows = await loadPulledRows(sql, herdKey, rows.at(-1).id);
+    rows = await listRowsAfter(rows.at(-1).id);
   }
   // From here the outbox holds these rows, until they are pulled again.
   await sql.runAsync(
-    `UPDATE records SET stamps = NULL, pulled_fields = NULL
+    `INSERT OR REPLACE INTO pulled_rows SELECT herd_key, id, NULL FROM records
      WHERE herd_key = ? AND table_name NOT IN ('herds', 'members')`,
     [herdKey],
   );

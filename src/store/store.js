@@ -30,7 +30,7 @@ function listSavedIds(herd, changes) {
  */
 export async function openStore(connection, { userId, getTime = Date.now, onError = noop }) {
   const database = await createDatabase(connection);
-  await migrateDatabase(database);
+  await migrateDatabase(database, userId);
   const listeners = new Set();
   const rebuilder = createCacheRebuilder({
     database,
@@ -66,7 +66,7 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
     const changeSet = createChangeSet(reader.herd);
     const context = createCommandContext({ reader, changeSet, answers, userId, time });
     const result = await command(context, input);
-    await enqueueActions(reader.sql, reader.herdState, changeSet.listActions(), time);
+    await enqueueActions(reader.sql, reader.herdState, changeSet.listActions(), { time, userId });
     const undoChanges = changeSet.listUndoChanges();
     await refreshSavedAnimals(reader, undoChanges);
     return { result, warnings: context.warnings, undoChanges };

@@ -1,6 +1,7 @@
 import { isSameMinute } from 'date-fns/isSameMinute';
-import { clamp, difference } from 'es-toolkit';
-import { insertRows, JSON_LIST, selectJson } from './statements.js';
+import { clamp } from 'es-toolkit';
+import { dropPulledRows, writeRecordRows } from './pulledRows.js';
+import { selectJson } from './statements.js';
 import { replayOutbox } from './replay.js';
 import { markHerdStale } from './staleAnimals.js';
 
@@ -53,16 +54,6 @@ export async function retireAcceptedActions(sql, herdKey, cursor) {
   return recordIds;
 }
 
-/** Those of `recordIds` that the outbox changes. */
-export async function listQueuedIds(sql, recordIds) {
-  if (recordIds.length === 0) return [];
-  return selectJson(
-    sql,
-    `SELECT json_quote(record_id) AS json FROM outbox_changes WHERE record_id IN ${JSON_LIST}`,
-    [JSON.stringify(recordIds)],
-  );
-}
-
 /**
  * A page passes over rows that were since rewritten with later receipts, and a restore would move
  * them back behind the cursor. Holding the herd's latest receipt turns that restore into a reset.
@@ -84,8 +75,8 @@ export function getStateAfterPage(herdState, exchange) {
 
 /** True when storing the page would change nothing that matters. Screens show `syncedAt` in minutes. */
 export function isRedundantPage(herdState, exchange) {
-  const { records, hasMore, serverTime } = exchange.reply;
-  if (records.length > 0 || hasMore || herdState.hasAcceptedActions) return false;
+  const { since: cursor, hasMore, serverTime } = exchange.reply;
+  if (cursor !== herdState.cursor || hasMore || herdState.hasAcceptedActions) return false;
   const clockChangeMs = Math.abs(getClockOffset(herdState, exchange) - herdState.clockOffset);
   return clockChangeMs < CLOCK_TOLERANCE_MS && isSameMinute(serverTime, herdState.syncedAt ?? 0);
 }
@@ -96,37 +87,31 @@ async function isOutboxEmpty(sql, herdKey) {
   );
 }
 
-function storePulledRows(sql, herdKey, records) {
-  return insertRows(
+/** The ids of the rows in `recordsJson` that the outbox changes. */
+function listQueuedIds(sql, recordsJson) {
+  return selectJson(
     sql,
-    'records',
-    records.map((record) => ({
-      herd_key: herdKey,
-      id: record.id,
-      table_name: record.table,
-      fields: record.fields,
-      stamps: record.stamps,
-      updated_at: record.updatedAt,
-      updated_by: record.updatedBy,
-    })),
-    `ON CONFLICT DO UPDATE SET table_name = excluded.table_name, fields = excluded.fields,
-       pulled_fields = NULL, stamps = excluded.stamps,
-       updated_at = excluded.updated_at, updated_by = excluded.updated_by`,
+    `SELECT json_quote(record_id) AS json FROM outbox_changes
+     WHERE record_id IN (SELECT value ->> '$.id' FROM json_each(?))`,
+    [recordsJson],
   );
 }
 
-/** Runs in a transaction. Returns false, as `claimReply` does, for a reply that is dropped. */
+/**
+ * Runs in a transaction. Returns `{ recordCount }`, or null where `claimReply` drops the reply.
+ * `exchange` also holds the phone's `userId`.
+ */
 export async function applyPullReply(sql, herdState, exchange) {
-  const { records, since: cursor, hasMore } = exchange.reply;
+  const { recordsJson, since: cursor, hasMore } = exchange.reply;
   const herdKey = herdState.key;
-  if (!(await claimReply(sql, herdState, getStateAfterPage(herdState, exchange)))) return false;
+  if (!(await claimReply(sql, herdState, getStateAfterPage(herdState, exchange)))) return null;
   // A first download touches every animal, so marking each row's would be wasted work.
   if (hasMore && herdState.syncedAt === null) await markHerdStale(sql, herdKey);
-  await storePulledRows(sql, herdKey, records);
-  if (await isOutboxEmpty(sql, herdKey)) return true;
-  const pulledIds = records.map((record) => record.id);
+  const recordCount = await writeRecordRows(sql, herdKey, recordsJson);
+  if (await isOutboxEmpty(sql, herdKey)) return { recordCount };
+  const queuedIds = await listQueuedIds(sql, recordsJson);
+  await dropPulledRows(sql, herdKey, queuedIds);
   const retiredIds = hasMore ? [] : await retireAcceptedActions(sql, herdKey, cursor);
-  const queuedIds = await listQueuedIds(sql, pulledIds);
-  await replayOutbox(sql, herdKey, difference(retiredIds, pulledIds).concat(queuedIds));
-  return true;
+  await replayOutbox(sql, { herdKey, userId: exchange.userId }, [...queuedIds, ...retiredIds]);
+  return { recordCount };
 }

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { listHerdStates } from '../store/herds.js';
+import { toPullPage } from './pullPage.js';
 import { getRetryDelayMs } from './retryDelay.js';
 
 // A long poll that lasts this long without a change has timed out normally.
@@ -35,7 +36,7 @@ export function createChangeWatcher({ store, client, engine }) {
       const page = exchange.reply.pages[herdState.id];
       // The server checked only the cursor for a reset, and not any receipt above it.
       if (page && herdState.highestReceipt === herdState.cursor) {
-        await engine.storePage(herdState, { ...exchange, reply: page });
+        await engine.storePage(herdState, { ...exchange, reply: toPullPage(page) });
       }
     }
   }

@@ -1,5 +1,7 @@
 import axios from 'axios';
+import { attempt } from 'es-toolkit';
 import { ApiError, createUnreachableError } from './apiError.js';
+import { parsePullPage } from './pullPage.js';
 import { encodePushBody } from './requestBody.js';
 
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -31,9 +33,13 @@ export function createHttpApi(baseUrl) {
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
+    responseType: 'text',
   });
 
-  async function sendRequest(request, { accessToken, signal } = {}) {
+  async function sendRequest(
+    { parseReply = JSON.parse, ...request },
+    { accessToken, signal } = {},
+  ) {
     const headers = {
       ...request.headers,
       ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
@@ -42,11 +48,13 @@ export function createHttpApi(baseUrl) {
       throw createUnreachableError();
     });
     const retryAfterMs = getRetryAfterMs(response);
-    if (!response.headers[API_VERSION_HEADER] || typeof response.data !== 'object') {
-      throw createUnreachableError({ retryAfterMs, proxyStatus: response.status });
+    const { status, data } = response;
+    const [parseError, body] = attempt(() => (status < 300 ? parseReply(data) : JSON.parse(data)));
+    if (!response.headers[API_VERSION_HEADER] || parseError) {
+      throw createUnreachableError({ retryAfterMs, proxyStatus: status });
     }
-    if (response.status < 300) return response.data;
-    throw new ApiError({ ...response.data, status: response.status, retryAfterMs });
+    if (status < 300) return body;
+    throw new ApiError({ ...body, status, retryAfterMs });
   }
 
   function defineCall(buildRequest) {
@@ -103,7 +111,7 @@ export function createHttpApi(baseUrl) {
     })),
 
     pushChanges: defineCall(buildPushRequest),
-    pullRecords: defineCall((params) => ({ url: '/sync/pull', params })),
+    pullRecords: defineCall((params) => ({ url: '/sync/pull', params, parseReply: parsePullPage })),
     waitForChanges: definePost('/sync/wait'),
   };
 }

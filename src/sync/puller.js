@@ -51,9 +51,9 @@ export function createPuller({ store, sendRequest, onProgress }) {
     prefetchesByHerdId.delete(herdId);
   }
 
-  function recordProgress(herdId, { records, hasMore, remainingCount = 0 }) {
+  function recordProgress(herdId, { recordCount, hasMore, remainingCount = 0 }) {
     const previous = progressByHerdId.get(herdId) ?? { receivedCount: 0, totalCount: 0 };
-    const receivedCount = previous.receivedCount + records.length;
+    const receivedCount = previous.receivedCount + recordCount;
     const totalCount = Math.max(previous.totalCount, receivedCount + remainingCount);
     progressByHerdId.set(herdId, { receivedCount, totalCount });
     if (!hasMore) return;
@@ -67,14 +67,14 @@ export function createPuller({ store, sendRequest, onProgress }) {
     const { herdState, reply } = exchange;
     if (isRedundantPage(herdState, exchange)) return false;
     if (reply.hasMore) await prefetchPage(getStateAfterPage(herdState, exchange));
-    const isApplied = await database.runTransaction(
-      (sql) => applyPullReply(sql, herdState, exchange),
+    const storedPage = await database.runTransaction(
+      (sql) => applyPullReply(sql, herdState, { ...exchange, userId: store.userId }),
       reply.hasMore ? 'bulk' : 'background',
     );
-    if (isApplied) recordProgress(herdId, reply);
+    if (storedPage) recordProgress(herdId, { ...reply, ...storedPage });
     // The next page is valid only on top of this one.
     else await discardPrefetch(herdId);
-    return reply.hasMore || !isApplied;
+    return reply.hasMore || !storedPage;
   }
 
   async function finishDownload(herdId) {

@@ -101,11 +101,11 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
   /** Stores a last page that came with a long poll, unless another reply was applied meanwhile. */
   function storePage(herdState, exchange) {
     return mutex.runExclusive(async () => {
-      const isApplied = await database.runTransaction(
-        (sql) => applyPullReply(sql, herdState, exchange),
+      const storedPage = await database.runTransaction(
+        (sql) => applyPullReply(sql, herdState, { ...exchange, userId: store.userId }),
         'background',
       );
-      store.notifyListeners({ herdId: herdState.id, hasRecordChanges: isApplied });
+      store.notifyListeners({ herdId: herdState.id, hasRecordChanges: Boolean(storedPage) });
     });
   }
 

@@ -38,12 +38,10 @@ const TODAY = '2025-10-01';
 /** Unlike a command, this refreshes no summary. */
 function writeUncached({ store, herdId }, changes) {
   return store.database.runTransaction(async (sql) =>
-    enqueueActions(
-      sql,
-      await getHerdState(sql, herdId),
-      [{ label: 'Write', changes }],
-      store.getTime(),
-    ),
+    enqueueActions(sql, await getHerdState(sql, herdId), [{ label: 'Write', changes }], {
+      time: store.getTime(),
+      userId: store.userId,
+    }),
   );
 }
 

@@ -4,6 +4,7 @@ import { PULL_PAGE_SIZE } from '../../src/herd/limits.js';
 import { mergeChange, SERVER_HERD_FIELDS } from '../../src/herd/merge.js';
 import { findFieldErrors, findLockedFeature } from '../../src/herd/validation.js';
 import { ApiError } from '../../src/sync/apiError.js';
+import { toPullPage } from '../../src/sync/pullPage.js';
 
 function createError(status, code) {
   return new ApiError({ status, code, message: code });
@@ -115,14 +116,14 @@ export function createMemoryServer({ password }) {
     const { since = 0, limit = PULL_PAGE_SIZE } = parameters;
     const rows = sortBy(Object.values(herd.rows), ['receipt']).filter((row) => row.receipt > since);
     const records = rows.slice(0, limit);
-    return {
+    return toPullPage({
       records,
       since: records.at(-1)?.receipt ?? since,
       hasMore: rows.length > limit,
       lastReceipt: rows.length > limit ? rows.at(-1).receipt : undefined,
       remainingCount: rows.length - records.length,
       serverTime: Date.now(),
-    };
+    });
   }
 
   return { api: { logIn, pushChanges, pullRecords }, addUser, addHerd, addHelper };

@@ -26,11 +26,17 @@ export function createSyncClient(api, { accessToken }, herdId) {
     return (await callApi('pushChanges', { changes: actions.flat() })).verdicts;
   }
 
-  async function pullRow(id) {
-    return (await callApi('pullRecords')).records.find((row) => row.id === id);
+  /** Returns the reply with its `records` parsed. */
+  async function pullPage(parameters) {
+    const { recordsJson, ...page } = await callApi('pullRecords', parameters);
+    return { ...page, records: JSON.parse(recordsJson) };
   }
 
-  return { callApi, pushActions, pullRow };
+  async function pullRow(id) {
+    return (await pullPage()).records.find((row) => row.id === id);
+  }
+
+  return { callApi, pushActions, pullPage, pullRow };
 }
 
 export function listStatuses(verdicts) {

@@ -152,8 +152,8 @@ function defineContractTests(server, api) {
     const { client, receipt } = await openHerdWithCow();
     const cows = ['1', '2', '3'].map((tag) => buildCow(tag));
     await client.pushActions(buildCreateAction(...cows));
-    const firstPage = await client.callApi('pullRecords', { since: receipt, limit: 2 });
-    const lastPage = await client.callApi('pullRecords', { since: firstPage.since, limit: 2 });
+    const firstPage = await client.pullPage({ since: receipt, limit: 2 });
+    const lastPage = await client.pullPage({ since: firstPage.since, limit: 2 });
     assert.deepEqual(
       [firstPage, lastPage].map((page) => [
         page.records.map((row) => row.fields.tag),

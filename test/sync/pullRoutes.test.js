@@ -17,9 +17,9 @@ after(() => testServer.stop());
 
 /** Starts a long poll at the herd's current cursor, and lets it reach the server. */
 async function startWait(client, herd) {
-  const { since } = await client.callApi('pullRecords');
+  const { since } = await client.pullPage();
   const reply = client.callApi('waitForChanges', { cursors: { [herd.id]: since } });
-  await client.callApi('pullRecords');
+  await client.pullPage();
   return { reply };
 }
 
@@ -27,7 +27,7 @@ test('paged pulls during concurrent pushes miss no row', async () => {
   const { client } = await openHerdClient(testServer);
   const pushedIds = [];
   const pulledIds = [];
-  let { since } = await client.callApi('pullRecords');
+  let { since } = await client.pullPage();
 
   async function pushCows() {
     for (const index of range(15)) {
@@ -38,7 +38,7 @@ test('paged pulls during concurrent pushes miss no row', async () => {
   }
 
   async function pullToLastPage() {
-    const page = await client.callApi('pullRecords', { since, limit: 20 });
+    const page = await client.pullPage({ since, limit: 20 });
     pulledIds.push(...page.records.map((row) => row.id));
     since = page.since;
     if (page.hasMore) await pullToLastPage();
@@ -58,7 +58,7 @@ test('a page of large rows ends at the byte limit', async () => {
   const rowBytes = 60_000;
   const records = range(100).map(() => buildCow('1', { futureField: 'x'.repeat(rowBytes) }));
   const { client } = await openHerdClient(testServer, { records });
-  const page = await client.callApi('pullRecords');
+  const page = await client.pullPage();
   assert.ok(page.hasMore);
   assert.ok(JSON.stringify(page.records.slice(0, -1)).length < PULL_PAGE_BYTES + 1000);
 });
@@ -104,7 +104,7 @@ test('a wait ends when the user is removed', async () => {
 
 test("a wait tells another herd's user nothing about its cursor", async () => {
   const { herd, client } = await openHerdClient(testServer);
-  const { since } = await client.callApi('pullRecords');
+  const { since } = await client.pullPage();
   const outsiderClient = await signInClient(testServer, await testServer.addUser());
   for (const cursor of [since, since - 1]) {
     const reply = await outsiderClient.callApi('waitForChanges', {
@@ -116,7 +116,7 @@ test("a wait tells another herd's user nothing about its cursor", async () => {
 
 test('a wait gets a small write as the page that a pull returns', async () => {
   const { herd, client } = await openHerdClient(testServer);
-  const { since } = await client.callApi('pullRecords');
+  const { since } = await client.pullPage();
   const { reply } = await startWait(client, herd);
   const cow = buildCow('101');
   await client.pushActions(
@@ -124,7 +124,7 @@ test('a wait gets a small write as the page that a pull returns', async () => {
     buildEditAction(cow, { name: 'Niña\0' }),
   );
   const page = (await reply).pages[herd.id];
-  const pulledPage = await client.callApi('pullRecords', { since });
+  const pulledPage = await client.pullPage({ since });
   assert.deepEqual([page.records, page.since], [pulledPage.records, pulledPage.since]);
 });
 

@@ -34,7 +34,7 @@ async function openPulledHerd() {
 test('a push from the latest cursor gets the cursor that a pull would give', async () => {
   const { client, pushFromCursor } = await openPulledHerd();
   const { since } = await pushFromCursor(buildCreateAction(buildCow('102')));
-  assert.equal(since, (await client.callApi('pullRecords')).since);
+  assert.equal(since, (await client.pullPage()).since);
 });
 
 test('a reply with a cursor lists only refused and restamped actions', async () => {

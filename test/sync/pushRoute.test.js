@@ -81,7 +81,7 @@ test('only the owner changes the settings', async () => {
 
 test('the plan, the owner and the members never change through a push', async () => {
   const { herd, owner, client } = await openHerdClient(testServer, { plan: 'basic' });
-  const { since } = await client.callApi('pullRecords');
+  const { since } = await client.pullPage();
   const herdRow = { id: herd.id, table: 'herds' };
   await client.pushActions(
     buildEditAction(herdRow, { plan: 'premier' }),
@@ -91,7 +91,7 @@ test('the plan, the owner and the members never change through a push', async ()
     buildEditAction({ id: owner.id, table: 'members' }, { role: 'helper' }),
     buildCreateAction(buildRecord('members', { role: 'owner' })),
   );
-  assert.deepEqual((await client.callApi('pullRecords', { since })).records, []);
+  assert.deepEqual((await client.pullPage({ since })).records, []);
 });
 
 test('the same id in two herds is two rows', async () => {

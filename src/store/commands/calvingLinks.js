@@ -5,7 +5,7 @@ import { listCalvings } from '../../herd/calvings.js';
 async function isAwaitingPlanCheck({ sql, herdKey }, breeding) {
   if (!breeding.groupId) return false;
   const row = await sql.getFirstAsync(
-    'SELECT 1 FROM records WHERE herd_key = ? AND id = ? AND stamps IS NULL',
+    'SELECT 1 FROM pulled_rows WHERE herd_key = ? AND id = ? AND row IS NULL',
     [herdKey, breeding.id],
   );
   return Boolean(row);

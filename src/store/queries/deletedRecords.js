@@ -26,9 +26,7 @@ const DELETED_IDS_QUERY = `
       SELECT 1 FROM records
       WHERE herd_key = record.herd_key AND id = record.group_id AND fields ->> '$.deleted'
     )
-  ORDER BY (SELECT max(sequence) FROM outbox_changes WHERE record_id = record.id) DESC,
-    updated_at DESC
-  LIMIT ?`;
+  ORDER BY updated_at DESC LIMIT ?`;
 
 /** Returns `[{ id, table, title, facts, lastChange }]`, most recently deleted first. */
 export async function listDeletedRecords(reader, { userId, limit = -1 }) {

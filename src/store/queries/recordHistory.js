@@ -2,6 +2,7 @@ import { orderBy } from 'es-toolkit';
 import { describeEdit, reconstructVersions } from '../../herd/editHistory.js';
 import { mergeChange } from '../../herd/merge.js';
 import { getRecordTitle, listLinkedIds } from '../../herd/recordLabels.js';
+import { loadPulledRows } from '../pulledRows.js';
 import { selectJson } from '../statements.js';
 
 /** The outbox changes that are replayed on a record, oldest first. */
@@ -15,13 +16,6 @@ function listQueuedChanges({ sql, herdKey }, recordId) {
   );
 }
 
-function getStoredRow({ sql, herdKey }, recordId) {
-  return sql.getFirstAsync('SELECT * FROM records WHERE herd_key = ? AND id = ?', [
-    herdKey,
-    recordId,
-  ]);
-}
-
 /** `userId` is the signed-in user. A removed member's row is deleted but keeps the name. */
 async function getAuthorName(reader, authorId, userId) {
   if (authorId === userId) return 'you';
@@ -31,24 +25,22 @@ async function getAuthorName(reader, authorId, userId) {
 
 /** Returns `{ authorName, time, isPending }`, or null for an unknown record. */
 export async function getLastChange(reader, { recordId, userId }) {
-  const row = await getStoredRow(reader, recordId);
+  const row = await reader.sql.getFirstAsync(
+    'SELECT updated_at AS time, updated_by AS authorId FROM records WHERE herd_key = ? AND id = ?',
+    [reader.herdKey, recordId],
+  );
+  if (!row?.time) return null;
   const queuedChange = (await listQueuedChanges(reader, recordId)).at(-1);
-  const isQueuedLatest = Boolean(queuedChange) && queuedChange.stamp >= (row?.updated_at ?? 0);
-  const time = isQueuedLatest ? queuedChange.stamp : row?.updated_at;
-  if (!time) return null;
   return {
-    authorName: await getAuthorName(reader, isQueuedLatest ? userId : row.updated_by, userId),
-    time,
-    isPending: isQueuedLatest && queuedChange.state === 'pending',
+    authorName: await getAuthorName(reader, row.authorId, userId),
+    time: row.time,
+    isPending: queuedChange?.state === 'pending' && queuedChange.stamp === row.time,
   };
 }
 
-/** The outbox's edits of `storedRow` in the form of `reconstructVersions`, oldest first. */
-function replayQueuedEdits(storedRow, queuedChanges, userId) {
-  let row = storedRow.stamps && {
-    fields: JSON.parse(storedRow.pulled_fields ?? storedRow.fields),
-    stamps: JSON.parse(storedRow.stamps),
-  };
+/** The outbox's edits of `pulledRow` in the form of `reconstructVersions`, oldest first. */
+function replayQueuedEdits(pulledRow, queuedChanges, userId) {
+  let row = pulledRow;
   const edits = [];
   for (const { change, stamp, state } of queuedChanges) {
     const before = row?.fields;
@@ -73,20 +65,20 @@ function replayQueuedEdits(storedRow, queuedChanges, userId) {
  * the edits still in the outbox are added. Returns null for an unknown record.
  */
 export async function getRecordHistory(reader, { recordId, userId, serverEdits }) {
-  const { herd } = reader;
+  const { sql, herd, herdKey } = reader;
   const record = await reader.loadRecord(recordId);
   if (!record) return null;
-  const storedRow = await getStoredRow(reader, recordId);
+  const pulledRow = (await loadPulledRows(sql, herdKey, [recordId])).get(recordId);
   const isOnServer = ({ editedAt }) =>
     serverEdits.some((edit) => edit.userId === userId && edit.editedAt === editedAt);
   const queuedEdits = replayQueuedEdits(
-    storedRow,
+    pulledRow,
     await listQueuedChanges(reader, recordId),
     userId,
   );
   const edits = [
     ...queuedEdits.filter((edit) => !isOnServer(edit)),
-    ...reconstructVersions(JSON.parse(storedRow.pulled_fields ?? storedRow.fields), serverEdits),
+    ...reconstructVersions(pulledRow?.fields ?? record, serverEdits),
   ];
   const versions = [record, ...edits.flatMap(({ before, after }) => [before, after])];
   await reader.loadRecords(versions.flatMap((fields) => listLinkedIds(record.table, fields)));
