@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { noop } from 'es-toolkit';
 import { runner as runMigrations } from 'node-pg-migrate';
 import pg from 'pg';
 
@@ -63,14 +64,22 @@ export function runTransaction(pool, work) {
 }
 
 /**
- * A transaction that sends BEGIN with its first reads, and COMMIT with its writes. `plan(client)`
- * only reads, and resolves to `{ result, writeQueries }`.
+ * As `runTransaction`, but sends BEGIN with the first queries of `work(client, startWrite)`, and
+ * COMMIT with its last. `startWrite(query)` does not wait, and must follow an awaited query.
  */
-export function runPipelinedTransaction(pool, plan) {
+export function runPipelinedTransaction(pool, work) {
   return runWithClient(pool, async (client) => {
-    const [, { result, writeQueries }] = await Promise.all([client.query('BEGIN'), plan(client)]);
-    // After a failed write, PostgreSQL turns the COMMIT into a rollback.
-    await Promise.all([...writeQueries, 'COMMIT'].map((query) => client.query(query)));
+    const writes = [];
+
+    function startWrite(query) {
+      const write = client.query(query);
+      // A failure is thrown below, and PostgreSQL turns the COMMIT after it into a rollback.
+      write.catch(noop);
+      writes.push(write);
+    }
+
+    const [, result] = await Promise.all([client.query('BEGIN'), work(client, startWrite)]);
+    await Promise.all([...writes, client.query('COMMIT')]);
     return result;
   });
 }

@@ -1,4 +1,5 @@
 import { HttpError } from '../errors.js';
+import { NOTIFY_ENDED_SESSIONS } from '../sync/notifications.js';
 
 const ACCESS_TOKEN_LIFETIME = '1h';
 
@@ -39,7 +40,9 @@ export async function startSession(server, user) {
 
 export async function endSession(server, refreshToken) {
   const { sid } = verifyToken(server, refreshToken, 'refresh');
-  await server.services.pool.query('DELETE FROM sessions WHERE id = $1', [sid]);
+  await server.services.pool.query(`DELETE FROM sessions WHERE id = $1 ${NOTIFY_ENDED_SESSIONS}`, [
+    sid,
+  ]);
 }
 
 /**

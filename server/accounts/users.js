@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { createSignedOutError } from './sessions.js';
+import { NOTIFY_ENDED_SESSIONS } from '../sync/notifications.js';
 
 // Verified when no account matches, so that the reply takes as long either way.
 const DECOY_PASSWORD_HASH = await hash(randomUUID());
@@ -49,6 +50,7 @@ export async function replacePassword(pool, { email, newPassword, keptSessionId 
        UPDATE users SET password_hash = $2 WHERE email = $1 RETURNING id, email, name
      ), ended_sessions AS (
        DELETE FROM sessions USING account WHERE user_id = account.id AND sessions.id IS DISTINCT FROM $3
+       ${NOTIFY_ENDED_SESSIONS}
      )
      SELECT * FROM account`,
     [email, await hash(normalizePassword(newPassword)), keptSessionId],

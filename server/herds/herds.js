@@ -52,7 +52,7 @@ export async function createHerd(pool, owner, { id, settings, plan = 'basic', re
       ...serverFields,
     });
     await addMember(writer, owner, 'owner');
-    writer.applyAction(records.map((record) => ({ ...record, create: true })));
+    writer.applyDraft(writer.draftAction(records.map((record) => ({ ...record, create: true }))));
     await writer.flush();
   });
   return getMemberHerd(pool, id, owner.id);

@@ -38,13 +38,15 @@ export function createChangeFeed(databaseUrl, onError) {
   }
 
   /**
-   * `notification` resolves to the first notification for one of `ids`, and to null on `cancel` or
-   * when the connection ends. The caller must call `cancel`.
+   * `notification` resolves to the first notification for one of `ids` that is not `isSkipped`, and
+   * to null on `cancel` or when the connection ends. The caller must call `cancel`.
    */
-  function subscribe(ids) {
+  function subscribe(ids, isSkipped) {
     let listener;
     const notification = new Promise((resolve) => {
-      listener = resolve;
+      listener = (candidate) => {
+        if (!candidate || !isSkipped(candidate)) resolve(candidate);
+      };
     });
     for (const id of ids) listenersById.set(id, (listenersById.get(id) ?? new Set()).add(listener));
     if (isClosed) listener(null);

@@ -1,10 +1,14 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import { getAuthorId, isEditOf, mergeRow } from '../../src/herd/merge.js';
 import { createNotMemberError } from '../herds/membership.js';
-import { loadBodies } from './bulkValues.js';
-import { buildFlushQuery } from './flushQuery.js';
+import {
+  buildLoadQuery,
+  buildLockQuery,
+  buildReceiptsQuery,
+  buildWriteQuery,
+} from './herdQueries.js';
 
-function describeEdit(previousRow, row, change, stamp, userId) {
+function describeEdit({ change, previousRow, row }, stamp, userId) {
   const fieldNames = Object.keys(change.fields);
   return {
     userId: getAuthorId(change, userId),
@@ -18,95 +22,116 @@ function describeEdit(previousRow, row, change, stamp, userId) {
   };
 }
 
+/** Returns the herd's `rows` for `ids.recordIds`, and its `verdicts` for `ids.actionIds`. */
+export async function loadStored(client, herdId, ids) {
+  const { rows } = await client.query(buildLoadQuery(herdId, ids));
+  return { rows: JSON.parse(rows[0].records), verdicts: JSON.parse(rows[0].verdicts) };
+}
+
 /**
  * The only way to write a herd's records. It locks the herd's row for the rest of `client`'s
  * transaction, gives each written row a receipt of its own, and stores everything on `flush`.
- * `recordIds` must name every existing row that `applyAction` will change. Returns null when the
- * herd does not exist.
+ * Returns null when the herd does not exist.
  */
-export async function lockHerd(client, { herdId, userId, recordIds = [] }) {
-  const rowsById = new Map();
-  const storedIds = new Set();
-  const lock = client.query({
-    name: 'lock-herd',
-    text: `SELECT plan, last_receipt,
-             greatest(last_receipt + 1, floor(extract(epoch FROM clock_timestamp()) * 1000)::bigint) AS receipt
-           FROM (SELECT * FROM herds WHERE id = $1 FOR NO KEY UPDATE) AS herd`,
-    values: [herdId],
-  });
-  const [{ rows: lockedHerds }] = await Promise.all([lock, loadRows(recordIds)]);
+export async function lockHerd(client, { herdId, userId, sessionId }) {
+  const { rows: lockedHerds } = await client.query(buildLockQuery(herdId));
   if (lockedHerds.length === 0) return null;
   const { plan, receipt: firstReceipt, last_receipt: previousReceipt } = lockedHerds[0];
-  const writtenIds = new Set();
-  const edits = [];
+  const storedRowsById = new Map();
+  const writtenRowsById = new Map();
+  const unsentRecordsById = new Map();
+  const unsentEdits = [];
   let lastReceipt = previousReceipt;
-  let nextReceipt = firstReceipt;
 
-  async function loadRows(ids) {
-    const missingIds = ids.filter((id) => !rowsById.has(id));
-    const source = { tableName: 'records', idColumn: 'id' };
-    for (const row of await loadBodies(client, { ...source, herdId, ids: missingIds })) {
-      rowsById.set(row.id, row);
-      storedIds.add(row.id);
+  function getRow(id) {
+    return writtenRowsById.get(id) ?? storedRowsById.get(id);
+  }
+
+  /** Must get every existing row before an action changes it. */
+  function addStoredRows(rows) {
+    for (const row of rows) storedRowsById.set(row.id, row);
+  }
+
+  /** Returns `{ stamp, writes }`, with a `{ change, previousRow, row, body }` for each change. */
+  function draftAction(changes, updatedAt = Infinity) {
+    const nextReceipt = Math.max(firstReceipt, lastReceipt + 1);
+    // The receipt caps the stamp, so that a fast clock cannot win future conflicts.
+    const stamp = Math.min(updatedAt, nextReceipt);
+    const draftedRowsById = new Map();
+    const writes = changes.map((change, index) => {
+      const previousRow = draftedRowsById.get(change.id) ?? getRow(change.id);
+      const row = mergeRow(previousRow, change, { stamp, userId, receipt: nextReceipt + index });
+      draftedRowsById.set(change.id, row);
+      return { change, previousRow, row, body: JSON.stringify(row) };
+    });
+    return { stamp, writes };
+  }
+
+  function applyDraft({ stamp, writes }) {
+    for (const write of writes) {
+      const { change, previousRow, row, body } = write;
+      const { id, table, receipt } = row;
+      const isNew = unsentRecordsById.get(id)?.isNew ?? !previousRow;
+      lastReceipt = receipt;
+      writtenRowsById.set(id, row);
+      unsentRecordsById.set(id, { id, table, receipt, body, isNew });
+      if (isEditOf(previousRow, change)) {
+        unsentEdits.push({ id, receipt, body: JSON.stringify(describeEdit(write, stamp, userId)) });
+      }
     }
-  }
-
-  function applyChange(change, stamp) {
-    const { id } = change;
-    const previousRow = rowsById.get(id);
-    const row = mergeRow(previousRow, change, { stamp, userId, receipt: nextReceipt });
-    lastReceipt = nextReceipt;
-    nextReceipt += 1;
-    rowsById.set(id, row);
-    writtenIds.add(id);
-    if (isEditOf(previousRow, change)) {
-      edits.push({
-        id,
-        receipt: row.receipt,
-        body: describeEdit(previousRow, row, change, stamp, userId),
-      });
-    }
-  }
-
-  /** The next action's receipt caps its stamp, so that a fast clock cannot win future conflicts. */
-  function getStamp(updatedAt) {
-    return Math.min(updatedAt, nextReceipt);
-  }
-
-  /** Applies checked changes. Returns the action's `stamp`, and the herd's latest `receipt`. */
-  function applyAction(changes, updatedAt = Infinity) {
-    const stamp = getStamp(updatedAt);
-    for (const change of changes) applyChange(change, stamp);
-    return { stamp, receipt: lastReceipt };
   }
 
   /** Creates or edits a row on the server's own authority. */
   async function writeServerFields(table, id, fields) {
-    await loadRows([id]);
-    applyAction([{ id, table, fields, create: !rowsById.has(id) }]);
+    addStoredRows((await loadStored(client, herdId, { recordIds: [id] })).rows);
+    applyDraft(draftAction([{ id, table, fields, create: !getRow(id) }]));
   }
 
-  function listWriteQueries() {
-    if (writtenIds.size === 0) return [];
-    const rows = [...writtenIds].map((id) => rowsById.get(id));
-    const write = { rows, storedIds, edits, previousReceipt, firstReceipt, lastReceipt };
-    return [buildFlushQuery(herdId, write)];
+  /** The query that stores `verdicts`, and the rows that were applied since the previous call. */
+  function takeWriteQuery(verdicts = []) {
+    const [newRecords, changedRecords] = partition(
+      [...unsentRecordsById.values()],
+      (record) => record.isNew,
+    );
+    unsentRecordsById.clear();
+    return buildWriteQuery(herdId, {
+      newRecords,
+      changedRecords,
+      edits: unsentEdits.splice(0),
+      verdicts: verdicts.map((verdict) => ({
+        id: verdict.actionId,
+        body: JSON.stringify(verdict),
+      })),
+    });
+  }
+
+  /** The queries that must follow the last `takeWriteQuery`. */
+  function listFinalQueries() {
+    if (writtenRowsById.size === 0) return [];
+    const rows = [...writtenRowsById.values()];
+    return [
+      buildReceiptsQuery(herdId, { rows, sessionId, previousReceipt, firstReceipt, lastReceipt }),
+    ];
   }
 
   async function flush() {
-    await Promise.all(listWriteQueries().map((query) => client.query(query)));
+    const queries = [takeWriteQuery(), ...listFinalQueries()];
+    await Promise.all(queries.map((query) => client.query(query)));
   }
 
   return {
     client,
     herdId,
     plan,
-    getRow: (id) => rowsById.get(id),
+    previousReceipt,
+    getRow,
     getLastReceipt: () => lastReceipt,
-    getStamp,
-    applyAction,
+    addStoredRows,
+    draftAction,
+    applyDraft,
     writeServerFields,
-    listWriteQueries,
+    takeWriteQuery,
+    listFinalQueries,
     flush,
   };
 }

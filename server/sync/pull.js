@@ -24,15 +24,30 @@ const PULL_STATEMENT = `
     WHERE preceding_bytes < ${PULL_PAGE_BYTES}
   ) AS page`;
 
-/** Returns the reply as a buffer of JSON, built from the stored bodies without parsing them. */
-export async function pullRecords(pool, query) {
+// Costs a fraction of `PULL_STATEMENT`, and returns the same row when nothing follows the cursor.
+const EMPTY_PAGE_STATEMENT = `
+  SELECT caller.*, last_receipt, last_receipt AS since, 0 AS remaining_count
+  FROM (${CALLER_QUERY}) AS caller, herds WHERE id = $1 AND last_receipt = $4`;
+
+async function findEmptyPage(pool, query) {
+  if (query.since === 0 || query.since !== query.lastReceipt) return undefined;
+  const values = listCallerValues(query);
+  return (await pool.query({ name: 'find-empty-page', text: EMPTY_PAGE_STATEMENT, values }))
+    .rows[0];
+}
+
+async function loadPage(pool, query) {
   const { since, limit = PULL_PAGE_SIZE, skipCount = false } = query;
-  const { rows } = await pool.query({
-    name: 'pull-records',
-    text: PULL_STATEMENT,
-    values: [...listCallerValues(query), since, limit, skipCount],
-  });
-  const [page] = rows;
+  const values = [...listCallerValues(query), since, limit, skipCount];
+  return (await pool.query({ name: 'pull-records', text: PULL_STATEMENT, values })).rows[0];
+}
+
+/**
+ * Returns the reply as a buffer of JSON, built from the stored bodies without parsing them. Phones
+ * rely on `records` being its only array: see `parsePullPage`.
+ */
+export async function pullRecords(pool, query) {
+  const page = (await findEmptyPage(pool, query)) ?? (await loadPage(pool, query));
   authorizeCaller(page);
   const hasMore = page.last_receipt > page.since;
   const envelope = JSON.stringify({

@@ -1,4 +1,5 @@
-import { mergeChange, SERVER_HERD_FIELDS } from '../../src/herd/merge.js';
+import { MAX_RECORD_CHARACTERS } from '../../src/herd/limits.js';
+import { SERVER_HERD_FIELDS } from '../../src/herd/merge.js';
 import { describeLockedFeature } from '../../src/herd/plans.js';
 import { findFieldErrors, findLockedFeature } from '../../src/herd/validation.js';
 import { findDepthError, findSizeError } from '../recordLimits.js';
@@ -46,22 +47,20 @@ function findContentRefusal({ table, fields, create }, row) {
   return message && createRefusal('invalid', message);
 }
 
-/**
- * Returns `{ status, message }` for the first of an action's well-formed `changes` that is refused,
- * or undefined.
- */
-export function findRefusal(changes, writer, role) {
-  const stagedRows = new Map();
-  for (const change of changes) {
-    const row = stagedRows.get(change.id) ?? writer.getRow(change.id);
+function findSizeRefusal({ row, body }) {
+  // The body holds the fields, so they need measuring only when it is too long.
+  const message = body.length > MAX_RECORD_CHARACTERS ? findSizeError(row.fields) : undefined;
+  return message && createRefusal('invalid', message);
+}
+
+/** Returns `{ status, message }` for the first of a draft's `writes` that is refused, or undefined. */
+export function findRefusal(writes, { herdId, plan }, role) {
+  for (const write of writes) {
     const refusal =
-      findPermissionRefusal(change, { herdId: writer.herdId, plan: writer.plan, role }) ??
-      findContentRefusal(change, row);
+      findPermissionRefusal(write.change, { herdId, plan, role }) ??
+      findContentRefusal(write.change, write.previousRow) ??
+      findSizeRefusal(write);
     if (refusal) return refusal;
-    const { fields, stamps } = mergeChange(row, change, writer.getStamp(changes[0].updatedAt));
-    const sizeError = findSizeError(fields);
-    if (sizeError) return createRefusal('invalid', sizeError);
-    stagedRows.set(change.id, { table: change.table, fields, stamps });
   }
   return undefined;
 }

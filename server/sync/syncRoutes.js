@@ -7,7 +7,7 @@ import { pushChanges } from './push.js';
 import { pullSchema, pushSchema, waitSchema } from './syncSchemas.js';
 import { waitForChanges } from './wait.js';
 
-// See `CALLER_QUERY`.
+// See `authenticateRequest`.
 const CALLER_CONFIG = { checksOwnSession: true };
 
 // A response schema then only documents the reply: checking thousands of items against it is slow.
@@ -50,7 +50,7 @@ export async function registerSyncRoutes(server) {
 
   server.post(
     '/sync/wait',
-    { ...UNCHECKED_SERIALIZER, schema: waitSchema },
+    { ...UNCHECKED_SERIALIZER, schema: waitSchema, config: CALLER_CONFIG },
     async ({ body, user }, reply) => {
       const query = { ...body, userId: user.id, sessionId: user.sessionId };
       const changes = await waitForChanges(pool, changeFeed, query);

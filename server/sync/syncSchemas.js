@@ -105,13 +105,17 @@ export const waitSchema = {
   summary: 'Wait until one of the caller’s herds, or the list of them, changes',
   body: z.object({
     cursors: z.record(idSchema, timeSchema).describe('The since of each herd, by herd id'),
+    skipsOwnPushes: z
+      .boolean()
+      .optional()
+      .describe('A push from this sign-in moves its herd’s cursor, and does not end the wait'),
   }),
   response: {
     200: z.object({
       changedHerdIds: z.array(idSchema).describe('Empty after a timeout'),
       pages: z
-        .record(idSchema, pageSchema)
-        .describe('By herd id: what a pull from its cursor returns, if that is one short page'),
+        .record(idSchema, pageSchema.extend({ previousSince: timeSchema }))
+        .describe('By herd id: what a pull from previousSince returns, if that is one short page'),
     }),
   },
 };

@@ -29,7 +29,7 @@ export async function openAccount(
     onStatus: onSyncStatus,
     onError,
   });
-  store.subscribe((event) => event.hasNewActions && scheduler.requestSync());
+  store.subscribe((event) => event.hasNewActions && scheduler.requestPush());
   return { store, client, engine, scheduler };
 }
 

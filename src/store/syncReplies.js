@@ -1,5 +1,6 @@
 import { isSameMinute } from 'date-fns/isSameMinute';
 import { clamp } from 'es-toolkit';
+import { listHerdStates } from './herds.js';
 import { dropPulledRows, writeRecordRows } from './pulledRows.js';
 import { selectJson } from './statements.js';
 import { replayOutbox } from './replay.js';
@@ -114,4 +115,14 @@ export async function applyPullReply(sql, herdState, exchange) {
   const retiredIds = hasMore ? [] : await retireAcceptedActions(sql, herdKey, cursor);
   await replayOutbox(sql, { herdKey, userId: exchange.userId }, [...queuedIds, ...retiredIds]);
   return { recordCount };
+}
+
+/** As `applyPullReply`, for a long poll's page. The phone's own pushes may have moved its cursor. */
+export async function applyPolledPage(sql, herdId, exchange) {
+  const herdState = (await listHerdStates(sql)).find(({ id }) => id === herdId);
+  const { previousSince } = exchange.reply;
+  // The server checked only the cursor for a reset, and not any receipt above it.
+  const isNextPage =
+    herdState && herdState.cursor === previousSince && herdState.highestReceipt === previousSince;
+  return isNextPage ? applyPullReply(sql, herdState, exchange) : null;
 }

@@ -19,26 +19,26 @@ export function createChangeWatcher({ store, client, engine }) {
   let idlePollCount = 0;
   let hasReportedChange = false;
 
-  /** Returns `{ reply, requestTime, time }` on a change, or when the server ends the poll early. */
+  /** Returns `{ reply, requestTime, time }`, or null when the poll times out with no change. */
   async function pollServer(cursors, signal) {
-    for (;;) {
-      const requestTime = store.getTime();
-      const reply = await client.callApi('waitForChanges', { cursors }, signal);
-      const time = store.getTime();
-      const isEarly = time - requestTime < MIN_POLL_DURATION_MS;
-      if (reply.changedHerdIds.length > 0 || isEarly) return { reply, requestTime, time };
-      resetBackoff();
-    }
+    const requestTime = store.getTime();
+    const reply = await client.callApi('waitForChanges', { cursors, skipsOwnPushes: true }, signal);
+    const time = store.getTime();
+    const isEarly = time - requestTime < MIN_POLL_DURATION_MS;
+    if (reply.changedHerdIds.length > 0 || isEarly) return { reply, requestTime, time };
+    resetBackoff();
+    return null;
   }
 
-  async function storePages(herdStates, exchange) {
-    for (const herdState of herdStates) {
-      const page = exchange.reply.pages[herdState.id];
-      // The server checked only the cursor for a reset, and not any receipt above it.
-      if (page && herdState.highestReceipt === herdState.cursor) {
-        await engine.storePage(herdState, { ...exchange, reply: toPullPage(page) });
-      }
+  /** Returns true when the reply's pages held every change. */
+  async function storePages(exchange) {
+    const { changedHerdIds, pages } = exchange.reply;
+    let storedCount = 0;
+    for (const [herdId, page] of Object.entries(pages)) {
+      if (await engine.storePage(herdId, { ...exchange, reply: toPullPage(page) }))
+        storedCount += 1;
     }
+    return storedCount > 0 && storedCount === changedHerdIds.length;
   }
 
   function resetBackoff() {
@@ -53,16 +53,16 @@ export function createChangeWatcher({ store, client, engine }) {
 
   /**
    * Resolves to `{ delayMs, error? }` when a sync is due. `delayMs` is 0 for a change, and backs
-   * off while polls fail or keep reporting a change that no sync finds. Never rejects.
+   * off while polls fail or keep reporting a change that no sync finds. Resolves to `{ isCurrent: true }`
+   * when only the next poll is due. Never rejects.
    */
   async function waitForChanges(signal) {
     try {
-      const herdStates = await store.database.runRead(listHerdStates);
-      const cursors = getCursors(herdStates);
+      const cursors = getCursors(await store.database.runRead(listHerdStates));
       if (!isEqual(cursors, previousCursors)) resetBackoff();
       previousCursors = cursors;
       const exchange = await pollServer(cursors, signal);
-      await storePages(herdStates, exchange);
+      if (!exchange || (await storePages(exchange))) return { isCurrent: true };
       const { changedHerdIds } = exchange.reply;
       if (changedHerdIds.some((herdId) => !(herdId in cursors))) await engine.refreshHerdList();
       if (changedHerdIds.length === 0 || hasReportedChange) return { delayMs: getNextDelayMs() };

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { applyHerdList, listHerdStates, markHerdRemoved } from '../store/herds.js';
 import { applyReset } from '../store/reset.js';
-import { applyPullReply } from '../store/syncReplies.js';
+import { applyPolledPage } from '../store/syncReplies.js';
 import { createPuller } from './puller.js';
 import { createPusher } from './pusher.js';
 
@@ -98,14 +98,15 @@ export function createSyncEngine({ store, client, onProgress = () => {} }) {
     return reply;
   }
 
-  /** Stores a last page that came with a long poll, unless another reply was applied meanwhile. */
-  function storePage(herdState, exchange) {
+  /** Stores a last page that came with a long poll. Returns false unless it follows the cursor. */
+  function storePage(herdId, exchange) {
     return mutex.runExclusive(async () => {
       const storedPage = await database.runTransaction(
-        (sql) => applyPullReply(sql, herdState, { ...exchange, userId: store.userId }),
+        (sql) => applyPolledPage(sql, herdId, { ...exchange, userId: store.userId }),
         'background',
       );
-      store.notifyListeners({ herdId: herdState.id, hasRecordChanges: Boolean(storedPage) });
+      if (storedPage) store.notifyListeners({ herdId, hasRecordChanges: true });
+      return storedPage !== null;
     });
   }
 

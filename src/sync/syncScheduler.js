@@ -40,9 +40,14 @@ export function createSyncScheduler({ store, client, engine, onStatus, onError }
     return inRange(elapsedMs, throttle.durationMs) ? throttle.durationMs - elapsedMs : 0;
   }
 
+  function stopLongPoll() {
+    longPoll?.abort();
+    longPoll = null;
+  }
+
   function stopWaiting() {
     clearTimeout(syncTimer);
-    longPoll?.abort();
+    stopLongPoll();
   }
 
   function scheduleSync(delayMs) {
@@ -54,10 +59,12 @@ export function createSyncScheduler({ store, client, engine, onStatus, onError }
   async function startLongPoll() {
     longPoll = new AbortController();
     const { signal } = longPoll;
-    const { delayMs, error } = await changeWatcher.waitForChanges(signal);
+    const { isCurrent, delayMs, error } = await changeWatcher.waitForChanges(signal);
     if (signal.aborted) return;
+    longPoll = null;
     if (error) startThrottle(error);
     if (error?.code === 'sign_in_required') handleFailure(error);
+    else if (isCurrent) startLongPoll();
     else if (delayMs === 0) requestSync();
     else scheduleSync(delayMs);
   }
@@ -65,7 +72,7 @@ export function createSyncScheduler({ store, client, engine, onStatus, onError }
   function handleSuccess() {
     failureCount = 0;
     onStatus({ connection: 'online' });
-    if (isActive && !isRequested) startLongPoll();
+    if (isActive && !isRequested && !longPoll) startLongPoll();
   }
 
   function handleFailure(error) {
@@ -74,6 +81,7 @@ export function createSyncScheduler({ store, client, engine, onStatus, onError }
     onStatus({ connection });
     failureCount += 1;
     startThrottle(error);
+    stopLongPoll();
     if (connection !== 'signInRequired') scheduleSync(getRetryDelayMs(failureCount));
   }
 
@@ -82,15 +90,15 @@ export function createSyncScheduler({ store, client, engine, onStatus, onError }
     // Also after a failure: the request may come from a reconnect or a new sign-in.
     do {
       isRequested = false;
-      stopWaiting();
+      clearTimeout(syncTimer);
       await engine.syncAllHerds().then(handleSuccess, handleFailure);
     } while (isRequested && getThrottleMs() === 0);
     currentRun = null;
     onStatus({ isSyncing: false });
   }
 
-  /** Never rejects. A request made during a sync causes one more sync. */
-  async function requestSync() {
+  /** Syncs after a save. Never rejects. A request made during a sync causes one more sync. */
+  async function requestPush() {
     if (getThrottleMs() > 0) {
       scheduleSync(getRetryDelayMs(1));
       return;
@@ -98,6 +106,12 @@ export function createSyncScheduler({ store, client, engine, onStatus, onError }
     isRequested = true;
     currentRun ??= runRequestedSyncs();
     await currentRun;
+  }
+
+  /** As `requestPush`, and replaces the long poll, whose connection may be dead. */
+  function requestSync() {
+    stopLongPoll();
+    return requestPush();
   }
 
   /** Enables retries and the long poll, for as long as the app is in the foreground. */
@@ -111,5 +125,5 @@ export function createSyncScheduler({ store, client, engine, onStatus, onError }
     stopWaiting();
   }
 
-  return { requestSync, resume, pause };
+  return { requestPush, requestSync, resume, pause };
 }

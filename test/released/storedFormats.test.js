@@ -13,7 +13,7 @@ import { startTestServer } from '../support/testServer.js';
 import { listCowTags, RELEASES_DIRECTORY } from './releases.js';
 
 /** Starts the current server on a release's dump, and the current store on its phone database. */
-async function openRelease(context, version) {
+async function openRelease(context, version, { phoneSql = '' } = {}) {
   const getPath = (fileName) => join(RELEASES_DIRECTORY, version, fileName);
   const expected = JSON.parse(readFileSync(getPath('expected.json')));
   const backend = await startTestServer({ dumpPath: getPath('server.sql') });
@@ -25,6 +25,7 @@ async function openRelease(context, version) {
 
   copyFileSync(getPath('phone.db'), join(phoneDirectory, 'phone.db'));
   const connection = openNodeDatabase(join(phoneDirectory, 'phone.db'));
+  await connection.execAsync(phoneSql);
   const api = createHttpApi(backend.url);
   const signInReply = await api.logIn(expected.login);
   const phone = await createNodePhone({ api, signInReply, herdId: expected.herdId, connection });
@@ -61,3 +62,25 @@ for (const version of readdirSync(RELEASES_DIRECTORY)) {
     assert.deepEqual(omit(records, [id]), omit(expected.phoneRecords, [expected.herdId]));
   });
 }
+
+// An edit of the cow Niña as 1.1.0 saved it, which the server refuses.
+const UNSENT_EDIT_SQL = `
+  UPDATE records SET pulled_fields = fields, fields = json_set(fields, '$.birthDate', 'never')
+  WHERE fields ->> '$.name' = 'Niña';
+  INSERT INTO outbox (sequence, herd_key, action_id, label, stamp)
+  SELECT 100, herd_key, '${createId()}', 'Edit cow', stamp + 1 FROM outbox;
+  INSERT INTO outbox_changes
+  SELECT 100, 0, id, json_object('id', id, 'table', 'cows', 'fields', json_object('birthDate', 'never'))
+  FROM records WHERE pulled_fields IS NOT NULL`;
+
+test('an edit left unsent by 1.1.0 is still shown', async (context) => {
+  const { phone } = await openRelease(context, '1.1.0', { phoneSql: UNSENT_EDIT_SQL });
+  const cow = Object.values(await phone.readRecords()).find(({ name }) => name === 'Niña');
+  assert.equal(cow.birthDate, 'never');
+});
+
+test("the refusal of an edit left unsent by 1.1.0 brings back the server's value", async (context) => {
+  const { expected, phone } = await openRelease(context, '1.1.0', { phoneSql: UNSENT_EDIT_SQL });
+  await phone.syncHerds();
+  assert.deepEqual(await phone.readRecords(), expected.phoneRecords);
+});

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { range } from 'es-toolkit';
 import { gzipSync } from 'node:zlib';
 import { createId } from '../../src/herd/ids.js';
 import { MAX_PUSH_BYTES, MAX_PUSH_CHANGES, MAX_RECORD_CHARACTERS } from '../../src/herd/limits.js';
@@ -177,4 +178,15 @@ test('concurrent repeats of one action are applied once', async () => {
   const action = buildCreateAction(cow);
   const verdicts = await Promise.all(Array.from({ length: 8 }, () => client.pushActions(action)));
   assert.equal(new Set(verdicts.flat().map((verdict) => verdict.receipt)).size, 1);
+});
+
+test('a long push applies every edit to a row that its first action creates', async () => {
+  const { client } = await openHerdClient(testServer);
+  const newCow = buildCow('101');
+  const fields = Object.fromEntries(range(200).map((index) => [`field${index}`, index]));
+  await client.pushActions(
+    buildCreateAction(newCow),
+    ...Object.entries(fields).map(([name, value]) => buildEditAction(newCow, { [name]: value })),
+  );
+  assert.deepEqual((await client.pullRow(newCow.id)).fields, { ...newCow.fields, ...fields });
 });

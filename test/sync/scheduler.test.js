@@ -133,6 +133,21 @@ test('requests during a sync cause exactly one more', async (context) => {
   assert.equal(syncTimes.length, 2);
 });
 
+for (const [name, pollCount] of [
+  ['requestPush', 1],
+  ['requestSync', 2],
+]) {
+  test(`${name} during a long poll leaves the poll count at ${pollCount}`, async (context) => {
+    const waitForChanges = context.mock.fn();
+    const { scheduler, advanceTime } = await createScheduler(context, { waitForChanges });
+    await scheduler.resume();
+    await advanceTime(TICK_MS);
+    await scheduler[name]();
+    await advanceTime(TICK_MS);
+    assert.equal(waitForChanges.mock.callCount(), pollCount);
+  });
+}
+
 const FAULTY_LONG_POLLS = {
   'always fails': failAlways(createUnreachableError()),
   'always ends at once': async () => ({ changedHerdIds: [], pages: {} }),

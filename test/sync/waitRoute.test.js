@@ -1,67 +1,31 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { range } from 'es-toolkit';
-import { PULL_PAGE_BYTES } from '../../src/herd/limits.js';
+import { createHttpApi } from '../../src/sync/httpApi.js';
 import { buildCow } from '../support/records.js';
 import { deleteHelper, insertHelper } from '../support/serverHerd.js';
 import {
   buildCreateAction,
   buildEditAction,
+  createSyncClient,
   openHerdClient,
   signInClient,
 } from '../support/syncClient.js';
-import { startTestServer } from '../support/testServer.js';
+import { PASSWORD, startTestServer } from '../support/testServer.js';
 
 const testServer = await startTestServer();
+const httpApi = createHttpApi(testServer.url);
 after(() => testServer.stop());
 
-/** Starts a long poll at the herd's current cursor, and lets it reach the server. */
-async function startWait(client, herd) {
+/** Starts a long poll at the herd's current cursor. Resolves once the server has found no change. */
+async function startWait(client, herd, { server = testServer, ...parameters } = {}) {
   const { since } = await client.pullPage();
-  const reply = client.callApi('waitForChanges', { cursors: { [herd.id]: since } });
-  await client.pullPage();
+  const firstCheck = once(server.pool, 'release');
+  const reply = client.callApi('waitForChanges', { cursors: { [herd.id]: since }, ...parameters });
+  await firstCheck;
   return { reply };
 }
-
-test('paged pulls during concurrent pushes miss no row', async () => {
-  const { client } = await openHerdClient(testServer);
-  const pushedIds = [];
-  const pulledIds = [];
-  let { since } = await client.pullPage();
-
-  async function pushCows() {
-    for (const index of range(15)) {
-      const cows = range(3).map(() => buildCow(String(index)));
-      await client.pushActions(buildCreateAction(...cows));
-      pushedIds.push(...cows.map((cow) => cow.id));
-    }
-  }
-
-  async function pullToLastPage() {
-    const page = await client.pullPage({ since, limit: 20 });
-    pulledIds.push(...page.records.map((row) => row.id));
-    since = page.since;
-    if (page.hasMore) await pullToLastPage();
-  }
-
-  let isPushing = true;
-  const pushes = Promise.all(range(8).map(pushCows)).finally(() => {
-    isPushing = false;
-  });
-  while (isPushing) await pullToLastPage();
-  await pushes;
-  await pullToLastPage();
-  assert.deepEqual(pulledIds.sort(), pushedIds.sort());
-});
-
-test('a page of large rows ends at the byte limit', async () => {
-  const rowBytes = 60_000;
-  const records = range(100).map(() => buildCow('1', { futureField: 'x'.repeat(rowBytes) }));
-  const { client } = await openHerdClient(testServer, { records });
-  const page = await client.pullPage();
-  assert.ok(page.hasMore);
-  assert.ok(JSON.stringify(page.records.slice(0, -1)).length < PULL_PAGE_BYTES + 1000);
-});
 
 test('a wait ends with the row that was written', async () => {
   const { herd, client } = await openHerdClient(testServer);
@@ -139,7 +103,40 @@ test('a wait gets a write that is too large for a notification', async () => {
 test('a shutdown answers the open waits', async () => {
   const closingServer = await startTestServer();
   const { herd, client } = await openHerdClient(closingServer);
-  const { reply } = await startWait(client, herd);
+  const { reply } = await startWait(client, herd, { server: closingServer });
   await closingServer.stop();
   assert.deepEqual(await reply, { changedHerdIds: [], pages: {} });
 });
+
+test("a wait that skips its own pushes ends with the next phone's write", async () => {
+  const { owner, herd, client } = await openHerdClient(testServer);
+  const otherClient = await signInClient(testServer, owner, herd);
+  const { reply } = await startWait(client, herd, { skipsOwnPushes: true });
+  const [{ receipt }] = await client.pushActions(buildCreateAction(buildCow('101')));
+  const cow = buildCow('102');
+  await otherClient.pushActions(buildCreateAction(cow));
+  const { previousSince, records } = (await reply).pages[herd.id];
+  assert.deepEqual([previousSince, records.map(({ id }) => id)], [receipt, [cow.id]]);
+});
+
+const SESSION_ENDINGS = {
+  'a sign-out': ({ refreshToken }) => httpApi.logOut({ refreshToken }),
+  'a password change on another phone': async ({ user }) =>
+    httpApi.changePassword(
+      { password: PASSWORD, newPassword: 'another long password' },
+      await testServer.signIn(user),
+    ),
+};
+
+for (const [description, endSession] of Object.entries(SESSION_ENDINGS)) {
+  test(`${description} ends an open wait before it gets any later row`, async () => {
+    const { owner, herd } = await testServer.addHerd();
+    const signInReply = await testServer.signIn(owner);
+    const { reply } = await startWait(createSyncClient(httpApi, signInReply, herd.id), herd);
+    const rejection = assert.rejects(reply, { status: 401 });
+    await endSession(signInReply);
+    const otherClient = await signInClient(testServer, owner, herd);
+    await otherClient.pushActions(buildCreateAction(buildCow('101')));
+    await rejection;
+  });
+}
