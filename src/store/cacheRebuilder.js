@@ -1,15 +1,18 @@
+import { chunk } from 'es-toolkit';
 import { getHerdState } from './herds.js';
 import {
   countStaleAnimals,
   expandHerdMark,
   listNewerAdults,
   listStaleMarks,
-  toFamilyMarks,
 } from './staleAnimals.js';
-import { refreshSummaries } from './summaryCache.js';
+import { addProvisionalSummaries, refreshSummaries } from './summaryCache.js';
 
 // A query or a frame waits for at most one batch.
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 60;
+// The parts of a batch run together, so SQLite's thread works on one while JavaScript works on another.
+const PART_SIZE = 15;
+const PROVISIONAL_BATCH_SIZE = 500;
 const BATCHES_PER_PROGRESS_REPORT = 16;
 // Progress makes screens query again, and those queries would restart a failing rebuild endlessly.
 const RETRY_DELAY_MS = 1000;
@@ -35,28 +38,34 @@ export function createCacheRebuilder({ database, createReaderAtNow, onProgress, 
     return downloadingHerdIds.has(id) && syncedAt === null;
   }
 
+  /** Returns the number of marks. */
+  async function refreshStaleAnimals(sql, herdState) {
+    await expandHerdMark(sql, herdState);
+    const marks = await listStaleMarks(sql, herdState.key, BATCH_SIZE);
+    const refreshPart = (part) => refreshSummaries(createReaderAtNow(sql, herdState), part);
+    await Promise.all(chunk(marks, PART_SIZE).map(refreshPart));
+    return marks.length;
+  }
+
   async function runBatches(herdId) {
     let totalCount = 0;
     let afterRowid = 0;
 
-    /** Later pages invalidate most summaries again, so each cow is summarized once until the last. */
-    async function takeDownloadedMarks(sql, { key }) {
-      const adults = await listNewerAdults(sql, key, { afterRowid, limit: BATCH_SIZE });
+    /** Returns the number of animals. Later pages would invalidate their full summaries. */
+    async function cacheDownloadedAdults(sql, herdState) {
+      const page = { afterRowid, limit: PROVISIONAL_BATCH_SIZE };
+      const adults = await listNewerAdults(sql, herdState.key, page);
       afterRowid = adults.at(-1)?.rowid ?? afterRowid;
-      return toFamilyMarks(adults.map(({ id }) => id));
-    }
-
-    async function takeStaleMarks(sql, herdState) {
-      await expandHerdMark(sql, herdState);
-      return listStaleMarks(sql, herdState.key, BATCH_SIZE);
+      const adultIds = adults.map(({ id }) => id);
+      await addProvisionalSummaries(createReaderAtNow(sql, herdState), adultIds);
+      return adults.length;
     }
 
     async function refreshBatch(sql) {
       const herdState = await getHerdState(sql, herdId);
       const isDownloading = isFirstDownload(herdState);
-      const marks = await (isDownloading ? takeDownloadedMarks : takeStaleMarks)(sql, herdState);
-      if (marks.length > 0) await refreshSummaries(createReaderAtNow(sql, herdState), marks);
-      return { isEmpty: marks.length === 0, isDownloading };
+      const refresh = isDownloading ? cacheDownloadedAdults : refreshStaleAnimals;
+      return { isEmpty: (await refresh(sql, herdState)) === 0, isDownloading };
     }
 
     /** The screens show a download's own progress, so nothing is counted during one. */

@@ -62,3 +62,12 @@ export async function refreshSummaries(reader, marks) {
   }
   await deleteStaleMarks(reader, markedIds);
 }
+
+/** Lists animals that have no summary yet, from their own records alone. They stay marked as stale. */
+export async function addProvisionalSummaries(reader, animalIds) {
+  await reader.loadRecords(animalIds);
+  const { rows } = buildCacheRows(reader, animalIds).find(
+    ({ tableName }) => tableName === 'animals',
+  );
+  await insertRows(reader.sql, 'animals', rows, 'ON CONFLICT DO NOTHING');
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { range } from 'es-toolkit';
 import { gzipSync } from 'node:zlib';
+import { range } from 'es-toolkit';
 import { createId } from '../../src/herd/ids.js';
 import { MAX_PUSH_BYTES, MAX_PUSH_CHANGES, MAX_RECORD_CHARACTERS } from '../../src/herd/limits.js';
 import { encodePushBody } from '../../src/sync/requestBody.js';
