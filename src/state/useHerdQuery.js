@@ -1,7 +1,9 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { getToday } from '../herd/dates.js';
+import { PartialHerdError } from '../store/errors.js';
 import { resolveInBatch } from './queryBatch.js';
+import { registerScreenQuery } from './screenQueries.js';
 import { useServices } from './services.js';
 import { shareEqualParts } from './structuralSharing.js';
 import { subscribeToDayChanges } from './today.js';
@@ -16,6 +18,7 @@ const SKIPPED = Symbol('skipped');
  */
 export function useHerdQuery(query, parameters = {}) {
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
   const { store } = useAccount();
   const herdId = useHerd().id;
   const { crashReports } = useServices();
@@ -24,45 +27,60 @@ export function useHerdQuery(query, parameters = {}) {
   const latestRequest = useRef(null);
   const shownRevision = useRef(0);
 
-  const reload = useCallback(() => {
-    const revision = store.getRevision();
-    const request = { query, inputKey: `${getToday()}:${parametersJson}`, revision };
-    const hasLatestInput = () =>
-      latestRequest.current?.query === query && latestRequest.current.inputKey === request.inputKey;
-    if (hasLatestInput() && latestRequest.current.revision === revision) return;
-    latestRequest.current = request;
-    const isLatest = () => latestRequest.current === request;
+  const reload = useCallback(
+    async ({ requiresFocus = true } = {}) => {
+      const revision = store.getRevision();
+      const request = { query, inputKey: `${getToday()}:${parametersJson}`, revision };
+      const hasLatestInput = () =>
+        latestRequest.current?.query === query &&
+        latestRequest.current.inputKey === request.inputKey;
+      if (hasLatestInput() && latestRequest.current.revision === revision) return;
+      latestRequest.current = request;
+      const isLatest = () => latestRequest.current === request;
 
-    /** While a request waits in the queue it may be superseded, or its screen may close. */
-    function runIfNeeded(reader) {
-      if (isLatest() && !navigation.isFocused()) latestRequest.current = null;
-      return isLatest() ? query(reader, JSON.parse(parametersJson)) : SKIPPED;
-    }
+      /** While a request waits in the queue it may be superseded, or its screen may close. */
+      function runIfNeeded(reader) {
+        if (isLatest() && requiresFocus && !navigation.isFocused()) latestRequest.current = null;
+        return isLatest() ? query(reader, JSON.parse(parametersJson)) : SKIPPED;
+      }
 
-    /** A result is shown even while a later revision loads, since a sync follows every save. */
-    function showData(data) {
-      if (data === SKIPPED || !hasLatestInput() || revision < shownRevision.current) return;
-      shownRevision.current = revision;
-      setState((previous) => shareEqualParts(previous, { data, parametersJson }));
-    }
+      /** A result is shown even while a later revision loads, since a sync follows every save. */
+      function showData(data) {
+        if (data === SKIPPED || !hasLatestInput() || revision < shownRevision.current) return;
+        shownRevision.current = revision;
+        setState((previous) => shareEqualParts(previous, { data, parametersJson }));
+      }
 
-    function showError(error) {
-      if (!isLatest()) return;
-      latestRequest.current = null;
-      crashReports.recordError(error);
-      setState({ error });
-    }
+      function showError(error) {
+        if (!isLatest()) return;
+        latestRequest.current = null;
+        if (!(error instanceof PartialHerdError)) crashReports.recordError(error);
+        setState({ error });
+      }
 
-    resolveInBatch(store.runQuery(herdId, runIfNeeded)).then(showData, showError);
-  }, [store, herdId, query, parametersJson, crashReports, navigation]);
+      await resolveInBatch(store.runQuery(herdId, runIfNeeded)).then(showData, showError);
+    },
+    [store, herdId, query, parametersJson, crashReports, navigation],
+  );
 
   useFocusEffect(
     useCallback(() => {
       reload();
-      const unsubscribers = [store.subscribe(reload), subscribeToDayChanges(reload)];
+      const unsubscribers = [
+        store.subscribe(() => reload()),
+        subscribeToDayChanges(() => reload()),
+      ];
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     }, [store, reload]),
   );
+
+  useEffect(() => {
+    const preload = () => reload({ requiresFocus: false });
+    const cancel = () => {
+      latestRequest.current = null;
+    };
+    return registerScreenQuery({ routeKey, preload, cancel });
+  }, [routeKey, reload]);
 
   const { data, error } = state;
   const isCurrent = state.parametersJson === parametersJson;

@@ -10,6 +10,7 @@ import { useForm } from 'react-hook-form';
 import { createId } from '../herd/ids.js';
 import { confirmWithUser } from './dialogs.js';
 import { discardDraft, discardDraftLater, saveDraft } from './drafts.js';
+import { goBackWhenLoaded } from './screenQueries.js';
 import { useAccount, useHerd } from './useSession.js';
 import { useSubmit } from './useSubmit.js';
 
@@ -57,6 +58,7 @@ export function useRecordForm({ table, recordId, initialValues: currentValues, o
     setHasEntries(hasChanges);
     if (!hasChanges) discardDraft(store, herdId);
     else saveDraft(store, herdId, { route: draftRoute, recordId: id, values: changedValues });
+    store.prepareForSave(herdId);
   }, [form, store, herdId, route, id, initialValues]);
 
   useEffect(
@@ -94,7 +96,7 @@ export function useRecordForm({ table, recordId, initialValues: currentValues, o
     const outcome = await onSave({ id, values: savedValues }, ...submitArguments);
     if (!outcome) return;
     if (onSaved) closeForm(() => onSaved(outcome, ...submitArguments));
-    else closeForm();
+    else closeForm(() => goBackWhenLoaded(navigation));
   });
 
   return { ...submission, form, table, isNew: !recordId, closeForm };

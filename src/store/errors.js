@@ -20,6 +20,16 @@ export class FeatureLockedError extends ValidationError {
   }
 }
 
+export class PartialHerdError extends ValidationError {
+  name = 'PartialHerdError';
+
+  constructor() {
+    super({
+      form: 'This needs all of the herd’s records. The rest download when you have a signal.',
+    });
+  }
+}
+
 /** The command saved nothing, and must be run again with an answer under `question.key`. */
 export class AnswerRequiredError extends Error {
   name = 'AnswerRequiredError';

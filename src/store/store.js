@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import { toLocalDay } from '../herd/dates.js';
 import { ANIMAL_KINDS } from '../herd/records.js';
 import { createCacheRebuilder } from './cacheRebuilder.js';
@@ -12,6 +12,7 @@ import { enqueueActions } from './outbox.js';
 import { createPreferences } from './preferences.js';
 import { createReader } from './reader.js';
 import { createReaderRunner } from './readerRunner.js';
+import { warmUpSave } from './saveWarmUp.js';
 import { toFamilyMarks } from './staleAnimals.js';
 import { refreshSummaries } from './summaryCache.js';
 
@@ -84,6 +85,13 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
     return outcome;
   }
 
+  /** Call it when a save is likely to follow. Only the first call has work to do. */
+  const prepareForSave = once((herdId) =>
+    runner
+      .runTransaction(herdId, (reader) => warmUpSave(reader, userId), 'background')
+      .catch(onError),
+  );
+
   /** `event` is `{ herdId?, hasRecordChanges?, hasNewActions?, rebuildProgress? }`. */
   function notifyListeners(event) {
     if (event.hasRecordChanges) revision += 1;
@@ -110,6 +118,7 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
     getRevision: () => revision,
     runQuery,
     runCommand,
+    prepareForSave,
     waitForCompleteCache: (herdId) => runQuery(herdId, requireCompleteCache),
     subscribe,
     notifyListeners,

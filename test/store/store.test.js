@@ -104,3 +104,17 @@ test('a search lists the exact tag, then prefixes, then other matches', async ()
 test('SQL wildcards in a search match only themselves', async () => {
   assert.deepEqual(await listCowTags(['1%', '12'], { search: '%' }), ['1%']);
 });
+
+test('preparing for a save changes no record and queues no action', async () => {
+  const herd = await createLocalHerd();
+  await herd.runCommand(saveCow, { id: createId(), values: { tag: '101' } });
+  const readTables = ({ sql }) =>
+    Promise.all(
+      ['records', 'pulled_rows', 'outbox', 'animals'].map((name) =>
+        sql.getAllAsync(`SELECT * FROM ${name}`),
+      ),
+    );
+  const expectedTables = await herd.runQuery(readTables);
+  await herd.store.prepareForSave(herd.herdId);
+  assert.deepEqual(await herd.runQuery(readTables), expectedTables);
+});

@@ -9,6 +9,7 @@ import { TextField } from '../../components/fields/TextField.js';
 import { FormScreen } from '../../components/Form.js';
 import { FormLoader } from '../../components/FormLoader.js';
 import { EASE_LABELS } from '../../herd/records.js';
+import { goBackWhenLoaded } from '../../state/screenQueries.js';
 import { useCommand } from '../../state/useCommand.js';
 import { useRecordForm } from '../../state/useRecordForm.js';
 import { saveCalving } from '../../store/commands/calfEntries.js';
@@ -55,7 +56,7 @@ function CalvingFields({ title, calf, breedingId, navigation }) {
         values: calf.id ? values : await getSettledValues(),
       }),
     onSaved: ({ result }, { addsTwin } = {}) => {
-      if (calf.id) navigation.goBack();
+      if (calf.id) goBackWhenLoaded(navigation);
       else if (addsTwin) navigation.replace('CalvingForm', { twinOfId: result.id });
       else navigation.replace('CalfDetail', { id: result.id });
     },

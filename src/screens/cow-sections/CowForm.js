@@ -10,6 +10,7 @@ import { FormScreen } from '../../components/Form.js';
 import { FormLoader } from '../../components/FormLoader.js';
 import { Notice } from '../../components/Notice.js';
 import { hasDeparted, STATUS_LABELS } from '../../herd/animals.js';
+import { goBackWhenLoaded } from '../../state/screenQueries.js';
 import { useCommand } from '../../state/useCommand.js';
 import { useRecordForm } from '../../state/useRecordForm.js';
 import { deleteCow, saveCow } from '../../store/commands/cows.js';
@@ -40,7 +41,7 @@ function CowFields({ title, cow, savedTag, navigation }) {
     onSave: (input) => runCommand(saveCow, input),
     onSaved: ({ result }, { addsAnother } = {}) => {
       if (addsAnother) navigation.replace('CowForm', { savedTag: result.tag });
-      else navigation.goBack();
+      else goBackWhenLoaded(navigation);
     },
   });
   const nextCowButton = (
