@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { BUSY_DELAY_MS } from '../state/useSubmit.js';
+import { PartialHerdError } from '../store/errors.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { layoutStyles } from './Layout.js';
@@ -43,6 +44,9 @@ export function LoadingState() {
 
 /** Renders `children(data)` for a result of `useHerdQuery`. Null data means a missing record. */
 export function QueryContent({ query, children }) {
+  if (query.error instanceof PartialHerdError) {
+    return <EmptyState icon="cloud-download" title="Not ready yet" message={query.error.message} />;
+  }
   if (query.error) {
     return (
       <EmptyState

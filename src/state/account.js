@@ -38,9 +38,9 @@ export function loadHerdOverview(store) {
   return store.database.runBackgroundRead(async (sql) => {
     const herds = [];
     const outboxes = {};
-    for (const { id, key, settings, isRemoved, cursor, syncedAt } of await listHerdStates(sql)) {
+    for (const herdState of await listHerdStates(sql)) {
+      const { id, key, settings, isRemoved, isPartlyDownloaded, syncedAt } = herdState;
       herds.push({ ...settings, isRemoved, isOwner: settings.ownerId === store.userId });
-      const isPartlyDownloaded = cursor > 0 && syncedAt === null;
       outboxes[id] = { ...(await countActions(sql, key)), syncedAt, isPartlyDownloaded };
     }
     return { herds, outboxes };

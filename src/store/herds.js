@@ -6,6 +6,7 @@ const HERDS_QUERY = `
     'key', key, 'id', herds.id, 'settings', json(fields), 'cursor', cursor, 'syncedAt', synced_at,
     'highestReceipt', highest_receipt, 'replyCount', reply_count, 'clockOffset', clock_offset,
     'isRemoved', ${toJsonBoolean('is_removed')},
+    'isPartlyDownloaded', ${toJsonBoolean('cursor > 0 AND synced_at IS NULL')},
     'isCacheStale', ${toJsonBoolean('is_cache_stale')},
     'hasStaleAnimals', ${toJsonBoolean('EXISTS (SELECT 1 FROM stale_animals WHERE herd_key = key)')},
     'hasPendingActions', ${toJsonBoolean(buildActionCondition('pending'))},

@@ -1,4 +1,5 @@
 import { getTagSortKey, normalizeElectronicId, normalizeTag } from '../herd/tags.js';
+import { PartialHerdError } from './errors.js';
 import { JSON_LIST, selectJson } from './statements.js';
 import { createReader } from './reader.js';
 import { toFamilyMarks } from './staleAnimals.js';
@@ -13,6 +14,17 @@ export class IncompleteCacheError extends Error {}
 /** The store runs the calling query or command again once the cache is complete. */
 export function requireCompleteCache(reader) {
   if (!reader.isCacheComplete) throw new IncompleteCacheError('The summary cache is incomplete');
+}
+
+/** False also after an interrupted first download, whose complete cache covers part of the herd. */
+export function hasWholeHerd(reader) {
+  return reader.isCacheComplete && !reader.isPartlyDownloaded;
+}
+
+/** As `requireCompleteCache`, for a result that would be wrong for part of a herd. */
+export function requireWholeHerd(reader) {
+  requireCompleteCache(reader);
+  if (reader.isPartlyDownloaded) throw new PartialHerdError();
 }
 
 export async function refreshAnimals({ sql, herdKey, settings, today, isCacheComplete }, ids) {

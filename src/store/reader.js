@@ -97,6 +97,7 @@ export function createReader(sql, herdState, today) {
     herd,
     herdKey: herdState.key,
     settings: herdState.settings,
+    isPartlyDownloaded: herdState.isPartlyDownloaded,
     today,
     loadRecord,
     loadRecords,

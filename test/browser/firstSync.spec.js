@@ -43,3 +43,16 @@ test('an interrupted first sync says that the herd is partial', async ({ backend
   const phone = await startFirstSync({ backend, openPhone }, (route) => route.abort());
   await expect(phone.getText(/^Only part of this herd/)).toBeVisible();
 });
+
+test('reports wait until an interrupted first sync has finished', async ({
+  backend,
+  openPhone,
+}) => {
+  const phone = await startFirstSync({ backend, openPhone }, (route) => route.abort());
+  await phone.openTab('Reports');
+  await expect(phone.getText('Not ready yet')).toBeVisible();
+  await phone.expectAccessible();
+  await phone.page.unroute(PULL_URL_PATTERN);
+  await expect(phone.getButton('Sync status: synced')).toBeVisible();
+  await expect(phone.getText('Not ready yet')).toBeHidden();
+});

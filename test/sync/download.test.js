@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { range } from 'es-toolkit';
 import { countAnimals } from '../../src/store/queries/animals.js';
+import { getHomeSummary } from '../../src/store/queries/home.js';
+import { getImportSnapshot } from '../../src/store/queries/imports.js';
+import { getCalvingData, getPocketList, getReport } from '../../src/store/queries/reports.js';
 import { createUnreachableError } from '../../src/sync/apiError.js';
 import { createHttpApi } from '../../src/sync/httpApi.js';
 import { createSyncEngine } from '../../src/sync/syncEngine.js';
@@ -75,7 +78,8 @@ test('the page prefetched after a dropped page is dropped too', async () => {
   );
 });
 
-test('a first download that is interrupted and resumed lists every cow', async () => {
+/** A phone whose first download failed after four cows. */
+async function openInterruptedPhone() {
   const records = range(ROW_COUNT).map((index) => buildCow(String(index)));
   const { owner, herd } = await testServer.addHerd({ records });
   let requestCount = 0;
@@ -92,10 +96,30 @@ test('a first download that is interrupted and resumed lists every cow', async (
   });
   await phone.engine.refreshHerdList();
   await assert.rejects(phone.syncHerds(), { code: 'unreachable' });
+  return phone;
+}
+
+test('a first download that is interrupted and resumed lists every cow', async () => {
+  const phone = await openInterruptedPhone();
   const partialCount = await phone.runQuery(countAnimals, { kind: 'cow' });
   await phone.syncHerds();
   assert.deepEqual(
     [partialCount, await phone.runQuery(countAnimals, { kind: 'cow' })],
     [4, ROW_COUNT],
   );
+});
+
+for (const query of [getReport, getCalvingData, getPocketList, getImportSnapshot]) {
+  test(`${query.name} refuses a partly downloaded herd`, async () => {
+    const phone = await openInterruptedPhone();
+    await assert.rejects(phone.runQuery(query, {}), { name: 'PartialHerdError' });
+  });
+}
+
+test('Home has no counts until an interrupted download has finished', async () => {
+  const phone = await openInterruptedPhone();
+  const partialSummary = await phone.runQuery(getHomeSummary);
+  await phone.syncHerds();
+  const { cowCount } = await phone.runQuery(getHomeSummary);
+  assert.deepEqual([partialSummary, cowCount], [{}, ROW_COUNT]);
 });

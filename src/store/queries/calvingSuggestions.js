@@ -5,6 +5,7 @@ import { suggestCalfTag } from '../../herd/calfTags.js';
 import { isSameCalving, listBorneCalves } from '../../herd/calvings.js';
 import { getSeason } from '../../herd/seasons.js';
 import { selectJson } from '../statements.js';
+import { hasWholeHerd } from '../incompleteCache.js';
 import { listCalfSeasons, selectAnimals } from './animals.js';
 import { findCowByTag } from './cows.js';
 
@@ -85,7 +86,7 @@ export async function getCalvingSuggestions(reader, { damId, recipId, birthDate,
     weighsAtBirth: reference?.recentCalves.some((calf) => calf.birthWeight) ?? false,
     values: {
       // The next free tag is unknown until every calf is in the cache.
-      tag: reader.isCacheComplete
+      tag: hasWholeHerd(reader)
         ? suggestCalfTag({ reference, season, damTag: cow?.tag }, settings)
         : null,
       sireId: breeding?.sireId ?? null,

@@ -3,12 +3,12 @@ import { listBorneCalves } from '../../herd/calvings.js';
 import { explainFigures } from '../../herd/explanations.js';
 import { RECORD_TYPES } from '../../herd/records.js';
 import { computeAdjustedWeights } from '../../herd/weights.js';
-import { requireCompleteCache } from '../incompleteCache.js';
+import { requireWholeHerd } from '../incompleteCache.js';
 import { loadGroupTotals } from './groupTotals.js';
 
 /** One entry of `explainFigures`, with `animalLabel` added. Null for an unknown `animalId`. */
 export async function getExplanation(reader, { animalId, figure }) {
-  requireCompleteCache(reader);
+  requireWholeHerd(reader);
   const { herd } = reader;
   const animal = await reader.loadFamily(animalId);
   if (!animal) return null;

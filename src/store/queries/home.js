@@ -1,12 +1,13 @@
 import { getSeason } from '../../herd/seasons.js';
+import { hasWholeHerd } from '../incompleteCache.js';
 import { countAnimals } from './animals.js';
 import { countCowsDueSoon, listDueCows, listHeatWatchCows } from './due.js';
 
 const PREVIEW_COW_COUNT = 5;
 
-/** Empty while the cache is incomplete, when every count could be wrong. */
+/** Empty without the whole herd, when every count could be wrong. */
 export async function getHomeSummary(reader) {
-  if (!reader.isCacheComplete) return {};
+  if (!hasWholeHerd(reader)) return {};
   const season = getSeason(reader.today, reader.settings);
   return {
     season,

@@ -6,7 +6,7 @@ import { COW_FIELD_NAMES } from '../../transfer/import/calfCows.js';
 import { parseCell } from '../../transfer/import/cellValues.js';
 import { suggestMapping, suggestTable } from '../../transfer/import/mapping.js';
 import { getWriteCount, JSON_LIST, selectJson } from '../statements.js';
-import { requireCompleteCache } from '../incompleteCache.js';
+import { requireWholeHerd } from '../incompleteCache.js';
 import { readPreference, writePreference } from '../preferences.js';
 
 /** Binds the preference `name` to the transaction of a query or command. */
@@ -62,7 +62,7 @@ async function loadRelatedCalves(reader, adults, { sheet, mapping }) {
 
 /** Loads the part of the herd that `planImport` checks the rows of `request` against. */
 export async function getImportSnapshot(reader, request) {
-  requireCompleteCache(reader);
+  requireWholeHerd(reader);
   // Reading the two tables in storage order is much faster than finding each id.
   await reader.loadWhere("table_name IN ('cows', 'bulls')", []);
   const adultIds = await selectJson(

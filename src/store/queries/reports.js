@@ -6,7 +6,7 @@ import { buildPocketList } from '../../herd/reports/pocketList.js';
 import { buildReport, REPORT_TYPES } from '../../herd/reports/reportTypes.js';
 import { formatSeason, getSeason } from '../../herd/seasons.js';
 import { getWriteCount } from '../statements.js';
-import { requireCompleteCache } from '../incompleteCache.js';
+import { requireWholeHerd } from '../incompleteCache.js';
 import { listCalfSeasons, selectAnimals, selectSeasons } from './animals.js';
 import { loadGroupTotals } from './groupTotals.js';
 import { listPresentCows, loadRankingSource, loadSeasonSource } from './reportSources.js';
@@ -26,7 +26,7 @@ async function reuseSource(reader, loadSource, options) {
 
 /** See `buildReport`. `season` defaults to the current one; the cow ranking ignores it. */
 export async function getReport(reader, { type, season, sireKey }) {
-  requireCompleteCache(reader);
+  requireWholeHerd(reader);
   const { spansAllSeasons, summaryNames } = REPORT_TYPES[type];
   const options = { season: season ?? getSeason(reader.today, reader.settings), summaryNames };
   const source = spansAllSeasons
@@ -81,7 +81,7 @@ export async function getReportWithSeasons(reader, { type, season, sireKey }) {
 
 /** Every calf of every season as one table, oldest first, with all of its fields and figures. */
 export async function getCalvingData(reader) {
-  requireCompleteCache(reader);
+  requireWholeHerd(reader);
   const calves = await selectAnimals(reader, "kind = 'calf'");
   const seasons = await listCalfSeasons(reader);
   const groupTotals = await loadGroupTotals(reader, seasons.flatMap(listSeasonGroupKeys));
@@ -96,7 +96,7 @@ export async function getCalvingData(reader) {
 }
 
 export async function getPocketList(reader) {
-  requireCompleteCache(reader);
+  requireWholeHerd(reader);
   const cows = await listPresentCows(reader);
   await reader.loadRecords(cows.flatMap((cow) => cow.dueSpans).map((span) => span.sireId));
   return buildPocketList({ herd: reader.herd, cows, today: reader.today });
