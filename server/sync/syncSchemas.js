@@ -88,16 +88,18 @@ const pageSchema = z.object({
 
 export const pullSchema = {
   summary: 'List the rows written after a receipt, deleted ones included',
-  querystring: z.object({
-    herdId: herdIdParameter,
-    since: receiptParameter,
-    lastReceipt: lastReceiptParameter,
-    limit: z.coerce.number().int().min(1).max(PULL_PAGE_SIZE).optional(),
-    skipCount: z
-      .stringbool()
-      .optional()
-      .describe('Leaves out remainingCount, which reads every later row'),
-  }),
+  querystring: z.compile(
+    z.object({
+      herdId: herdIdParameter,
+      since: receiptParameter,
+      lastReceipt: lastReceiptParameter,
+      limit: z.coerce.number().int().min(1).max(PULL_PAGE_SIZE).optional(),
+      skipCount: z
+        .stringbool()
+        .optional()
+        .describe('Leaves out remainingCount, which reads every later row'),
+    }),
+  ),
   response: { 200: pageSchema },
 };
 

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { attempt } from 'es-toolkit';
+import { attempt, isUndefined, omitBy } from 'es-toolkit';
 import { ApiError, createUnreachableError } from './apiError.js';
 import { parsePullPage } from './pullPage.js';
 import { encodePushBody } from './requestBody.js';
@@ -22,6 +22,11 @@ function buildPushRequest(body) {
   const { data, headers } = encodePushBody(body);
   const timeout = REQUEST_TIMEOUT_MS + Math.ceil(data.length / SLOW_LINK_BYTES_PER_MS);
   return { method: 'POST', url: '/sync/push', data, headers, timeout };
+}
+
+function buildPullRequest(parameters) {
+  const query = new URLSearchParams(omitBy(parameters, isUndefined));
+  return { url: `/sync/pull?${query}`, parseReply: parsePullPage };
 }
 
 /**
@@ -111,7 +116,7 @@ export function createHttpApi(baseUrl) {
     })),
 
     pushChanges: defineCall(buildPushRequest),
-    pullRecords: defineCall((params) => ({ url: '/sync/pull', params, parseReply: parsePullPage })),
+    pullRecords: defineCall(buildPullRequest),
     waitForChanges: definePost('/sync/wait'),
   };
 }
