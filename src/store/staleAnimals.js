@@ -9,11 +9,12 @@ export async function markHerdStale(sql, herdKey) {
   await sql.runAsync('UPDATE herds SET is_cache_stale = 1 WHERE key = ?', [herdKey]);
 }
 
+/** Cows that were stored together have their records and index entries on the same pages. */
 export async function expandHerdMark(sql, { key, isCacheStale }) {
   if (!isCacheStale) return;
   await sql.runAsync(
-    `INSERT INTO stale_animals SELECT herd_key, 1, coalesce(parent_id, id) FROM records
-     WHERE herd_key = ? AND ${ANIMAL_CONDITION} ON CONFLICT DO NOTHING`,
+    `INSERT INTO stale_animals SELECT herd_key, 1, coalesce(parent_id, id), min(rowid) FROM records
+     WHERE herd_key = ? AND ${ANIMAL_CONDITION} GROUP BY 3 ON CONFLICT DO NOTHING`,
     [key],
   );
   await sql.runAsync('UPDATE herds SET is_cache_stale = 0 WHERE key = ?', [key]);
@@ -27,7 +28,7 @@ export function listStaleMarks(sql, herdKey, limit) {
   return selectJson(
     sql,
     `SELECT json_object('id', id, 'includesCalves', includes_calves) AS json FROM stale_animals
-     WHERE herd_key = ? ORDER BY includes_calves DESC, id DESC LIMIT ?`,
+     WHERE herd_key = ? ORDER BY includes_calves DESC, position DESC, id DESC LIMIT ?`,
     [herdKey, limit],
   );
 }

@@ -1,19 +1,20 @@
 // Compared with OR, because a trigger builds the lookup table of an IN list again for every row.
 const SUMMARIZED_TABLES = ['cows', 'bulls', 'calves', 'breedings', 'healthEvents'];
 const SUMMARIZED_SETTINGS = "'$.gestationDays', '$.seasonStartMonth'";
+const INSERT_MARK = 'INSERT INTO stale_animals (herd_key, includes_calves, id)';
 
 /** Trigger statements that mark the animals to which `row` (OLD or NEW) belongs. */
 function buildStaleMarkStatements(row) {
   return `
-    INSERT INTO stale_animals
+    ${INSERT_MARK}
     SELECT ${row}.herd_key,
       ${row}.table_name = 'cows' OR ${row}.table_name = 'calves',
       coalesce(${row}.parent_id, ${row}.id)
     WHERE ${SUMMARIZED_TABLES.map((table) => `${row}.table_name = '${table}'`).join(' OR ')}
     ON CONFLICT DO NOTHING;
-    INSERT INTO stale_animals SELECT ${row}.herd_key, 1, ${row}.recipient_id
+    ${INSERT_MARK} SELECT ${row}.herd_key, 1, ${row}.recipient_id
     WHERE ${row}.recipient_id IS NOT NULL ON CONFLICT DO NOTHING;
-    INSERT INTO stale_animals SELECT ${row}.herd_key, 1, ${row}.foster_id
+    ${INSERT_MARK} SELECT ${row}.herd_key, 1, ${row}.foster_id
     WHERE ${row}.foster_id IS NOT NULL ON CONFLICT DO NOTHING;`;
 }
 
@@ -25,14 +26,16 @@ export const CACHE_INVALIDATION = `
     herd_key INTEGER NOT NULL,
     includes_calves INTEGER NOT NULL,
     id TEXT NOT NULL,
+    position INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (herd_key, includes_calves, id)
   ) WITHOUT ROWID;
+  CREATE INDEX stale_animals_by_position ON stale_animals (herd_key, includes_calves, position);
 
   CREATE TRIGGER records_inserted AFTER INSERT ON records
   WHEN NOT (SELECT is_cache_stale FROM herds WHERE key = NEW.herd_key) BEGIN
     ${buildStaleMarkStatements('NEW')}
     -- A heifer's health events can arrive before the calf record that links them to her cow.
-    INSERT INTO stale_animals SELECT NEW.herd_key, 0, NEW.id
+    ${INSERT_MARK} SELECT NEW.herd_key, 0, NEW.id
     WHERE NEW.table_name = 'calves' AND NEW.fields ->> '$.promotedCowId' IS NOT NULL
     ON CONFLICT DO NOTHING;
   END;
@@ -41,13 +44,13 @@ export const CACHE_INVALIDATION = `
     ${buildStaleMarkStatements('OLD')}
     ${buildStaleMarkStatements('NEW')}
     -- A deleted calf is no longer among its dam's calves.
-    INSERT INTO stale_animals SELECT NEW.herd_key, 0, NEW.id
+    ${INSERT_MARK} SELECT NEW.herd_key, 0, NEW.id
     WHERE NEW.table_name = 'calves' ON CONFLICT DO NOTHING;
   END;
 
   CREATE TRIGGER records_deleted AFTER DELETE ON records BEGIN
     ${buildStaleMarkStatements('OLD')}
-    INSERT INTO stale_animals
+    ${INSERT_MARK}
     VALUES (OLD.herd_key, 0, coalesce(OLD.fields ->> '$.sourceCalfId', OLD.id))
     ON CONFLICT DO NOTHING;
   END;
