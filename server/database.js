@@ -65,20 +65,22 @@ export function runTransaction(pool, work) {
 
 /**
  * As `runTransaction`, but sends BEGIN with the first queries of `work(client, startWrite)`, and
- * COMMIT with its last. `startWrite(query)` does not wait, and must follow an awaited query.
+ * COMMIT with its last. `startWrite(query)` does not wait for the write's result.
  */
 export function runPipelinedTransaction(pool, work) {
   return runWithClient(pool, async (client) => {
+    const begin = client.query('BEGIN');
     const writes = [];
 
     function startWrite(query) {
-      const write = client.query(query);
+      // After a failed BEGIN, a write would commit by itself.
+      const write = begin.then(() => client.query(query));
       // A failure is thrown below, and PostgreSQL turns the COMMIT after it into a rollback.
       write.catch(noop);
       writes.push(write);
     }
 
-    const [, result] = await Promise.all([client.query('BEGIN'), work(client, startWrite)]);
+    const [, result] = await Promise.all([begin, work(client, startWrite)]);
     await Promise.all([...writes, client.query('COMMIT')]);
     return result;
   });

@@ -120,9 +120,11 @@ export async function applyPullReply(sql, herdState, exchange) {
 /** As `applyPullReply`, for a long poll's page. The phone's own pushes may have moved its cursor. */
 export async function applyPolledPage(sql, herdId, exchange) {
   const herdState = (await listHerdStates(sql)).find(({ id }) => id === herdId);
-  const { previousSince } = exchange.reply;
+  const { previousSince, since } = exchange.reply;
+  // Storing an empty page would count as progress, and the next poll would not back off.
+  if (!herdState || since === previousSince) return null;
   // The server checked only the cursor for a reset, and not any receipt above it.
   const isNextPage =
-    herdState && herdState.cursor === previousSince && herdState.highestReceipt === previousSince;
+    herdState.cursor === previousSince && herdState.highestReceipt === previousSince;
   return isNextPage ? applyPullReply(sql, herdState, exchange) : null;
 }

@@ -76,6 +76,15 @@ test("a long poll's page is stored with no pull", async () => {
   assert.deepEqual((await phone.readRecords())[cow.id], cow.fields);
 });
 
+test("a long poll's empty page does not count as a stored change", async () => {
+  const { phone } = await openOutdatedPhone([cow]);
+  await testServer.pool.query('DELETE FROM records WHERE herd_id = $1 AND id = $2', [
+    phone.herdId,
+    cow.id,
+  ]);
+  assert.deepEqual(await runLongPoll(phone), { delayMs: 0 });
+});
+
 test("a long poll's page cannot hide a restore that lost an accepted save", async () => {
   const { api, client, phone } = await openOutdatedPhone([buildCow('102')]);
   const backup = await backUpHerd(testServer.pool, phone.herdId);
