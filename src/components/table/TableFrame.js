@@ -2,7 +2,7 @@ import { sum } from 'es-toolkit';
 import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { Animated, useWindowDimensions, View } from 'react-native';
 import { MAX_TEXT_SCALE, SIZES } from '../theme.js';
-import { CELL_PADDING, computeColumnWidths } from './columnWidths.js';
+import { CELL_PADDING, computeColumnWidths, getLeftPadding } from './columnWidths.js';
 
 const TableLayoutContext = createContext(null);
 
@@ -37,7 +37,11 @@ export function TableFrame({ label, columns, rows, totals, style, children }) {
       viewportWidth,
       tableWidth: rows.length === 0 ? viewportWidth : sum(widths),
       isScrollable: Math.floor(sum(widths)) > viewportWidth,
-      cellStyles: widths.map((width) => ({ width, paddingHorizontal: CELL_PADDING })),
+      cellStyles: widths.map((width, index) => ({
+        width,
+        paddingLeft: getLeftPadding(columns, index),
+        paddingRight: CELL_PADDING,
+      })),
       rowHeight: Math.ceil(SIZES.touchTarget * Math.max(fontScale, 1)),
       pinnedStyle: { transform: [{ translateX: scrollX }] },
     };

@@ -3,6 +3,7 @@ import { formatCell, formatTotal } from '../../herd/reports/cells.js';
 
 // Widths are estimated from character counts, because a virtualized row cannot be measured.
 export const CELL_PADDING = 6;
+const TEXT_AFTER_NUMBER_PADDING = 18;
 const CHARACTER_WIDTH = 10;
 const HEADER_CHARACTER_WIDTH = 8;
 // Short headings are mostly capitals, which are wider than the average character.
@@ -34,15 +35,22 @@ function getWrappedLength(text) {
   return Math.min(...lineLengths);
 }
 
+/** Left-aligned text would run together with a right-aligned number before it. */
+export function getLeftPadding(columns, index) {
+  const followsNumber = columns[index].type !== 'number' && columns[index - 1]?.type === 'number';
+  return followsNumber ? TEXT_AFTER_NUMBER_PADDING : CELL_PADDING;
+}
+
 /** Returns a width for each column. Columns stretch evenly to fill `viewportWidth`. */
 export function computeColumnWidths({ columns, rows, totals = {} }, { viewportWidth, fontScale }) {
-  const widths = columns.map((column) => {
+  const widths = columns.map((column, index) => {
     const textWidth = Math.max(
       estimateValueWidth(column, rows),
       getWrappedLength(column.shortLabel ?? column.label) * HEADER_CHARACTER_WIDTH + HEADER_MARGIN,
       getWrappedLength(formatTotal(column, totals)) * CHARACTER_WIDTH,
     );
-    return Math.max((column.width ?? textWidth) * fontScale + 2 * CELL_PADDING, MIN_COLUMN_WIDTH);
+    const padding = getLeftPadding(columns, index) + CELL_PADDING;
+    return Math.max((column.width ?? textWidth) * fontScale + padding, MIN_COLUMN_WIDTH);
   });
   widths[0] = Math.min(widths[0], viewportWidth * MAX_FIRST_COLUMN_SHARE);
   const extraWidth = Math.max(viewportWidth - sum(widths), 0) / columns.length;
