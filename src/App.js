@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmationSheet } from './components/ConfirmationSheet.js';
 import { layoutStyles } from './components/Layout.js';
+import { TapBlocker } from './components/TapBlocker.js';
 import { ColorSchemeContext } from './components/theme.js';
 import { Toasts } from './components/Toasts.js';
 import { RootNavigator } from './screens/RootNavigator.js';
@@ -28,6 +29,7 @@ export function App({ services, session }) {
               <RootNavigator />
               <ConfirmationSheet />
               <Toasts />
+              <TapBlocker />
               <StatusBar style="auto" />
             </SafeAreaProvider>
           </GestureHandlerRootView>

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button.js';
 import { KeyboardSafeView } from './KeyboardSafeView.js';
 import { layoutStyles } from './Layout.js';
+import { TapBlocker } from './TapBlocker.js';
 import { Heading } from './Text.js';
 import { CONTENT_COLUMN, createStylesHook, SIZES } from './theme.js';
 import { TabBarVisibleContext } from './useBottomClearance.js';
@@ -43,6 +44,7 @@ export function Sheet({ title, onClose, onShow, isTall, children }) {
             {children}
           </View>
         </KeyboardSafeView>
+        <TapBlocker />
       </TabBarVisibleContext>
     </Modal>
   );

@@ -1,19 +1,26 @@
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
+import { ignoreSecondTap } from './doubleTaps.js';
 
 const TOAST_DURATION_MS = { success: 2500, warning: 6000, error: 6000 };
 const UNDO_DURATION_MS = 10_000;
 
 export const useDialogStore = create(() => ({ dialog: null, isLatestToastUndoable: false }));
 
+export function cancelQuestion() {
+  useDialogStore.getState().dialog?.resolve(undefined);
+}
+
 /**
  * Shows the confirmation sheet for `{ title, message, options: [{ value, label, isDestructive }],
  * cancelLabel }`. Resolves to the chosen `value`, or to undefined on cancel.
  */
 export function askUser(question) {
-  useDialogStore.getState().dialog?.resolve(undefined);
+  cancelQuestion();
+  ignoreSecondTap();
   return new Promise((resolvePromise) => {
     function resolve(value) {
+      ignoreSecondTap();
       useDialogStore.setState({ dialog: null });
       resolvePromise(value);
     }

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { showToast } from './dialogs.js';
+import { ignoreSecondTap } from './doubleTaps.js';
 import { useErrorDescriber } from './useCommand.js';
 
 /** Wraps an async `action`: a second call while it runs is ignored, and a failure is a toast. */
@@ -11,6 +12,7 @@ export function useBusyAction(action) {
   async function runAction(...actionArguments) {
     if (isRunning.current) return;
     isRunning.current = true;
+    ignoreSecondTap();
     setIsBusy(true);
     try {
       await action(...actionArguments);

@@ -8,7 +8,7 @@ import { isEqual, omit, pickBy } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { createId } from '../herd/ids.js';
-import { confirmWithUser } from './dialogs.js';
+import { cancelQuestion, confirmWithUser, showToast } from './dialogs.js';
 import { discardDraft, discardDraftLater, saveDraft } from './drafts.js';
 import { goBackWhenLoaded } from './screenQueries.js';
 import { useAccount, useHerd } from './useSession.js';
@@ -95,6 +95,10 @@ export function useRecordForm({ table, recordId, initialValues: currentValues, o
     const savedValues = recordId ? getChangedValues(values, initialValues) : values;
     const outcome = await onSave({ id, values: savedValues }, ...submitArguments);
     if (!outcome) return;
+    // Back during the save has asked about entries that are now saved.
+    cancelQuestion();
+    // A restored draft returns to Home, which may not show its record.
+    if (draft && outcome.warnings.length === 0) showToast('Saved');
     if (onSaved) closeForm(() => onSaved(outcome, ...submitArguments));
     else closeForm(() => goBackWhenLoaded(navigation));
   });

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { ignoreSecondTap } from './doubleTaps.js';
 import { useErrorDescriber } from './useCommand.js';
 
 // Most local saves and queries end sooner, and a spinner would only flash and delay them.
@@ -23,6 +24,7 @@ export function useSubmit(form, onSubmit) {
   async function submit(...extraArguments) {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
+    ignoreSecondTap();
     const busyTimer = setTimeout(() => setIsSubmitting(true), BUSY_DELAY_MS);
     // Clearing renders every field again.
     if (Object.keys(form.getErrors()).length > 0) form.clearErrors();

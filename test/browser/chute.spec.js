@@ -189,3 +189,11 @@ for (const colorScheme of ['light', 'dark']) {
     await phone.expectAccessible();
   });
 }
+
+test('a whole electronic id fits the tag field on a narrow screen', async ({ openHerd }) => {
+  const phone = await openHerd({ records }, { viewport: { width: 320, height: 640 } });
+  await startJob(phone, 'Weaning weights');
+  await phone.page.keyboard.type(ELECTRONIC_IDS[2]);
+  const getHiddenWidth = (input) => input.scrollWidth - input.clientWidth;
+  expect(await phone.getField('Tag').evaluate(getHiddenWidth)).toBe(0);
+});

@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { ignoreSecondTap } from '../../state/doubleTaps.js';
 import { ImportFileStep } from './ImportFileStep.js';
 import { ImportMappingStep } from './ImportMappingStep.js';
 import { ImportPreviewStep } from './ImportPreviewStep.js';
@@ -20,6 +21,11 @@ export function Import({ route }) {
     setStep('mapping');
   }
 
+  function showPreview() {
+    ignoreSecondTap();
+    setStep('preview');
+  }
+
   function showResult(importResult) {
     setResult(importResult);
     setStep('result');
@@ -31,13 +37,7 @@ export function Import({ route }) {
     return <ImportFileStep expectedTable={expectedTable} onFileRead={showMapping} />;
   }
   if (step === 'mapping') {
-    return (
-      <ImportMappingStep
-        request={request}
-        onChange={setRequest}
-        onContinue={() => setStep('preview')}
-      />
-    );
+    return <ImportMappingStep request={request} onChange={setRequest} onContinue={showPreview} />;
   }
   if (step === 'preview') {
     return <ImportPreviewStep request={request} onChange={setRequest} onImported={showResult} />;
