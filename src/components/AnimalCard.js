@@ -43,7 +43,8 @@ function AnimalFacts({ animal }) {
   // The birth year tells apart two animals that have had the same tag.
   const birthYear = birthDate && getYear(birthDate);
   if (kind === 'bull') return <Facts facts={{ Breed: animal.breed, Born: birthYear }} />;
-  const lastCalving = lastCalvingDate ? formatDay(lastCalvingDate) : 'None yet';
+  const noCalvingLabel = animal.calvingCount === 0 ? 'None yet' : '…';
+  const lastCalving = lastCalvingDate ? formatDay(lastCalvingDate) : noCalvingLabel;
   return <Facts facts={{ 'Last calving': lastCalving, Born: birthYear }} />;
 }
 

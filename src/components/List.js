@@ -1,7 +1,7 @@
 import { identity } from 'es-toolkit';
 import { FlatList } from 'react-native';
 import { FIRST_PAGE_SIZE } from '../state/usePagedQuery.js';
-import { QueryContent } from './States.js';
+import { QueryContent, WhenHerdComplete } from './States.js';
 import { useScrollProps } from './useScrollProps.js';
 
 function getItemId(item) {
@@ -16,6 +16,7 @@ function getPreloadScreenCount(items) {
 /**
  * A virtualized list with loading, empty and error states, for a result of `useHerdQuery` or
  * `usePagedQuery`. `selectItems` picks the array where the query's data is not one itself.
+ * `isRefreshable` is for a screen's list of synced records, as opposed to a picker's or a file's.
  */
 export function List({
   query,
@@ -36,7 +37,7 @@ export function List({
           keyExtractor={getItemId}
           renderItem={({ item }) => renderItem(item)}
           ListHeaderComponent={header}
-          ListEmptyComponent={empty}
+          ListEmptyComponent={isRefreshable ? <WhenHerdComplete>{empty}</WhenHerdComplete> : empty}
           onEndReached={query.loadMore}
           onEndReachedThreshold={getPreloadScreenCount(selectItems(data))}
           initialNumToRender={7}

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsHerdIncomplete } from '../state/useSession.js';
 import { BUSY_DELAY_MS } from '../state/useSubmit.js';
 import { PartialHerdError } from '../store/errors.js';
 import { Button } from './Button.js';
@@ -26,6 +27,12 @@ export function EmptyState({ icon, title, message, children }) {
       {children}
     </View>
   );
+}
+
+/** Shows `children`, which say that the herd has no such records, only once that is known. */
+export function WhenHerdComplete({ children }) {
+  if (!useIsHerdIncomplete()) return children;
+  return <EmptyState icon="timer-sand" title="Nothing to show so far" />;
 }
 
 export function LoadingState() {

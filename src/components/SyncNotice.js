@@ -7,9 +7,6 @@ import { Notice } from './Notice.js';
 export function SyncNotice() {
   const navigation = useNavigation();
   const herd = useHerd();
-  const isDownloadInterrupted = useSession(
-    ({ outboxes, downloads }) => outboxes[herd.id]?.isPartlyDownloaded && !downloads[herd.id],
-  );
   const needsSignIn = useSession((session) => session.connection === 'signInRequired');
 
   if (needsSignIn) {
@@ -23,13 +20,6 @@ export function SyncNotice() {
     return (
       <Notice icon="cloud-cancel">
         You are no longer in this herd’s crew. Anything unsent stays on this phone.
-      </Notice>
-    );
-  }
-  if (isDownloadInterrupted) {
-    return (
-      <Notice icon="cloud-download">
-        Only part of this herd is on this phone. Lists and figures are not final until it syncs.
       </Notice>
     );
   }

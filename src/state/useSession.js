@@ -32,3 +32,11 @@ export function useHerd() {
 export function useHasFeature(feature) {
   return hasFeature(useHerd().plan, feature);
 }
+
+/** True while a download or a rebuild may leave records out of a list. */
+export function useIsHerdIncomplete() {
+  const herdId = useHerd()?.id;
+  return useSession(({ outboxes, downloads, rebuilds }) =>
+    Boolean(outboxes[herdId]?.isPartlyDownloaded || downloads[herdId] || rebuilds[herdId]),
+  );
+}

@@ -111,3 +111,8 @@ export function buildCacheRows(reader, animalIds) {
     },
   ];
 }
+
+/** A row of `animals` for an adult whose family is not loaded, so that her calvings are unknown. */
+export function buildProvisionalRow({ herd, herdKey }, animal) {
+  return toAnimalRow(herdKey, { ...summarizeAnimal(herd, animal), calvingCount: null });
+}

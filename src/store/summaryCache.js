@@ -1,5 +1,5 @@
 import { uniq, without } from 'es-toolkit';
-import { buildCacheRows } from './cacheRows.js';
+import { buildCacheRows, buildProvisionalRow } from './cacheRows.js';
 import { insertRows, JSON_LIST } from './statements.js';
 
 function listCalfIds(herd, cowIds) {
@@ -65,9 +65,7 @@ export async function refreshSummaries(reader, marks) {
 
 /** Lists animals that have no summary yet, from their own records alone. They stay marked as stale. */
 export async function addProvisionalSummaries(reader, animalIds) {
-  await reader.loadRecords(animalIds);
-  const { rows } = buildCacheRows(reader, animalIds).find(
-    ({ tableName }) => tableName === 'animals',
-  );
+  const animals = (await reader.loadRecords(animalIds)).filter((animal) => !animal.deleted);
+  const rows = animals.map((animal) => buildProvisionalRow(reader, animal));
   await insertRows(reader.sql, 'animals', rows, 'ON CONFLICT DO NOTHING');
 }

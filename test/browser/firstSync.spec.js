@@ -30,6 +30,8 @@ test('a first sync shows its progress and lists cows, and counts them at its end
   await expect(phone.getByRole('progressbar', 'Getting your records')).toBeVisible();
   await expect(phone.getButton('Cows, still counting')).toBeVisible();
   await phone.expectAccessible();
+  await phone.openTab('Calves');
+  await expect(phone.getText('Nothing to show so far')).toBeVisible();
   await phone.openTab('Cows');
   await phone.getByTestId('cow-1').click();
   await expect(phone.getByTestId('cow-card')).toBeVisible();
@@ -41,6 +43,14 @@ test('a first sync shows its progress and lists cows, and counts them at its end
 
 test('an interrupted first sync says that the herd is partial', async ({ backend, openPhone }) => {
   const phone = await startFirstSync({ backend, openPhone }, (route) => route.abort());
+  await expect(phone.getText(/^Only part of this herd/)).toBeVisible();
+});
+
+test('an inner screen also says that the herd is partial', async ({ backend, openPhone }) => {
+  const phone = await startFirstSync({ backend, openPhone }, (route) => route.abort());
+  await phone.openTab('Cows');
+  await phone.getByTestId('cow-1').click();
+  await expect(phone.getByTestId('cow-card')).toBeVisible();
   await expect(phone.getText(/^Only part of this herd/)).toBeVisible();
 });
 

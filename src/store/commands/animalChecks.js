@@ -34,9 +34,21 @@ export function needsTagCheck(previousAnimal, changedFields) {
   return 'tag' in changedFields || 'deleted' in changedFields || hasDeparted(previousAnimal);
 }
 
+/** Asks before a sale for which this phone may lack the treatments. */
+export function confirmUnknownWithdrawals(context, status) {
+  if (!context.isPartlyDownloaded) return;
+  context.askConfirmation({
+    key: 'unknownWithdrawals',
+    title: 'Withdrawals cannot be checked',
+    message: 'This herd has not finished downloading, so a recent treatment may be missing.',
+    confirmLabel: `Mark ${status} anyway`,
+  });
+}
+
 /** Asks before an animal is sold or culled during a withdrawal. Its family must be loaded. */
 export function checkWithdrawal(context, animal) {
   if (animal.status !== 'sold' && animal.status !== 'culled') return;
+  confirmUnknownWithdrawals(context, animal.status);
   const withdrawalEnd = getLatestWithdrawalEnd(context.herd, animal);
   if (!isUnderWithdrawal(withdrawalEnd, animal.statusDate ?? context.today)) return;
   context.askConfirmation({

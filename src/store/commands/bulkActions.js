@@ -11,6 +11,7 @@ import { buildSummaryExpression } from '../summaryCodecs.js';
 import { ValidationError } from '../errors.js';
 import { requireCompleteCache } from '../incompleteCache.js';
 import { listPastures } from '../queries/animals.js';
+import { confirmUnknownWithdrawals } from './animalChecks.js';
 import { stageHealthEvent } from './healthEvents.js';
 
 // Each command takes the `ids` of animals of one kind, and returns a summary for the user.
@@ -54,6 +55,7 @@ function checkBornBy(animals, fieldName, day) {
 }
 
 async function confirmWithdrawals(context, animals, { status, statusDate }) {
+  confirmUnknownWithdrawals(context, status);
   const withdrawalEndsById = new Map(
     await selectJson(
       context.sql,

@@ -13,7 +13,7 @@ import {
   parseFieldInput,
   parseRecordInput,
 } from '../../herd/validation.js';
-import { ValidationError } from '../errors.js';
+import { PartialHerdError, ValidationError } from '../errors.js';
 
 /** Creates or edits a lot. A new lot is stocked with `values.count`. */
 export async function saveLot(context, { id, values }) {
@@ -85,6 +85,8 @@ export function hasNewOverdraft(herd, lotId, previousBalance) {
 /** Creates or edits the movement `id` of lot `lotId`. `values` is `{ reason, count }`. */
 export async function adjustLot(context, { id, lotId, values }) {
   const { reason } = values;
+  // The movements that download later would be counted a second time.
+  if (reason === 'correction' && context.isPartlyDownloaded) throw new PartialHerdError();
   const count = parseMovementCount(values);
   const lot = await context.loadRecord(lotId);
   await context.loadChildren([lotId]);
