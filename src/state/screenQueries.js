@@ -17,14 +17,17 @@ function listQueries(navigationState) {
   return [...mountedQueries].filter((query) => query.routeKey === key);
 }
 
-/** Goes back once the previous screen has reloaded, so that it appears with the save in it. */
-export async function goBackWhenLoaded(navigation) {
-  // The user may have left during the save.
-  if (!navigation.isFocused()) return;
-  const state = navigation.getState();
+async function preloadPreviousScreen(state) {
   for (const query of listQueries(state)) query.cancel();
   const previousQueries = listQueries({ ...state, index: state.index - 1 });
   const preloadAll = () => Promise.all(previousQueries.map((query) => query.preload()));
   await withTimeout(preloadAll, MAX_WAIT_MS).catch(noop);
+}
+
+/** Goes back once the previous screen shows the save that returned `outcome`. */
+export async function goBackWhenLoaded(navigation, outcome) {
+  // The user may have left during the save. During a rebuild, queries can wait for its end.
+  if (navigation.isFocused() && outcome.isCacheComplete)
+    await preloadPreviousScreen(navigation.getState());
   if (navigation.isFocused()) navigation.goBack();
 }

@@ -100,7 +100,7 @@ export function useRecordForm({ table, recordId, initialValues: currentValues, o
     // A restored draft returns to Home, which may not show its record.
     if (draft && outcome.warnings.length === 0) showToast('Saved');
     if (onSaved) closeForm(() => onSaved(outcome, ...submitArguments));
-    else closeForm(() => goBackWhenLoaded(navigation));
+    else closeForm(() => goBackWhenLoaded(navigation, outcome));
   });
 
   return { ...submission, form, table, isNew: !recordId, closeForm };

@@ -52,14 +52,15 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
     return runner.runRead(herdId, (reader) => query(reader, parameters));
   }
 
-  /** With a large backlog it refreshes only the command's own animals, so that lists show a save. */
+  /** Returns false for a large backlog, of which it refreshes only the command's own animals. */
   async function refreshSavedAnimals({ sql, herd, settings }, changes) {
     const herdState = await getHerdState(sql, settings.id);
-    if (await runner.refreshSmallBacklog(sql, herdState)) return;
+    if (await runner.refreshSmallBacklog(sql, herdState)) return true;
     await refreshSummaries(
       createReaderAtNow(sql, herdState),
       toFamilyMarks(listSavedIds(herd, changes)),
     );
+    return false;
   }
 
   async function executeCommand(reader, { command, input, answers }) {
@@ -69,13 +70,14 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
     const result = await command(context, input);
     await enqueueActions(reader.sql, reader.herdState, changeSet.listActions(), { time, userId });
     const undoChanges = changeSet.listUndoChanges();
-    await refreshSavedAnimals(reader, undoChanges);
-    return { result, warnings: context.warnings, undoChanges };
+    const isCacheComplete = await refreshSavedAnimals(reader, undoChanges);
+    return { result, warnings: context.warnings, undoChanges, isCacheComplete };
   }
 
   /**
    * Runs `command(context, input)` and writes its records and outbox entries in one transaction.
-   * Returns `{ result, warnings, undoChanges }`. `answers` maps question keys to chosen values.
+   * Returns `{ result, warnings, undoChanges, isCacheComplete }`. `answers` maps question keys to
+   * chosen values.
    */
   async function runCommand(herdId, command, input, answers = {}) {
     const outcome = await runner.runTransaction(herdId, (reader) =>

@@ -55,10 +55,10 @@ function CalvingFields({ title, calf, breedingId, navigation }) {
         breedingId,
         values: calf.id ? values : await getSettledValues(),
       }),
-    onSaved: ({ result }, { addsTwin } = {}) => {
-      if (calf.id) goBackWhenLoaded(navigation);
-      else if (addsTwin) navigation.replace('CalvingForm', { twinOfId: result.id });
-      else navigation.replace('CalfDetail', { id: result.id });
+    onSaved: (outcome, { addsTwin } = {}) => {
+      if (calf.id) goBackWhenLoaded(navigation, outcome);
+      else if (addsTwin) navigation.replace('CalvingForm', { twinOfId: outcome.result.id });
+      else navigation.replace('CalfDetail', { id: outcome.result.id });
     },
   });
   const { breeding, getSettledValues } = useCalvingSuggestions(state, breedingId);

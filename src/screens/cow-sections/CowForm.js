@@ -39,9 +39,9 @@ function CowFields({ title, cow, savedTag, navigation }) {
     recordId: cow.id,
     initialValues: cow,
     onSave: (input) => runCommand(saveCow, input),
-    onSaved: ({ result }, { addsAnother } = {}) => {
-      if (addsAnother) navigation.replace('CowForm', { savedTag: result.tag });
-      else goBackWhenLoaded(navigation);
+    onSaved: (outcome, { addsAnother } = {}) => {
+      if (addsAnother) navigation.replace('CowForm', { savedTag: outcome.result.tag });
+      else goBackWhenLoaded(navigation, outcome);
     },
   });
   const nextCowButton = (
