@@ -1,4 +1,3 @@
-import { chunk } from 'es-toolkit';
 import { getHerdState } from './herds.js';
 import {
   countStaleAnimals,
@@ -9,9 +8,7 @@ import {
 import { addProvisionalSummaries, refreshSummaries } from './summaryCache.js';
 
 // A query or a frame waits for at most one batch.
-const BATCH_SIZE = 60;
-// The parts of a batch run together, so SQLite's thread works on one while JavaScript works on another.
-const PART_SIZE = 15;
+const BATCH_SIZE = 50;
 const PROVISIONAL_BATCH_SIZE = 500;
 const BATCHES_PER_PROGRESS_REPORT = 16;
 // Progress makes screens query again, and those queries would restart a failing rebuild endlessly.
@@ -42,8 +39,7 @@ export function createCacheRebuilder({ database, createReaderAtNow, onProgress, 
   async function refreshStaleAnimals(sql, herdState) {
     await expandHerdMark(sql, herdState);
     const marks = await listStaleMarks(sql, herdState.key, BATCH_SIZE);
-    const refreshPart = (part) => refreshSummaries(createReaderAtNow(sql, herdState), part);
-    await Promise.all(chunk(marks, PART_SIZE).map(refreshPart));
+    if (marks.length > 0) await refreshSummaries(createReaderAtNow(sql, herdState), marks);
     return marks.length;
   }
 

@@ -9,11 +9,11 @@ export async function markHerdStale(sql, herdKey) {
   await sql.runAsync('UPDATE herds SET is_cache_stale = 1 WHERE key = ?', [herdKey]);
 }
 
-/** Cows that were stored together have their records and index entries on the same pages. */
+/** The marks take priority in storage order, so that a batch reads and writes few pages. */
 export async function expandHerdMark(sql, { key, isCacheStale }) {
   if (!isCacheStale) return;
   await sql.runAsync(
-    `INSERT INTO stale_animals SELECT herd_key, 1, coalesce(parent_id, id), min(rowid) FROM records
+    `INSERT INTO stale_animals SELECT herd_key, 1, coalesce(parent_id, id), -min(rowid) FROM records
      WHERE herd_key = ? AND ${ANIMAL_CONDITION} GROUP BY 3 ON CONFLICT DO NOTHING`,
     [key],
   );
@@ -22,13 +22,13 @@ export async function expandHerdMark(sql, { key, isCacheStale }) {
 
 /**
  * Returns `[{ id, includesCalves }]`. Marks that include calves come first, since they cover others,
- * and the newest animals first among them.
+ * and among them the highest priority, then the newest animal.
  */
 export function listStaleMarks(sql, herdKey, limit) {
   return selectJson(
     sql,
     `SELECT json_object('id', id, 'includesCalves', includes_calves) AS json FROM stale_animals
-     WHERE herd_key = ? ORDER BY includes_calves DESC, position DESC, id DESC LIMIT ?`,
+     WHERE herd_key = ? ORDER BY includes_calves DESC, priority DESC, id DESC LIMIT ?`,
     [herdKey, limit],
   );
 }

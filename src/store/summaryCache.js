@@ -1,4 +1,5 @@
 import { uniq, without } from 'es-toolkit';
+import { hasDeparted } from '../herd/animals.js';
 import { buildCacheRows, buildProvisionalRow } from './cacheRows.js';
 import { insertRows, JSON_LIST } from './statements.js';
 
@@ -63,9 +64,11 @@ export async function refreshSummaries(reader, marks) {
   await deleteStaleMarks(reader, markedIds);
 }
 
-/** Lists animals that have no summary yet, from their own records alone. They stay marked as stale. */
+/** Lists the animals that are here and have no summary, from their own records. They stay stale. */
 export async function addProvisionalSummaries(reader, animalIds) {
-  const animals = (await reader.loadRecords(animalIds)).filter((animal) => !animal.deleted);
+  const animals = (await reader.loadRecords(animalIds)).filter(
+    (animal) => !animal.deleted && !hasDeparted(animal),
+  );
   const rows = animals.map((animal) => buildProvisionalRow(reader, animal));
   await insertRows(reader.sql, 'animals', rows, 'ON CONFLICT DO NOTHING');
 }

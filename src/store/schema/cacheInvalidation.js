@@ -26,10 +26,10 @@ export const CACHE_INVALIDATION = `
     herd_key INTEGER NOT NULL,
     includes_calves INTEGER NOT NULL,
     id TEXT NOT NULL,
-    position INTEGER NOT NULL DEFAULT 0,
+    priority INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (herd_key, includes_calves, id)
   ) WITHOUT ROWID;
-  CREATE INDEX stale_animals_by_position ON stale_animals (herd_key, includes_calves, position);
+  CREATE INDEX stale_animals_by_priority ON stale_animals (herd_key, includes_calves, priority);
 
   CREATE TRIGGER records_inserted AFTER INSERT ON records
   WHEN NOT (SELECT is_cache_stale FROM herds WHERE key = NEW.herd_key) BEGIN
