@@ -22,7 +22,7 @@ export function useErrorDescriber() {
 
 /**
  * Returns `runCommand(command, input)` for the open herd. It puts the command's questions to the
- * user and shows its warnings. It resolves to `{ result, warnings, undoChanges }`, or to undefined
+ * user and shows its warnings. It resolves to the outcome of `store.runCommand`, or to undefined
  * when the user cancels, and rejects with a `ValidationError` when the command refuses.
  */
 export function useCommand() {

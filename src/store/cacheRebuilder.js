@@ -47,7 +47,7 @@ export function createCacheRebuilder({ database, createReaderAtNow, onProgress, 
     let totalCount = 0;
     let afterRowid = 0;
 
-    /** Returns the number of animals. Later pages would invalidate their full summaries. */
+    /** Returns how many it found. Full summaries would be wasted, since later pages invalidate them. */
     async function cacheDownloadedAdults(sql, herdState) {
       const page = { afterRowid, limit: PROVISIONAL_BATCH_SIZE };
       const adults = await listNewerAdults(sql, herdState.key, page);

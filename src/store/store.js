@@ -52,7 +52,10 @@ export async function openStore(connection, { userId, getTime = Date.now, onErro
     return runner.runRead(herdId, (reader) => query(reader, parameters));
   }
 
-  /** Returns false for a large backlog, of which it refreshes only the command's own animals. */
+  /**
+   * Returns false for a large backlog, of which it refreshes only the command's own animals, so that
+   * lists show the save.
+   */
   async function refreshSavedAnimals({ sql, herd, settings }, changes) {
     const herdState = await getHerdState(sql, settings.id);
     if (await runner.refreshSmallBacklog(sql, herdState)) return true;
