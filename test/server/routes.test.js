@@ -42,6 +42,7 @@ function buildValidInputs({ owner, herd }) {
     code: '123456',
     receipt: 'local:plus:1',
     changes: [],
+    cursors: {},
   };
 }
 
