@@ -17,12 +17,14 @@ function getPreloadScreenCount(items) {
  * A virtualized list with loading, empty and error states, for a result of `useHerdQuery` or
  * `usePagedQuery`. `selectItems` picks the array where the query's data is not one itself.
  * `isRefreshable` is for a screen's list of synced records, as opposed to a picker's or a file's.
+ * `emptyAction` is the button that stays while an incomplete herd hides `empty`.
  */
 export function List({
   query,
   selectItems = identity,
   renderItem,
   empty,
+  emptyAction,
   header,
   isRefreshable = true,
   hasFloatingAction,
@@ -37,7 +39,13 @@ export function List({
           keyExtractor={getItemId}
           renderItem={({ item }) => renderItem(item)}
           ListHeaderComponent={header}
-          ListEmptyComponent={isRefreshable ? <WhenHerdComplete>{empty}</WhenHerdComplete> : empty}
+          ListEmptyComponent={
+            isRefreshable ? (
+              <WhenHerdComplete action={emptyAction}>{empty}</WhenHerdComplete>
+            ) : (
+              empty
+            )
+          }
           onEndReached={query.loadMore}
           onEndReachedThreshold={getPreloadScreenCount(selectItems(data))}
           initialNumToRender={7}

@@ -30,9 +30,13 @@ export function EmptyState({ icon, title, message, children }) {
 }
 
 /** Shows `children`, which say that the herd has no such records, only once that is known. */
-export function WhenHerdComplete({ children }) {
+export function WhenHerdComplete({ action, children }) {
   if (!useIsHerdIncomplete()) return children;
-  return <EmptyState icon="timer-sand" title="Nothing to show so far" />;
+  return (
+    <EmptyState icon="timer-sand" title="Nothing to show so far">
+      {action}
+    </EmptyState>
+  );
 }
 
 export function LoadingState() {

@@ -64,6 +64,7 @@ export function Breeding({ navigation }) {
         header={search ? null : <BreedingShortcuts />}
         renderItem={(breeding) => <BreedingCard showsCow breeding={breeding} />}
         empty={<NoBreedings isFiltered={!hasNoBreedings} addButton={addButton} />}
+        emptyAction={hasNoBreedings ? addButton : null}
       />
     </TabScreen>
   );

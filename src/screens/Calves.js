@@ -110,6 +110,7 @@ export function Calves({ route, navigation }) {
           </AnimalCard>
         )}
         empty={choices ? emptyState : null}
+        emptyAction={hasCalves ? null : addButton}
       />
     </TabScreen>
   );

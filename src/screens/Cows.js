@@ -111,6 +111,7 @@ export function Cows({ route, navigation }) {
           <AnimalCard animal={cow} onPress={() => openAnimal(navigation, cow)} />
         )}
         empty={overview ? emptyState : null}
+        emptyAction={overview?.hasCows ? null : addButton}
       />
     </TabScreen>
   );

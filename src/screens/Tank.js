@@ -92,6 +92,7 @@ export function Tank({ navigation }) {
           </Column>
         )}
         empty={<NoLots isFiltered={hasLots} addButton={addButton} />}
+        emptyAction={hasLots ? null : addButton}
       />
     </TabScreen>
   );

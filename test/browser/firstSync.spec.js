@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import { submitSignIn } from '../support/accountSteps.js';
 import { expect, test } from '../support/browserTest.js';
 import { buildCow } from '../support/records.js';
@@ -65,4 +65,20 @@ test('reports wait until an interrupted first sync has finished', async ({
   await phone.page.unroute(PULL_URL_PATTERN);
   await expect(phone.getButton('Sync status: synced')).toBeVisible();
   await expect(phone.getText('Not ready yet')).toBeHidden();
+});
+
+test('a list that is empty during a first sync keeps its Add button', async ({
+  backend,
+  openPhone,
+}) => {
+  const phone = await startFirstSync({ backend, openPhone }, noop);
+  for (const [tabName, buttonName] of [
+    ['Calves', 'Add calving'],
+    ['Breeding', 'Add breeding'],
+    ['Semen Tank', 'Add lot'],
+  ]) {
+    await phone.openTab(tabName);
+    await expect(phone.getText('Nothing to show so far')).toBeVisible();
+    await expect(phone.getButton(buttonName)).toBeVisible();
+  }
 });
