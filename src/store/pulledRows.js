@@ -1,4 +1,4 @@
-import { insertRows, JSON_ITEMS, JSON_LIST, selectJson } from './statements.js';
+import { deleteRows, insertRows, JSON_ITEMS, JSON_LIST, selectJson } from './statements.js';
 
 // A row of `records` is the pulled row with the outbox replayed on top. While the two can differ,
 // `pulled_rows` holds the pulled one, or NULL for a record that has never been pulled.
@@ -38,12 +38,8 @@ export function keepPulledRows(sql, herdKey, recordIds, rowsById) {
 }
 
 /** For records that equal their pulled rows. */
-export async function dropPulledRows(sql, herdKey, recordIds) {
-  if (recordIds.length === 0) return;
-  await sql.runAsync(`DELETE FROM pulled_rows WHERE herd_key = ? AND id IN ${JSON_LIST}`, [
-    herdKey,
-    JSON.stringify(recordIds),
-  ]);
+export function dropPulledRows(sql, herdKey, recordIds) {
+  return deleteRows(sql, 'pulled_rows', herdKey, recordIds);
 }
 
 /** `rowsJson` is a JSON array of rows as the server sends them. Returns their count. */

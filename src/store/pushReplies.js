@@ -1,9 +1,15 @@
 import { partition } from 'es-toolkit';
 import { mergeRow } from '../herd/merge.js';
 import { dropPulledRows, keepPulledRows, loadPulledRows } from './pulledRows.js';
-import { JSON_ITEMS, JSON_LIST, selectJson } from './statements.js';
+import { JSON_ITEMS, JSON_LIST } from './statements.js';
 import { replayOutbox } from './replay.js';
-import { advanceState, claimReply, getClockOffset, retireAcceptedActions } from './syncReplies.js';
+import {
+  advanceState,
+  claimReply,
+  getClockOffset,
+  listQueuedIds,
+  retireAcceptedActions,
+} from './syncReplies.js';
 
 function isRefusal(verdict) {
   return verdict !== undefined && verdict.status !== 'accepted';
@@ -27,16 +33,6 @@ function listRecordIds(changes) {
   return changes.map((change) => change.id);
 }
 
-/** Those of `recordIds` that the outbox changes. */
-function filterQueuedIds(sql, recordIds) {
-  return selectJson(
-    sql,
-    `SELECT json_quote(value) AS json FROM json_each(?)
-     WHERE EXISTS (SELECT 1 FROM outbox_changes WHERE record_id = value)`,
-    [JSON.stringify(recordIds)],
-  );
-}
-
 /** Merges the accepted `changes` into the pulled rows, as the server did. */
 async function advancePulledRows(sql, herdKey, { changes, verdictsById, userId }) {
   const rowsById = await loadPulledRows(sql, herdKey, listRecordIds(changes));
@@ -56,7 +52,7 @@ async function applyAsLastPage(sql, herdKey, push) {
     JSON.stringify(changes.map((change) => change.actionId)),
   ]);
   const retiredIds = await retireAcceptedActions(sql, herdKey, reply.since);
-  const queuedIds = await filterQueuedIds(sql, listRecordIds(changes));
+  const queuedIds = await listQueuedIds(sql, JSON.stringify(changes.map(({ id }) => ({ id }))));
   const replayIds = new Set([...changedIds, ...retiredIds, ...queuedIds]);
   // The replay has already made the other records equal to the server's rows.
   const [replayedChanges, settledChanges] = partition(changes, ({ id }) => replayIds.has(id));

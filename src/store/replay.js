@@ -1,7 +1,7 @@
 import { chunk, partition, uniq } from 'es-toolkit';
 import { mergeRow } from '../herd/merge.js';
 import { dropPulledRows, keepPulledRows, loadPulledRows, writeRecordRows } from './pulledRows.js';
-import { JSON_LIST, selectJson } from './statements.js';
+import { deleteRows, JSON_LIST, selectJson } from './statements.js';
 
 // A reset ends with a replay of the whole herd, which is too large for one string on a phone.
 const REPLAY_BATCH_SIZE = 5000;
@@ -15,14 +15,6 @@ function loadReplayedChanges(sql, herdKey, recordIds) {
      ORDER BY sequence, position`,
     [herdKey, JSON.stringify(recordIds)],
   );
-}
-
-async function deleteRecords(sql, herdKey, recordIds) {
-  if (recordIds.length === 0) return;
-  await sql.runAsync(`DELETE FROM records WHERE herd_key = ? AND id IN ${JSON_LIST}`, [
-    herdKey,
-    JSON.stringify(recordIds),
-  ]);
 }
 
 async function replayBatch(sql, { herdKey, userId }, recordIds) {
@@ -44,7 +36,7 @@ async function replayBatch(sql, { herdKey, userId }, recordIds) {
   await writeRecordRows(sql, herdKey, JSON.stringify([...replayedRows.values()]));
   await keepPulledRows(sql, herdKey, changedIds, pulledRows);
   await dropPulledRows(sql, herdKey, unchangedIds);
-  await deleteRecords(sql, herdKey, orphanedIds);
+  await deleteRows(sql, 'records', herdKey, orphanedIds);
 }
 
 /**

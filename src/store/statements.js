@@ -35,3 +35,12 @@ export async function insertRows(sql, tableName, rows, conflictClause = '') {
     [JSON.stringify(rows.map(Object.values))],
   );
 }
+
+/** Deletes one herd's rows of `tableName` by id. */
+export async function deleteRows(sql, tableName, herdKey, ids) {
+  if (ids.length === 0) return;
+  await sql.runAsync(`DELETE FROM ${tableName} WHERE herd_key = ? AND id IN ${JSON_LIST}`, [
+    herdKey,
+    JSON.stringify(ids),
+  ]);
+}

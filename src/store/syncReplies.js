@@ -88,8 +88,8 @@ async function isOutboxEmpty(sql, herdKey) {
   );
 }
 
-/** The ids of the rows in `recordsJson` that the outbox changes. */
-function listQueuedIds(sql, recordsJson) {
+/** The ids that the outbox changes, among those of `recordsJson`, a JSON array of `{ id }`. */
+export function listQueuedIds(sql, recordsJson) {
   return selectJson(
     sql,
     `SELECT json_quote(record_id) AS json FROM outbox_changes
