@@ -46,8 +46,7 @@ async function loadPage(pool, query) {
  * Returns the reply as a buffer of JSON, built from the stored bodies without parsing them. Phones
  * rely on `records` being its only array: see `parsePullPage`.
  */
-export async function pullRecords(pool, query) {
-  const page = (await findEmptyPage(pool, query)) ?? (await loadPage(pool, query));
+function buildReply(page) {
   authorizeCaller(page);
   const hasMore = page.last_receipt > page.since;
   const envelope = JSON.stringify({
@@ -60,4 +59,13 @@ export async function pullRecords(pool, query) {
   // Joining these as strings would put a second copy of the page on the heap.
   const parts = ['{"records":[', page.bodies ?? '', `],${envelope.slice(1)}`];
   return Buffer.concat(parts.map((part) => Buffer.from(part)));
+}
+
+export async function pullRecords(pool, query) {
+  return buildReply((await findEmptyPage(pool, query)) ?? (await loadPage(pool, query)));
+}
+
+/** As `pullRecords`, for a herd that is known to have changed. */
+export async function pullChangedRecords(pool, query) {
+  return buildReply(await loadPage(pool, query));
 }

@@ -2,7 +2,7 @@ import { union } from 'es-toolkit';
 import { buildSessionCondition, createSignedOutError } from '../accounts/sessions.js';
 import { HttpError } from '../errors.js';
 import { SHORT_PAGE_SIZE } from './notifications.js';
-import { pullRecords } from './pull.js';
+import { pullChangedRecords } from './pull.js';
 
 // Shorter than the idle timeout of common proxies and carrier gateways.
 const LONG_POLL_TIMEOUT_MS = 25_000;
@@ -30,7 +30,7 @@ async function loadShortPages(pool, herdIds, { cursors, ...caller }) {
     const since = cursors[herdId];
     const query = { ...caller, herdId, since, lastReceipt: since, limit: SHORT_PAGE_SIZE };
     try {
-      const page = JSON.parse(await pullRecords(pool, { ...query, skipCount: true }));
+      const page = JSON.parse(await pullChangedRecords(pool, { ...query, skipCount: true }));
       if (!page.hasMore) pages[herdId] = { ...page, previousSince: since };
     } catch (error) {
       // The caller's own pull gets the not_member or the reset.
