@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
-import { range, uniq } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { createLocalHerd } from '../../dev/localHerd.js';
 import { getHerdState } from '../../src/store/herds.js';
 import { insertActions } from '../../src/store/outbox.js';
@@ -18,5 +18,6 @@ test('a replay of many records writes them in batches', async () => {
     await replayOutbox({ ...sql, runAsync }, { herdKey: key, userId: store.userId }, recordIds);
     return Promise.all(runAsync.mock.calls.map(async ({ result }) => (await result).changes));
   });
-  assert.deepEqual(uniq(rowCounts), [5000, 1000]);
+  // Each batch writes its records, and then their pulled rows.
+  assert.deepEqual(rowCounts, [5000, 5000, 1000, 1000]);
 });
